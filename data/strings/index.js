@@ -1,0 +1,2 @@
+export { default as common } from './common';
+export { default as signOff } from './signOff';

@@ -1,0 +1,16 @@
+import { PHASES } from './forms.js';
+
+/** What stands between a job and completion: any of 'before', 'after' and 'outcome', in that order. */
+export const missingForCompletion = ({ photos, outcome }) => [
+  ...PHASES.filter((phase) => !photos.some((photo) => photo.phase === phase)),
+  ...(outcome ? [] : ['outcome']),
+];
+
+/** What the worker does next: 'before', 'after', 'outcome', 'complete' or 'report'. */
+export const nextStep = ({ job, photos, outcome }) => {
+  if (job.status === 'completed') return 'report';
+  return missingForCompletion({ photos, outcome })[0] ?? 'complete';
+};
+
+/** The calendar day that a job is listed and filtered under. */
+export const jobDay = (job) => (job.scheduledAt ?? job.createdAt ?? job.updatedAt).slice(0, 10);

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { LIMITS } from './limits.js';
+import { Problem, problemMessage } from './problems.js';
+import { cleanLine, cleanText, countCharacters } from './text.js';
+
+const fail = (context, problem, details = {}) =>
+  context.addIssue({
+    code: 'custom',
+    message: problemMessage(problem, details),
+    params: { problem, details },
+  });
+
+const limited = (clean) => (limit, requiredProblem) =>
+  z
+    .string()
+    .nullish()
+    .transform((typed, context) => {
+      const text = clean(typed ?? '');
+      const length = countCharacters(text);
+      if (length === 0 && requiredProblem) fail(context, requiredProblem);
+      if (length > limit) fail(context, 'tooLong', { limit, length });
+      return text || null;
+    });
+
+/** `line(limit)` turns blank into null; `line(limit, problemCode)` refuses it. */
+export const line = limited(cleanLine);
+export const paragraph = limited(cleanText);
+
+export const formatted = (field, isValid, problem) =>
+  field.superRefine((text, context) => {
+    if (text !== null && !isValid(text)) fail(context, problem);
+  });
+
+const EMAIL = /^[^\s@,;:<>()[\]\\"]+@([\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u;
+const PHONE_EXTENSION = /[ ,;]*(extension|extn?\.?|x|#) ?\d{1,6}$/i;
+
+const isPhone = (text) => {
+  const number = text.normalize('NFKC').replace(PHONE_EXTENSION, '').replace('(0)', '');
+  const digits = number.match(/\p{Nd}/gu)?.length ?? 0;
+  return /^\(?\+?[\p{Nd}\p{Pd} ()./]+$/u.test(number) && digits >= 5 && digits <= 15;
+};
+
+export const email = (requiredProblem) =>
+  formatted(line(LIMITS.email, requiredProblem), (text) => EMAIL.test(text), 'badEmail');
+export const phone = formatted(line(LIMITS.phone), isPhone, 'badPhone');
+export const day = formatted(line(10), (text) => z.iso.date().safeParse(text).success, 'badDate');
+
+export const id = z.guid().toLowerCase();
+/** A time that keeps the UTC offset where it was recorded. */
+export const moment = z.iso.datetime({ offset: true });
+export const sha256 = z.string().regex(/^[0-9a-f]{64}$/);
+export const optional = (field) => field.nullish().transform((value) => value ?? null);
+
+/** The cleaned input, or an `invalid` Problem whose `details.fields` says what is wrong with each field. */
+export const validate = (schema, input) => {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const fields = {};
+  for (const { path, message, params } of result.error.issues) {
+    fields[path.join('.')] ??= { message, code: params?.problem, details: params?.details };
+  }
+  const summary = Object.entries(fields)
+    .slice(0, 5)
+    .map(([name, { message }]) => (name ? `${name}: ${message}` : message))
+    .join(' ');
+  throw new Problem('invalid', { fields, summary });
+};

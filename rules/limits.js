@@ -1,0 +1,33 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Text limits are in code points. */
+export const LIMITS = {
+  photosPerJob: 100,
+  notesPerJob: 500,
+  pushItems: 500,
+  customerName: 100,
+  personName: 100,
+  businessName: 100,
+  reference: 60,
+  phone: 40,
+  email: 254,
+  address: 300,
+  itemDescription: 500,
+  caption: 200,
+  note: 5000,
+  acknowledgement: 2000,
+  refusalReason: 500,
+};
+
+export const UPLOAD_BYTE_LIMITS = {
+  photo: 10 * MEGABYTE,
+  signature: 2 * MEGABYTE,
+  logo: 2 * MEGABYTE,
+  report: 100 * MEGABYTE,
+};
+
+export const PHOTO_COPIES = {
+  original: { longSide: 2560, quality: 0.8 },
+  print: { longSide: 1280, quality: 0.75 },
+  small: { longSide: 640, quality: 0.6 },
+};

@@ -1,0 +1,41 @@
+const PREFIXES = { before: 'B', after: 'A' };
+
+const byShotOrder = (a, b) =>
+  a.position - b.position ||
+  Date.parse(a.takenAt) - Date.parse(b.takenAt) ||
+  (a.id < b.id ? -1 : 1);
+
+/**
+ * A job's live photos as every screen and the report show them: the befores, then the afters, in
+ * shot order, each with its `number` (B1, A1) and its `partnerId`.
+ *
+ * Two phones can claim the same before photo, or pair with one that the other deleted, so a
+ * stored `pairedWith` counts only if it names a before photo that no later shot has claimed.
+ */
+export const arrangePhotos = (photos) => {
+  const live = photos.filter((photo) => !photo.deleted).sort(byShotOrder);
+  const [befores, afters] = Object.entries(PREFIXES).map(([phase, prefix]) =>
+    live
+      .filter((photo) => photo.phase === phase)
+      .map((photo, index) => ({ ...photo, number: `${prefix}${index + 1}`, partnerId: null })),
+  );
+  const beforesById = new Map(befores.map((photo) => [photo.id, photo]));
+  for (const after of [...afters].reverse()) {
+    const before = beforesById.get(after.pairedWith);
+    if (before && !before.partnerId) {
+      before.partnerId = after.id;
+      after.partnerId = before.id;
+    }
+  }
+  return [...befores, ...afters];
+};
+
+export const inPhase = (photos, phase) => photos.filter((photo) => photo.phase === phase);
+
+/** The first unmatched before photo after `previousId`, going round to the start; else null. */
+export const nextUnmatched = (arrangedPhotos, previousId) => {
+  const befores = inPhase(arrangedPhotos, 'before');
+  const start = befores.findIndex((photo) => photo.id === previousId) + 1;
+  const round = [...befores.slice(start), ...befores.slice(0, start)];
+  return round.find((photo) => !photo.partnerId) ?? null;
+};

@@ -1,0 +1,75 @@
+import { jobForm } from './forms.js';
+
+const JOB_FIELDS = Object.keys(jobForm.shape);
+
+const byRecordedOrder = (a, b) =>
+  a.position - b.position ||
+  Date.parse(a.recordedAt) - Date.parse(b.recordedAt) ||
+  (a.id < b.id ? -1 : 1);
+
+/**
+ * A job's one outcome, and the others, oldest first. One that reached the server after the job
+ * was completed is `late`: it is kept, but does not replace the one that the job was completed with.
+ */
+export const arrangeOutcomes = (outcomes) => {
+  const ordered = [...outcomes].sort(byRecordedOrder);
+  const outcome = ordered.filter(({ late }) => !late).pop() ?? ordered.at(-1) ?? null;
+  return { outcome, replacedOutcomes: ordered.filter((other) => other !== outcome) };
+};
+
+/** What the customer has in front of them when they sign or refuse. */
+export const takeSnapshot = (job, arrangedPhotos) => ({
+  ackText: job.ackText,
+  job: Object.fromEntries(JOB_FIELDS.map((field) => [field, job[field]])),
+  photos: arrangedPhotos.map(({ id, phase, caption, takenAt, sha256 }) => ({
+    id,
+    phase,
+    caption,
+    takenAt,
+    sha256,
+  })),
+});
+
+const differences = (was, now, fields) =>
+  fields
+    .filter((field) => (was[field] ?? null) !== (now[field] ?? null))
+    .map((field) => ({ field, was: was[field], now: now[field] }));
+
+/**
+ * How the job differs from a snapshot. Each change is one of
+ * `{kind: 'job', field, was, now}`, `{kind: 'photoChanged', photo, field, was, now}`,
+ * `{kind: 'photoAdded', photo}` and `{kind: 'photoRemoved', photo}`.
+ */
+export const changesSince = (snapshot, job, arrangedPhotos) => {
+  const shown = new Map(snapshot.photos.map((photo) => [photo.id, photo]));
+  const kept = new Set(arrangedPhotos.map((photo) => photo.id));
+  const shownJob = { ...snapshot.job, ackText: snapshot.ackText };
+  return [
+    ...differences(shownJob, job, [...JOB_FIELDS, 'ackText']).map((change) => ({
+      kind: 'job',
+      ...change,
+    })),
+    ...arrangedPhotos.flatMap((photo) =>
+      shown.has(photo.id)
+        ? differences(shown.get(photo.id), photo, ['phase', 'caption', 'sha256']).map((change) => ({
+            kind: 'photoChanged',
+            photo,
+            ...change,
+          }))
+        : [{ kind: 'photoAdded', photo }],
+    ),
+    ...snapshot.photos
+      .filter((photo) => !kept.has(photo.id))
+      .map((photo) => ({ kind: 'photoRemoved', photo })),
+  ];
+};
+
+const SHORTEST_SIGNATURE = 40;
+
+/** Whether strokes (lists of `{x, y}` in screen points) are more than a dot or a slip of the finger. */
+export const isSignature = (strokes) => {
+  const steps = strokes.flatMap((points) =>
+    points.slice(1).map(({ x, y }, index) => Math.hypot(x - points[index].x, y - points[index].y)),
+  );
+  return steps.reduce((sum, step) => sum + step, 0) >= SHORTEST_SIGNATURE;
+};

@@ -1,0 +1,48 @@
+const CONTROL_CHARACTERS = /(?![\n\t])\p{Cc}/gu;
+// Text copied from a contacts app or a web page carries these unseen marks.
+const INVISIBLE_MARKS = /[\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const LONE_SURROGATES = /\p{Cs}/gu;
+
+export const countCharacters = (text) => [...text].length;
+
+/** Text that may span lines, as it is stored. */
+export const cleanText = (text) =>
+  text
+    .replace(/\r\n?/g, '\n')
+    .replace(CONTROL_CHARACTERS, '')
+    .replace(INVISIBLE_MARKS, '')
+    .replace(LONE_SURROGATES, '\ufffd')
+    .normalize('NFC')
+    .trim();
+
+export const cleanLine = (text) => cleanText(text).replace(/\s+/g, ' ');
+
+// Letters that Unicode does not split into a base and an accent.
+const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
+
+/** The form in which text is searched: case, accents and kinds of quote or dash make no difference. */
+export const foldForSearch = (text) =>
+  cleanLine(text.replace(/[‘’ʼ`´]/g, "'"))
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter])
+    .replace(/[“”]/g, '"')
+    .replace(/[‐-―]/g, '-');
+
+/** A job matches a query when its search text holds every one of these. */
+export const searchTerms = (query) => foldForSearch(query).split(' ').filter(Boolean);
+
+export const jobSearchText = (job, notes) =>
+  foldForSearch(
+    [job.reference, job.customerName, job.siteAddress, ...notes.map((note) => note.text)].join(' '),
+  );
+
+const FILE_NAME_BYTES = 150;
+
+/** A name, without its extension, that every file system and mail program takes. */
+export const safeFileName = (text) => {
+  const characters = [...cleanLine(text).replace(/[^\p{L}\p{M}\p{N} ()_.-]+/gu, '-')];
+  while (new TextEncoder().encode(characters.join('')).length > FILE_NAME_BYTES) characters.pop();
+  return characters.join('').replace(/^[ .-]+|[ .-]+$/g, '') || 'file';
+};
