@@ -1,0 +1,35 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { fitWithin } from '../utils/fitWithin';
+
+const FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
+
+const render = async (source, size) => {
+  const context = ImageManipulator.manipulate(source);
+  try {
+    return await (size ? context.resize(size) : context).renderAsync();
+  } finally {
+    context.release();
+  }
+};
+
+/**
+ * Decodes a picture once and saves an upright copy without EXIF for each of `copies`, largest
+ * first. `keep(saved, copy)` gets each copy's `{uri, width, height}` and moves it out of the cache.
+ */
+export const saveCopies = async (sourceUri, copies, keep) => {
+  let image = await render(sourceUri);
+  try {
+    for (const copy of copies) {
+      const size = fitWithin(image, copy.longSide);
+      if (size.width !== image.width || size.height !== image.height) {
+        const larger = image;
+        image = await render(larger, size);
+        larger.release();
+      }
+      const format = FORMATS[copy.format ?? 'jpeg'];
+      await keep(await image.saveAsync({ format, compress: copy.quality }), copy);
+    }
+  } finally {
+    image.release();
+  }
+};

@@ -1,0 +1,1 @@
+export { deleteDatabaseAsync as deleteSqlite, openDatabaseAsync as openSqlite } from 'expo-sqlite';

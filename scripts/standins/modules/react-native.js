@@ -1,0 +1,7 @@
+import { phone } from '../phone.js';
+
+export const Platform = {
+  get OS() {
+    return phone.os;
+  },
+};
