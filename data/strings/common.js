@@ -10,6 +10,7 @@ export default {
   retry: 'Retry',
   save: 'Save',
   share: 'Share',
+  notDone: 'That could not be done',
   couldNotLoad: 'This could not be loaded',
   unexpectedError: 'That did not work: {{cause}}',
   discardTitle: 'Discard your changes?',

@@ -1,2 +1,3 @@
 export { default as common } from './common';
+export { default as jobs } from './jobs';
 export { default as signOff } from './signOff';

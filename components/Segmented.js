@@ -1,0 +1,39 @@
+import SegmentedControl from '@react-native-segmented-control/segmented-control';
+import { StyleSheet } from 'react-native';
+import { colors, radius, TOUCH_SIZE } from '../data/theme';
+
+/** One choice among `options`, each `{value, text}`. */
+const Segmented = ({
+  options,
+  value,
+  onChange,
+  isDark,
+  tint = colors.primary,
+  onTint = colors.onPrimary,
+  style,
+}) => {
+  const texts = options.map((option) => option.text);
+  return (
+    <SegmentedControl
+      values={texts}
+      // Android's screen reader says the test id.
+      testIDS={texts}
+      selectedIndex={options.findIndex((option) => option.value === value)}
+      onChange={({ nativeEvent }) => onChange(options[nativeEvent.selectedSegmentIndex].value)}
+      appearance={isDark ? 'dark' : 'light'}
+      backgroundColor={isDark ? colors.cameraControl : colors.well}
+      tintColor={tint}
+      fontStyle={{ fontSize: 15, fontWeight: '500', color: isDark ? colors.onCamera : colors.text }}
+      activeFontStyle={{ fontSize: 15, fontWeight: '700', color: onTint }}
+      tabStyle={styles.tab}
+      style={[styles.control, style]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  control: { height: TOUCH_SIZE, borderRadius: radius.control },
+  tab: { height: TOUCH_SIZE },
+});
+
+export default Segmented;

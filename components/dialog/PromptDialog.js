@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { type } from '../../data/theme';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import Field from '../Field';
+import { useForm } from '../hooks/useForm';
+import Notice from '../Notice';
+import DialogSheet from './DialogSheet';
+import QuestionDialog, { discardQuestion } from './QuestionDialog';
+
+/** One field. It stays open until `save({[name]: text})` succeeds, then closes with true. */
+const PromptDialog = ({ title, message, name, value = '', yes, save, close, ...fieldProps }) => {
+  const { t } = useTranslation();
+  const [isLeaving, setLeaving] = useState(false);
+  const form = useForm({ [name]: value }, async (values) => {
+    await save(values);
+    close(true);
+  });
+  const leave = () => (form.isChanged ? setLeaving(true) : close(false));
+
+  if (isLeaving) {
+    const answer = (discards) => (discards ? close(false) : setLeaving(false));
+    return <QuestionDialog {...discardQuestion()} close={answer} />;
+  }
+  return (
+    <DialogSheet
+      title={title}
+      onDismiss={leave}
+      buttons={
+        <ButtonRow>
+          <Button kind="soft" title={t('common.cancel')} onPress={leave} />
+          <Button title={yes ?? t('common.save')} busy={form.isBusy} onPress={form.submit} />
+        </ButtonRow>
+      }
+    >
+      {message ? <Text style={type.hint}>{message}</Text> : null}
+      <Field
+        autoFocus
+        onSubmitEditing={fieldProps.multiline ? undefined : form.submit}
+        {...fieldProps}
+        {...form.field(name)}
+      />
+      <Notice text={form.failure} />
+    </DialogSheet>
+  );
+};
+
+export default PromptDialog;
