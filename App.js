@@ -1,0 +1,56 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Raleway_700Bold } from '@expo-google-fonts/raleway/700Bold';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import DialogProvider from './components/dialog/DialogProvider';
+import LoadState from './components/LoadState';
+import { colors, TITLE_FONT } from './data/theme';
+import ScreenStack from './screens/ScreenStack';
+import { queryClient } from './stores/queries';
+import { startSession, useSession } from './stores/session';
+
+const App = () => {
+  const [areFontsLoaded, fontError] = useFonts({ [TITLE_FONT]: Raleway_700Bold, ...Ionicons.font });
+  const { workspace, error } = useSession();
+
+  useEffect(() => {
+    startSession();
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <SafeAreaProvider style={styles.column}>
+        <StatusBar style="dark" />
+        <QueryClientProvider client={queryClient}>
+          <DialogProvider>
+            {workspace && (areFontsLoaded || fontError) ? (
+              <ScreenStack />
+            ) : (
+              <View style={styles.starting}>
+                <LoadState query={{ error, refetch: startSession }} />
+              </View>
+            )}
+          </DialogProvider>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.border },
+  // A desktop browser shows the app as one phone-like column.
+  column: {
+    width: '100%',
+    maxWidth: Platform.select({ web: 520 }),
+    backgroundColor: colors.screen,
+  },
+  starting: { flex: 1, justifyContent: 'center' },
+});
+
+export default App;

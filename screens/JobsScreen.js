@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../components/IconButton';
+import JobCard from '../components/job/JobCard';
+import PagedList from '../components/PagedList';
+import Screen from '../components/Screen';
+import StatusFilter from '../components/StatusFilter';
+import { cardShadow, colors, radius, space } from '../data/theme';
+import { useJobList } from '../stores/jobs';
+
+const JobsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState();
+  const { query, jobs } = useJobList({ status });
+  const startJob = () => navigation.navigate('JobForm', {});
+
+  return (
+    <Screen title={t('jobs.title')}>
+      <View style={styles.filter}>
+        <StatusFilter value={status} onChange={setStatus} />
+      </View>
+      <PagedList
+        key={status}
+        query={query}
+        items={jobs}
+        renderItem={(job) => (
+          <JobCard job={job} onPress={() => navigation.navigate('JobDetail', { jobId: job.id })} />
+        )}
+        empty={{
+          icon: 'camera-outline',
+          title: t(`jobs.empty.${status ?? 'all'}`),
+          hint: t(status ? 'jobs.empty.filteredHint' : 'jobs.empty.hint'),
+          action: { title: t('jobs.newJob'), icon: 'add', onPress: startJob },
+        }}
+      />
+      {jobs.length > 0 && (
+        <IconButton
+          icon="add"
+          size={30}
+          color={colors.onPrimary}
+          label={t('jobs.newJob')}
+          onPress={startJob}
+          style={styles.add}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: space.gutter, paddingTop: space.gap },
+  add: {
+    ...cardShadow,
+    position: 'absolute',
+    right: space.gutter,
+    bottom: space.gutter,
+    width: 56,
+    height: 56,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
+});
+
+export default JobsScreen;

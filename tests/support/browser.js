@@ -1,0 +1,65 @@
+// The browser build in Chromium at phone size, with a test camera.
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { chromium } from 'playwright-core';
+import { chromiumOptions } from '../../scripts/chromium.js';
+import { drawJpeg } from './pictures.js';
+
+const PATIENCE_MS = 30_000;
+
+/**
+ * A phone of its own, with its own storage. `faults` collects uncaught errors, and requests to
+ * any address but the app's.
+ */
+export const openBrowserPhone = async (url, options = {}) => {
+  const { width = 390, height = 844, cameraJpeg, allowsCamera = true, initScript } = options;
+  const folder = mkdtempSync(join(tmpdir(), 'job-photo-browser-'));
+  const cameraPath = join(folder, 'camera.mjpeg');
+  writeFileSync(cameraPath, cameraJpeg ?? (await drawJpeg({ width: 600, height: 800 })));
+
+  const context = await chromium.launchPersistentContext(join(folder, 'profile'), {
+    ...chromiumOptions([
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${cameraPath}`,
+    ]),
+    viewport: { width, height },
+    deviceScaleFactor: options.scale ?? 1,
+    hasTouch: true,
+    locale: 'en-GB',
+    permissions: allowsCamera ? ['camera'] : [],
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+  if (initScript) await context.addInitScript(initScript);
+
+  const faults = [];
+  const [page] = context.pages();
+  page.on('pageerror', (error) => faults.push(error.stack));
+  page.on('request', (request) => {
+    const address = request.url();
+    if (/^(http|ws)/.test(address) && !address.startsWith(url)) faults.push(`called ${address}`);
+  });
+  await page.goto(url);
+
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  const phone = {
+    page,
+    context,
+    faults,
+    taps: 0,
+    button,
+    field: (name) => page.getByRole('textbox', { name, exact: true }),
+    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first(),
+    see: (text) => phone.text(text).waitFor(),
+    /** Takes a button's name or any locator. */
+    tap: (target) => {
+      phone.taps += 1;
+      return (typeof target === 'string' ? button(target) : target).tap();
+    },
+    close: async () => {
+      await context.close();
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+  return phone;
+};
