@@ -3,7 +3,7 @@ import { LIMITS } from './limits.js';
 import { Problem, problemMessage } from './problems.js';
 import { cleanLine, cleanText, countCharacters } from './text.js';
 
-const fail = (context, problem, details = {}) =>
+export const fail = (context, problem, details = {}) =>
   context.addIssue({
     code: 'custom',
     message: problemMessage(problem, details),
