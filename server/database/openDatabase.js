@@ -1,0 +1,43 @@
+import { Problem } from '../../rules/problems.js';
+import { migrate } from './migrate.js';
+
+const RAISED_BY_FUNCTION = 'P0001';
+
+const statements = (connection) => {
+  const all = async (text, ...values) => {
+    try {
+      return (await connection.query(text, values)).rows;
+    } catch (error) {
+      throw error.code === RAISED_BY_FUNCTION ? new Problem(error.message) : error;
+    }
+  };
+  return { all, run: all, first: async (...query) => (await all(...query))[0] ?? null };
+};
+
+// Loaded on demand: the embedded database is large, and a real server never needs it.
+export const connect = async ({ databaseUrl, dataDir }) =>
+  databaseUrl
+    ? (await import('./postgres.js')).connectPostgres(databaseUrl)
+    : (await import('./embedded.js')).openEmbedded(dataDir);
+
+/**
+ * `asUser` runs a transaction under that user's row rules. `system` is outside them, and is only
+ * for credentials, rate limits and housekeeping.
+ */
+export const openDatabase = async (config) => {
+  const driver = await connect(config);
+  await migrate(driver).catch(async (error) => {
+    await driver.close();
+    throw error;
+  });
+  const transaction = (work) => driver.transaction((connection) => work(statements(connection)));
+  const asUser = (userId, work) =>
+    transaction(async (sql) => {
+      await sql.run(
+        "SELECT set_config('role', 'job_photo_user', true), set_config('app.user_id', $1, true)",
+        userId,
+      );
+      return work(sql);
+    });
+  return { asUser, system: { ...statements(driver), transaction }, close: driver.close };
+};

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { moment, validate } from '../../rules/fields.js';
+import { LIMITS } from '../../rules/limits.js';
+import { pull } from '../services/sync/pull.js';
+import { push } from '../services/sync/push.js';
+
+// Room for a full push of the longest notes in any script.
+const PUSH_BYTES = 16 * 2 ** 20;
+
+// Items are checked one by one, so that a bad one does not hold up the others.
+const pushBody = z.object({ items: z.array(z.unknown()).max(LIMITS.pushItems) });
+
+// PostgreSQL reads fewer years and offsets than the format allows.
+const changeTime = moment.max(40).regex(/^[12].*(Z|[+-](0\d|1[0-4]):\d\d)$/);
+const pullQuery = z.object({
+  since: z.preprocess((text) => text || undefined, changeTime.optional()),
+});
+
+export const syncRoutes = async (app) => {
+  app.post('/sync/push', { bodyLimit: PUSH_BYTES }, (request) => {
+    const { items } = validate(pushBody, request.body);
+    return request.asUser((sql) => push(sql, request.session.userId, items));
+  });
+
+  app.get('/sync/pull', (request) => {
+    const { since } = validate(pullQuery, request.query);
+    return request.asUser((sql) => pull(sql, request.session.userId, since));
+  });
+};

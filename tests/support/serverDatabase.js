@@ -1,0 +1,74 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { connect, openDatabase } from '../../server/database/openDatabase.js';
+
+const inProject = (path) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+const runScript = async (config, script) => {
+  const driver = await connect(config);
+  await driver.transaction((transaction) => transaction.exec(script)).finally(driver.close);
+};
+
+// Creating a PGlite database takes seconds, so tests copy one made for the present migrations.
+const embeddedTemplate = async () => {
+  const migrations = inProject('server/migrations');
+  const hash = createHash('sha256');
+  for (const name of readdirSync(migrations)) hash.update(readFileSync(join(migrations, name)));
+  const cache = inProject('node_modules/.cache/test-databases');
+  const template = join(cache, hash.digest('hex').slice(0, 16));
+  if (!existsSync(template)) {
+    await mkdir(cache, { recursive: true });
+    const dataDir = await mkdtemp(`${template}-`);
+    await (await openDatabase({ dataDir })).close();
+    // Another test file may have got there first.
+    await rename(dataDir, template).catch(() => rm(dataDir, { recursive: true }));
+  }
+  return template;
+};
+
+const asSuperuser = async (...statements) => {
+  const driver = await connect({ databaseUrl: process.env.TEST_DATABASE_URL });
+  try {
+    for (const statement of statements) await driver.query(statement);
+  } finally {
+    await driver.close();
+  }
+};
+
+const CREATE_ROLE = `DO $$ BEGIN CREATE ROLE job_photo_user NOLOGIN;
+  EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL; END $$`;
+
+/** An empty PostgreSQL database whose owner has no special rights, as an operator would set it up. */
+export const createPostgresDatabase = async ({ withRole = true } = {}) => {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const password = randomUUID();
+  await asSuperuser(
+    CREATE_ROLE,
+    `CREATE ROLE ${name} LOGIN PASSWORD '${password}' ${withRole ? 'IN ROLE job_photo_user' : ''}`,
+    `CREATE DATABASE ${name} OWNER ${name}`,
+  );
+  const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), {
+    username: name,
+    password,
+    pathname: name,
+  });
+  return {
+    env: { DATABASE_URL: url.href },
+    drop: () => asSuperuser(`DROP DATABASE ${name} WITH (FORCE)`, `DROP ROLE ${name}`),
+  };
+};
+
+/** The settings for a fresh database, and how to drop it. */
+export const prepareDatabase = async (dataDir, dump) => {
+  if (process.env.TEST_DATABASE_URL) {
+    const database = await createPostgresDatabase();
+    if (dump) await runScript({ databaseUrl: database.env.DATABASE_URL }, dump);
+    return database;
+  }
+  if (dump) await runScript({ dataDir }, `${CREATE_ROLE}; ${dump}`);
+  else await cp(await embeddedTemplate(), dataDir, { recursive: true });
+  return { env: {}, drop: async () => {} };
+};
