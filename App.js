@@ -16,7 +16,7 @@ import { startSession, useSession } from './stores/session';
 
 const App = () => {
   const [areFontsLoaded, fontError] = useFonts({ [TITLE_FONT]: Raleway_700Bold, ...Ionicons.font });
-  const { workspace, error } = useSession();
+  const { isStarted, error } = useSession();
 
   useEffect(() => {
     startSession();
@@ -28,7 +28,7 @@ const App = () => {
         <StatusBar style="dark" />
         <QueryClientProvider client={queryClient}>
           <DialogProvider>
-            {workspace && (areFontsLoaded || fontError) ? (
+            {isStarted && (areFontsLoaded || fontError) ? (
               <ScreenStack />
             ) : (
               <View style={styles.starting}>

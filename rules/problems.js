@@ -35,6 +35,16 @@ export const PROBLEM_MESSAGES = {
   photoUnreadable: 'The picture could not be processed.',
   photosNotReady: 'Photo {{numbers}} could not be processed. Retry or delete it first.',
 
+  offline: 'The server could not be reached. Check your connection, then try again.',
+  serverSilent: 'The server took too long to answer. Try again with a better signal.',
+  badAnswer: 'The server’s answer could not be read (status {{status}}). Try again later.',
+  serverNotSet: 'This build of the app names no server. Build it with EXPO_PUBLIC_API_URL.',
+  serverNotSecure: 'The server’s address must start with https://.',
+  openInOtherTab: 'The app is open in another tab. Use that one, or close it and try again.',
+  notUploadedYet: 'The phone that made a file of this job has not uploaded it yet.',
+  downloadDamaged: 'A file was damaged on its way here. Try again.',
+  fileGone: 'A file of this job is no longer on this phone, so it cannot be uploaded.',
+
   emailRequired: 'Enter your email address.',
   passwordRequired: 'Enter your password.',
   passwordTooShort: 'Use at least {{limit}} characters.',

@@ -8,6 +8,7 @@ import Screen from '../components/Screen';
 import StatusFilter from '../components/StatusFilter';
 import { cardShadow, colors, radius, space } from '../data/theme';
 import { useJobList } from '../stores/jobs';
+import AccountNotices from './AccountNotices';
 
 const JobsScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ const JobsScreen = ({ navigation }) => {
 
   return (
     <Screen title={t('jobs.title')}>
+      <AccountNotices />
       <View style={styles.filter}>
         <StatusFilter value={status} onChange={setStatus} />
       </View>

@@ -2,8 +2,13 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { t } from '../data/i18n';
 import { colors } from '../data/theme';
+import { useSession } from '../stores/session';
 import JobFormScreen from './JobFormScreen';
+import MagicLinkScreen from './MagicLinkScreen';
 import MainTabs from './MainTabs';
+import RegisterScreen from './RegisterScreen';
+import SignInScreen from './SignInScreen';
+import WorkModeScreen from './WorkModeScreen';
 
 const Stack = createStackNavigator();
 
@@ -17,13 +22,27 @@ const THEME = {
   },
 };
 
-const ScreenStack = () => (
-  <NavigationContainer theme={THEME} documentTitle={{ formatter: () => t('common.appName') }}>
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
-      <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="JobForm" component={JobFormScreen} />
-    </Stack.Navigator>
-  </NavigationContainer>
-);
+const ScreenStack = () => {
+  const { visit, firstScreen } = useSession();
+  return (
+    <NavigationContainer
+      key={visit}
+      theme={THEME}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator
+        initialRouteName={firstScreen}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      >
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Register" component={RegisterScreen} />
+        <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
+        <Stack.Screen name="WorkMode" component={WorkModeScreen} />
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen name="JobForm" component={JobFormScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
 
 export default ScreenStack;

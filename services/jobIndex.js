@@ -8,7 +8,7 @@ const PAGE_SIZE = 30;
 export const indexJob = async (sql, workspace, jobId) => {
   await sql.run('DELETE FROM jobIndex WHERE jobId = ?', jobId);
   const job = await sql.find('jobs', jobId);
-  if (job.deleted || job.ownerId !== workspace.userId) return;
+  if (job.deleted || job.isWithheld || job.ownerId !== workspace.userId) return;
   const notes = await sql.all('SELECT text FROM notes WHERE jobId = ?', jobId);
   await sql.insert('jobIndex', {
     createdMs: Date.parse(job.createdAt ?? job.updatedAt),

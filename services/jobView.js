@@ -24,13 +24,16 @@ const withFiles = (workspace, jobId) => {
 
 const withSignature = (workspace) => (outcome) => ({
   ...outcome,
-  signatureUri: outcome.type === 'signed' ? fileUri(workspace, signaturePath(outcome)) : null,
+  signatureUri:
+    outcome.type === 'signed' && outcome.fileState === 'ready'
+      ? fileUri(workspace, signaturePath(outcome))
+      : null,
 });
 
 /** A job with all that belongs to it, as the screens and the report show it. */
 export const readJob = async (sql, workspace, jobId) => {
   const job = await sql.first(`SELECT *, ${SYNC_STATE_COLUMNS} FROM jobs WHERE id = ?`, jobId);
-  if (!job || job.deleted) throw new Problem('jobNotFound');
+  if (!job || job.deleted || job.isWithheld) throw new Problem('jobNotFound');
   const rowsOf = (table, columns = '*') =>
     sql.all(`SELECT ${columns} FROM ${table} WHERE jobId = ? ORDER BY rowid`, jobId);
 

@@ -4,7 +4,7 @@ const queueRow = (sql, table, record) =>
   sql.run(
     `INSERT INTO outbox (tableName, recordId, jobId, op) VALUES (?, ?, ?, ?)
      ON CONFLICT (tableName, recordId) DO UPDATE
-     SET op = excluded.op, revision = revision + 1, rejected = 0, lastError = NULL`,
+     SET op = excluded.op, revision = revision + 1, attempts = 0, rejected = 0, lastError = NULL`,
     table,
     record.id,
     record.jobId ?? record.id,

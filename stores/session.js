@@ -1,12 +1,70 @@
 import { create } from 'zustand';
-import { openWorkspace } from '../services/workspace';
+import * as credentials from '../services/account/credentials';
+import * as session from '../services/account/session';
+import { readSetting } from '../services/settings';
+import { createSerialQueue } from '../utils/serialQueue';
 
-const LOCAL_USER_ID = '00000000-0000-4000-8000-000000000000';
+export const useSession = create(() => ({
+  isStarted: false,
+  /** Why the last user's jobs could not be opened at launch. */
+  error: null,
+  /** Null when nobody is signed in. */
+  workspace: null,
+  /** Rises at each sign-in and sign-out, which start the screens afresh at `firstScreen`. */
+  visit: 0,
+  firstScreen: 'SignIn',
+  /** The address of the sign-in, to fill in if it expires. */
+  email: '',
+  offersNewPassword: false,
+}));
 
-export const useSession = create(() => ({ workspace: null, error: null }));
+// A workspace must have closed before the same one is opened again.
+const inTurn = createSerialQueue();
+
+const show = async (workspace, details) => {
+  const read = (name) => workspace?.db.read((sql) => readSetting(sql, name));
+  const home = (await read('isOnboarding')) ? 'WorkMode' : 'Tabs';
+  const profile = await read('profile');
+  useSession.setState(({ visit }) => ({
+    isStarted: true,
+    error: null,
+    workspace,
+    visit: visit + 1,
+    firstScreen: workspace ? home : 'SignIn',
+    email: profile?.email ?? '',
+    offersNewPassword: profile?.hasPassword === false,
+    ...details,
+  }));
+  workspace?.sync.start();
+};
 
 export const startSession = () =>
-  openWorkspace(LOCAL_USER_ID).then(
-    (workspace) => useSession.setState({ workspace, error: null }),
-    (error) => useSession.setState({ error }),
-  );
+  inTurn(async () => {
+    if (!useSession.getState().isStarted) await show(await session.resumeSession());
+  }).catch((error) => useSession.setState({ error }));
+
+const enter = (admit, options, details) => (input) =>
+  inTurn(async () => {
+    const current = useSession.getState().workspace;
+    await show(await session.openSession(() => admit(input), { current, ...options }), details);
+  });
+
+export const signUp = enter(credentials.register, { isNewAccount: true });
+export const signIn = enter(credentials.checkPassword);
+// Whoever signs in by link has often forgotten their password.
+export const signInWithCode = enter(credentials.redeemMagicLink, {}, { offersNewPassword: true });
+export const { requestMagicLink } = credentials;
+
+const leave = (end) => () =>
+  inTurn(async () => {
+    const { workspace } = useSession.getState();
+    if (!workspace) return;
+    await show(null);
+    await end(workspace);
+  });
+
+/** The user's jobs stay on the device, out of sight, for their next sign-in. */
+export const signOut = leave(session.closeSession);
+
+/** Removes the user's database and files from the device. It asks nothing of the server. */
+export const signOutAndErase = leave(session.eraseSession);

@@ -1,3 +1,4 @@
+export { default as account } from './account';
 export { default as common } from './common';
 export { default as jobs } from './jobs';
 export { default as signOff } from './signOff';

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,6 +15,9 @@ export const phone = {
   beforeDecode: async () => {},
   liveImages: new Set(),
 };
+
+/** Tests emit `network` with `{isConnected}`, and `appState` with the new state. */
+export const systemEvents = new EventEmitter();
 
 const temporaryRoots = [];
 

@@ -21,9 +21,15 @@ export const MIGRATIONS = [
     reopenCount INTEGER NOT NULL DEFAULT 0,
     createdAt TEXT,
     updatedAt TEXT NOT NULL,
-    deleted INTEGER NOT NULL DEFAULT 0
+    deleted INTEGER NOT NULL DEFAULT 0,
+    -- Deleted, and its files removed.
+    isFreed INTEGER NOT NULL DEFAULT 0,
+    -- Its company removed the user. It is out of sight until it has been handed over and wiped.
+    isWithheld INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX jobsByReference ON jobs (reference);
+  CREATE INDEX jobsToFree ON jobs (id) WHERE deleted AND NOT isFreed;
+  CREATE INDEX jobsToWipe ON jobs (id) WHERE isWithheld;
 
   -- The user's own live jobs in list order, with all that a filter or a search reads.
   CREATE TABLE jobIndex (
@@ -56,6 +62,7 @@ export const MIGRATIONS = [
   );
   CREATE INDEX photosByJob ON photos (jobId, deleted, phase);
   CREATE INDEX photosToProcess ON photos (position) WHERE fileState = 'captured';
+  CREATE INDEX photosToFree ON photos (id) WHERE deleted AND fileState = 'ready';
 
   CREATE TABLE notes (
     id TEXT PRIMARY KEY,
@@ -78,7 +85,8 @@ export const MIGRATIONS = [
     sha256 TEXT,
     byteSize INTEGER,
     signatureKey TEXT,
-    late INTEGER NOT NULL DEFAULT 0
+    late INTEGER NOT NULL DEFAULT 0,
+    fileState TEXT NOT NULL DEFAULT 'ready' CHECK (fileState IN ('ready', 'remote'))
   );
   CREATE INDEX outcomesByJob ON outcomes (jobId);
 

@@ -43,7 +43,9 @@ export const deletePhoto = async (workspace, photoId) => {
       await sql.run("DELETE FROM outbox WHERE tableName = 'photos' AND recordId = ?", photo.id);
     } else {
       await editRecord(sql, 'photos', photo, { deleted: true, pairedWith: null });
-      await sql.run('DELETE FROM uploads WHERE recordId = ?', photo.id);
+      // Another phone may have completed the job. Sync frees the only copy once it knows.
+      if (!photo.remoteKey) return [];
+      await sql.update('photos', photo.id, { fileState: 'remote' });
     }
     await discard(sql, allPhotoPaths(photo));
     return allPhotoPaths(photo);

@@ -8,6 +8,8 @@ const toUri = (path) => pathToFileURL(path).href;
 
 export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
+export const UploadType = { MULTIPART: 1 };
+
 export const Paths = {
   get document() {
     return new Directory(toUri(phoneFolder('documents')));
@@ -81,6 +83,15 @@ const openHandle = (path, mode) => {
 };
 
 export class File extends Entry {
+  static async downloadFileAsync(url, file, { headers, signal }) {
+    const response = await fetch(url, { headers, signal });
+    const bytes = Buffer.from(await response.arrayBuffer());
+    if (!response.ok)
+      throw new Error(`Unable to download: response has status: ${response.status}`);
+    file.write(bytes);
+    return file;
+  }
+
   get exists() {
     return Paths.info(this.uri).isDirectory === false;
   }
@@ -119,6 +130,14 @@ export class File extends Entry {
 
   open(mode) {
     return openHandle(toPath(this), mode);
+  }
+
+  async upload(url, { headers, signal, fieldName, parameters }) {
+    const body = new FormData();
+    for (const [name, value] of Object.entries(parameters)) body.append(name, value);
+    body.append(fieldName, new Blob([await this.bytes()]), this.name);
+    const response = await fetch(url, { method: 'POST', headers, signal, body });
+    return { status: response.status, body: await response.text() };
   }
 
   async move(destination, { overwrite } = {}) {

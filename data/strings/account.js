@@ -1,0 +1,53 @@
+export default {
+  signIn: 'Sign in',
+  signUp: 'Sign up',
+  email: 'Email',
+  password: 'Password',
+  passwordHint: 'At least {{shortest}} characters.',
+  name: 'Your name',
+  nameHint: 'Optional. Printed on your reports.',
+  signInLead: 'Before and after photos, a signature and a PDF report for every job.',
+  signUpLead: 'You need a connection once. After that the app works with no signal.',
+  noAccount: 'New here?',
+  hasAccount: 'Have an account?',
+  expired: {
+    lead: 'Your sign-in has expired. Your jobs are safe on this phone, and sync once you sign in.',
+    notice: 'Your sign-in has expired, so nothing is syncing.',
+    workOffline: 'Keep working offline',
+  },
+  link: {
+    offer: 'Email me a sign-in link',
+    title: 'Sign in by email',
+    lead: {
+      asking: 'We email you a link and a code, so you need no password.',
+      sent: 'If {{email}} has an account, a link is on its way. Open it, or type its code here.',
+      opened: 'Check that this is your address, then sign in.',
+    },
+    send: 'Send link',
+    code: 'Code',
+    codeHint: 'It works once, for 15 minutes.',
+    startOver: 'Ask for a new link',
+  },
+  newPassword: {
+    notice: 'You signed in by email. Set a new password for next time.',
+    set: 'Set password',
+    label: 'New password',
+  },
+  workMode: {
+    title: 'How do you work?',
+    lead: 'You can create or join a company later, in Settings.',
+    laterLead: 'The jobs that you already have stay your own.',
+    alone: { title: 'Working alone', hint: 'Your jobs and reports are yours only.' },
+    create: {
+      title: 'Create company',
+      hint: 'Invite your crew and see all their jobs.',
+      field: 'Company name',
+    },
+    join: {
+      title: 'Join company',
+      hint: 'Your new jobs upload to the company.',
+      field: 'Invite code',
+      message: 'Ask the company’s admin for a code.',
+    },
+  },
+};

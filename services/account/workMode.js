@@ -1,0 +1,29 @@
+import { companyForm, inviteForm } from '../../rules/accounts';
+import { validate } from '../../rules/fields';
+import { writeSetting } from '../settings';
+import { saveAccount } from './profile';
+
+export const finishOnboarding = (workspace) =>
+  workspace.db.write((sql) => writeSetting(sql, 'isOnboarding', false));
+
+// The very next job must belong to the company, so this does not wait for a sync.
+const enterCompany = async (workspace) => {
+  await saveAccount(workspace, await workspace.server.get('/me'));
+  await finishOnboarding(workspace);
+};
+
+export const createCompany = async (workspace, input) => {
+  const { name } = validate(companyForm, input);
+  await workspace.server.post('/orgs', { name }).catch(async (error) => {
+    if (error.code !== 'alreadyInCompany') throw error;
+    // An earlier try may have made this very company, and its answer been lost.
+    const { membership } = await workspace.server.get('/me');
+    if (membership.org.name !== name || membership.org.ownerId !== workspace.userId) throw error;
+  });
+  await enterCompany(workspace);
+};
+
+export const joinCompany = async (workspace, input) => {
+  await workspace.server.post('/invites/accept', validate(inviteForm, input));
+  await enterCompany(workspace);
+};

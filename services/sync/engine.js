@@ -1,0 +1,117 @@
+import { createStore } from 'zustand/vanilla';
+import { watchConnection, watchReturnToApp } from '../../device/network';
+import { localNow } from '../../utils/time';
+import { writeProfile } from '../account/profile';
+import { writeSetting } from '../settings';
+import { delayAfter, LONGEST_DELAY_MS, SHORTEST_DELAY_MS } from './backoff';
+import { freeUploadedDeletions } from './cleanUp';
+import { hasNewRows } from './push';
+import { clearFailures } from './retry';
+import { synchronise } from './synchronise';
+import { endBackoff, msUntilNextUpload } from './uploads';
+
+// Lets a burst of writes go up together.
+const WRITE_DELAY_MS = 1000;
+
+const ignore = () => {};
+
+/** Decides when a workspace syncs. Nothing here rejects: what went wrong is in `status`. */
+export const createSyncEngine = (workspace) => {
+  const { db, server } = workspace;
+  const status = createStore(() => ({
+    isRunning: false,
+    isOffline: false,
+    isSignInExpired: !server.isSignedIn(),
+    error: null,
+  }));
+  let running = null;
+  let checking = null;
+  let isWanted = false;
+  let isProfileCurrent = false;
+  let failures = 0;
+  let watchers = null;
+  let wakeTimer;
+  let writeTimer = null;
+
+  /** Gives how long to rest before the next sync. */
+  const syncOnce = async () => {
+    try {
+      const error = await synchronise(workspace, () => isWanted);
+      const user = isProfileCurrent ? null : (await server.get('/me')).user;
+      const untilUpload = await db.write(async (sql) => {
+        if (user) await writeProfile(sql, user);
+        if (!error) await writeSetting(sql, 'lastSyncedAt', localNow());
+        return (await msUntilNextUpload(sql)) ?? LONGEST_DELAY_MS;
+      });
+      isProfileCurrent = true;
+      failures = 0;
+      status.setState({ error, isOffline: false });
+      return Math.min(Math.max(untilUpload, SHORTEST_DELAY_MS), LONGEST_DELAY_MS);
+    } catch (error) {
+      failures += 1;
+      status.setState({ error, isOffline: error.code === 'offline' });
+      return delayAfter(failures);
+    }
+  };
+
+  const syncWhileWanted = async () => {
+    clearTimeout(wakeTimer);
+    let restMs;
+    while (isWanted && server.isSignedIn()) {
+      isWanted = false;
+      restMs = await syncOnce();
+    }
+    running = null;
+    status.setState({ isRunning: false });
+    if (watchers) wakeTimer = setTimeout(run, restMs);
+  };
+
+  /** Resolves after a sync that began after this call. */
+  const run = async () => {
+    if (!server.isSignedIn()) return;
+    isWanted = true;
+    running ??= syncWhileWanted();
+    status.setState({ isRunning: true });
+    await running;
+  };
+
+  const runAfter = (task) => db.write(task).then(run, run);
+
+  // A sync's own writes leave no untried row, so they start no other.
+  const checkWrites = async () => {
+    writeTimer = null;
+    if (await db.read(hasNewRows)) run();
+    await freeUploadedDeletions(workspace);
+  };
+  const onWrite = () => {
+    writeTimer ??= setTimeout(() => (checking = checkWrites().catch(ignore)), WRITE_DELAY_MS);
+  };
+
+  // The system's word on the network is only a hint, so "offline" stops nothing.
+  let wasConnected = true;
+  const onConnection = (isConnected) => {
+    if (!isConnected) status.setState({ isOffline: true });
+    else if (!wasConnected) runAfter(endBackoff);
+    wasConnected = isConnected;
+  };
+
+  return {
+    status,
+    run,
+    /** Syncs at the user's request: one job's failures, or all, get a fresh start. */
+    retry: (jobId) => runAfter((sql) => clearFailures(sql, jobId)),
+    /** Syncs now, and from now on after a write, on reconnecting and on returning to the app. */
+    start: () => {
+      watchers ??= [db.onChange(onWrite), watchConnection(onConnection), watchReturnToApp(run)];
+      return runAfter(endBackoff);
+    },
+    /** Call it once the server client is closed, which ends what is under way. */
+    stop: async () => {
+      watchers?.forEach((unwatch) => unwatch());
+      watchers = null;
+      clearTimeout(wakeTimer);
+      clearTimeout(writeTimer);
+      await Promise.all([running, checking]);
+    },
+  };
+};

@@ -1,0 +1,20 @@
+import { downloadJobFiles, downloadReportFile } from '../services/sync/downloads';
+import { inWorkspace } from './queries';
+
+// The other phone may have uploaded the file since this one last pulled.
+const withFreshKeys = (download) =>
+  inWorkspace((workspace, subject) =>
+    download(workspace, subject).catch(async (error) => {
+      if (error.code !== 'notUploadedYet') throw error;
+      await workspace.sync.run();
+      const { isOffline, error: syncError } = workspace.sync.status.getState();
+      if (isOffline && syncError) throw syncError;
+      return download(workspace, subject);
+    }),
+  );
+
+/** Fetches the job's photos and signatures that are not on this device. With none, it needs no network. */
+export const fetchJobFiles = withFreshKeys(downloadJobFiles);
+
+/** Makes sure that the report's PDF is at its `reportPath`. */
+export const fetchReportFile = withFreshKeys(downloadReportFile);

@@ -1,0 +1,30 @@
+import { createStore, useStore } from 'zustand';
+import { readBacklog } from '../services/sync/backlog';
+import { inWorkspace, LOCAL, useWorkspaceQuery } from './queries';
+import { useSession } from './session';
+
+const SIGNED_OUT = createStore(() => ({}));
+const NO_BACKLOG = { waitingJobs: 0, waitingRows: 0, waitingFiles: 0, failedJobs: 0 };
+
+const useEngineStatus = (selector) =>
+  useStore(
+    useSession(({ workspace }) => workspace?.sync.status ?? SIGNED_OUT),
+    selector,
+  );
+
+/** Tries everything that is waiting. Resolves when it is done, and never rejects. */
+export const syncNow = inWorkspace(async (workspace) => workspace?.sync.retry());
+
+/** Clears one job's rejections and backoff, then syncs. Never rejects. */
+export const retrySync = inWorkspace(async (workspace, jobId) => workspace?.sync.retry(jobId));
+
+export const useIsSignInExpired = () => useEngineStatus((status) => status.isSignInExpired);
+
+/**
+ * `{isRunning, isOffline, isSignInExpired, error, lastSyncedAt}`, and the counts `waitingJobs`,
+ * `waitingRows`, `waitingFiles` and `failedJobs`.
+ */
+export const useSyncStatus = () => {
+  const { data = NO_BACKLOG } = useWorkspaceQuery([LOCAL, 'backlog'], readBacklog);
+  return { lastSyncedAt: null, ...data, ...useEngineStatus() };
+};

@@ -1,0 +1,33 @@
+// The ways into the app, for a phone from browser.js.
+import { randomUUID } from 'node:crypto';
+import { emailOf, PASSWORD } from './serverClient.js';
+
+const submitCredentials = async (phone, email, button) => {
+  await phone.field('Email').fill(email);
+  await phone.field('Password').fill(PASSWORD);
+  await phone.tap(button);
+};
+
+/** From Sign in as far as the choice of how to work. Gives the new account's `{email, name}`. */
+export const register = async (phone, name = `Sample Worker ${randomUUID().slice(0, 4)}`) => {
+  const email = emailOf(name);
+  await phone.tap('Sign up');
+  await phone.field('Your name').fill(name);
+  await submitCredentials(phone, email, 'Sign up');
+  await phone.button('Working alone').waitFor();
+  return { email, name };
+};
+
+/** From Sign in, through sign-up and Working alone, to Jobs. Gives `{email, name}`. */
+export const signUp = async (phone, name) => {
+  const account = await register(phone, name);
+  await phone.tap('Working alone');
+  await phone.see('No jobs yet');
+  return account;
+};
+
+/** From Sign in to Jobs. */
+export const signIn = async (phone, email) => {
+  await submitCredentials(phone, email, 'Sign in');
+  await phone.button('New job').waitFor();
+};
