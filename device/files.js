@@ -60,9 +60,9 @@ export const listNames = async (folderUri) => {
   return folder.exists ? folder.list().map((entry) => entry.name) : [];
 };
 
-/** Clears what the camera and the image library left in the cache when the app was killed. */
+/** Clears the pictures that a kill, or the last Share, left in the cache. */
 export const clearPictureCache = async () => {
-  for (const name of ['Camera', 'ImageManipulator'])
+  for (const name of ['Camera', 'ImageManipulator', 'Shared'])
     await removePath(Paths.join(Paths.cache, name));
 };
 

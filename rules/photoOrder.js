@@ -32,10 +32,10 @@ export const arrangePhotos = (photos) => {
 
 export const inPhase = (photos, phase) => photos.filter((photo) => photo.phase === phase);
 
-/** The first unmatched before photo after `previousId`, going round to the start; else null. */
-export const nextUnmatched = (arrangedPhotos, previousId) => {
+/** The first before photo after `previousId` that is neither matched nor skipped, going round. */
+export const nextUnmatched = (arrangedPhotos, { previousId, skippedIds = [] } = {}) => {
   const befores = inPhase(arrangedPhotos, 'before');
   const start = befores.findIndex((photo) => photo.id === previousId) + 1;
   const round = [...befores.slice(start), ...befores.slice(0, start)];
-  return round.find((photo) => !photo.partnerId) ?? null;
+  return round.find((photo) => !photo.partnerId && !skippedIds.includes(photo.id)) ?? null;
 };

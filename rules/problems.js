@@ -16,6 +16,7 @@ export const PROBLEM_MESSAGES = {
   badPhone: 'Enter a phone number of 5 to 15 digits, like +44 20 7946 0000.',
   badDate: 'Enter a real date.',
   signatureTooSmall: 'Sign in the box first. A dot is not enough.',
+  padSilent: 'The signature pad did not answer. Clear it and sign again.',
 
   jobNotFound: 'This job no longer exists.',
   photoNotFound: 'This photo no longer exists.',
@@ -32,6 +33,7 @@ export const PROBLEM_MESSAGES = {
   storageFull: 'Not enough storage to save photo',
   noRoom: 'Not enough storage. Free some space, then try again.',
   badShot: 'The camera did not deliver a whole photo. Take it again.',
+  cameraTimeout: 'The camera did not answer. Take the photo again.',
   photoUnreadable: 'The picture could not be processed.',
   photosNotReady: 'Photo {{numbers}} could not be processed. Retry or delete it first.',
 

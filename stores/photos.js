@@ -1,0 +1,22 @@
+import { arrangePhotos } from '../rules/photoOrder';
+import * as edit from '../services/photos/editPhoto';
+import * as processed from '../services/photos/processed';
+import * as shots from '../services/photos/saveShot';
+import { jobKey } from './jobs';
+import { inWorkspace, queryClient } from './queries';
+
+/** Counts the shot at once, so the next one need not wait for the job to be read again. */
+export const saveShot = async (shot) => {
+  const photo = await inWorkspace(shots.saveShot)(shot);
+  queryClient.setQueryData(jobKey(shot.jobId), (view) => {
+    const others = view?.photos.filter(({ id }) => id !== photo.id);
+    return view && { ...view, photos: arrangePhotos([...others, photo]) };
+  });
+  return photo;
+};
+
+export const retryPhotos = inWorkspace(processed.retryPhotos);
+export const setCaption = inWorkspace(edit.setCaption);
+export const setPhase = inWorkspace(edit.setPhase);
+export const setPair = inWorkspace(edit.setPair);
+export const deletePhoto = inWorkspace(edit.deletePhoto);

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { inPhase, nextUnmatched } from '../rules/photoOrder';
+
+const START = { isOn: true, chosenId: null, previousId: null, skippedIds: [] };
+
+/** Which before photo the next after shot pairs with: `target`, or null for none. */
+export const useMatching = (photos, phase) => {
+  const [state, setState] = useState(START);
+  const befores = inPhase(photos, 'before');
+  const isPossible = phase === 'after' && befores.length > 0;
+  const chosen = befores.find((photo) => photo.id === state.chosenId);
+  const target = isPossible && state.isOn ? (chosen ?? nextUnmatched(photos, state)) : null;
+
+  const moveOn = (before, skippedIds = []) =>
+    setState((earlier) => ({
+      ...earlier,
+      chosenId: earlier.chosenId === before.id ? null : earlier.chosenId,
+      previousId: before.id,
+      skippedIds: [...earlier.skippedIds, ...skippedIds],
+    }));
+
+  return {
+    isPossible,
+    target,
+    befores,
+    matchedCount: befores.filter((photo) => photo.partnerId).length,
+    markMatched: (before) => moveOn(before),
+    skip: () => moveOn(target, [target.id]),
+    choose: (before) => setState({ ...state, isOn: true, chosenId: before.id }),
+    turnOff: () => setState({ ...START, isOn: false }),
+    turnOn: () => setState(START),
+  };
+};
