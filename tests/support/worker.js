@@ -55,3 +55,13 @@ export const filesOnPhone = () =>
     .map((entry) => relative(phone.root, join(entry.parentPath, entry.name)))
     .filter((path) => !path.includes('SQLite'))
     .sort();
+
+/** Stops the photo queue at its next decode. Call the result to let it go on. */
+export const holdPhotoQueue = () => {
+  let release;
+  const released = new Promise((resolve) => {
+    release = resolve;
+  });
+  phone.beforeDecode = () => released;
+  return release;
+};

@@ -1,0 +1,59 @@
+// A worker's usual moves, through the browser build's screens.
+import { readFileSync } from 'node:fs';
+
+export const createJob = async (phone, customerName = 'Sample Customer', fields = {}) => {
+  await phone.tap('New job');
+  for (const [name, text] of Object.entries({ 'Customer name': customerName, ...fields })) {
+    await phone.field(name).fill(text);
+  }
+  await phone.tap('Save');
+  await phone.button('Add before').waitFor();
+};
+
+export const takePhotos = async (phone, count) => {
+  for (let shot = 0; shot < count; shot += 1) await phone.tap('Take photo');
+};
+
+/** From Job Detail, through the camera, and back. */
+export const photographJob = async (phone, { before = 1, after = 1 } = {}) => {
+  await phone.tap('Add before');
+  await takePhotos(phone, before);
+  await phone.tap('After');
+  await takePhotos(phone, after);
+  await phone.tap('Done');
+};
+
+/** Draws with a finger through points given as fractions of the target's width and height. */
+export const drag = async (phone, target, points) => {
+  const box = await target.boundingBox();
+  const session = await phone.context.newCDPSession(phone.page);
+  for (const [index, [x, y]] of points.entries()) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: box.x + x * box.width, y: box.y + y * box.height }],
+    });
+    await phone.page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+};
+
+const LOOPS = Array.from({ length: 30 }, (_, step) => [
+  0.18 + step / 48 + Math.cos(step * 0.9) * 0.06,
+  0.45 + Math.sin(step * 0.9) * (0.3 - step / 150),
+]);
+
+export const drawOnPad = (phone, points = LOOPS) =>
+  drag(phone, phone.page.getByLabel('Signature pad'), points);
+
+export const signJob = async (phone) => {
+  await phone.tap('Get signature');
+  await drawOnPad(phone);
+  await phone.tap('Accept');
+};
+
+/** In a browser, Share downloads the file. */
+export const download = async (phone, target = 'Share') => {
+  const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(target)]);
+  return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
+};
