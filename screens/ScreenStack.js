@@ -3,11 +3,18 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { t } from '../data/i18n';
 import { colors } from '../data/theme';
 import { useSession } from '../stores/session';
+import CameraScreen from './CameraScreen';
+import JobDetailScreen from './JobDetailScreen';
 import JobFormScreen from './JobFormScreen';
 import MagicLinkScreen from './MagicLinkScreen';
 import MainTabs from './MainTabs';
+import PdfScreen from './PdfScreen';
+import PhotoViewerScreen from './PhotoViewerScreen';
+import RefusalScreen from './RefusalScreen';
 import RegisterScreen from './RegisterScreen';
+import ReportScreen from './ReportScreen';
 import SignInScreen from './SignInScreen';
+import SignatureScreen from './SignatureScreen';
 import WorkModeScreen from './WorkModeScreen';
 
 const Stack = createStackNavigator();
@@ -21,6 +28,9 @@ const THEME = {
     border: colors.border,
   },
 };
+
+// A stroke, a swipe or a wet palm near the edge must not go back.
+const NO_SWIPE_BACK = { gestureEnabled: false };
 
 const ScreenStack = () => {
   const { visit, firstScreen } = useSession();
@@ -40,6 +50,13 @@ const ScreenStack = () => {
         <Stack.Screen name="WorkMode" component={WorkModeScreen} />
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="JobForm" component={JobFormScreen} />
+        <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+        <Stack.Screen name="Camera" component={CameraScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Signature" component={SignatureScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Refusal" component={RefusalScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Pdf" component={PdfScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, phaseTones, radius, space, type } from '../../data/theme';
+import PhotoThumbnail from '../photo/PhotoThumbnail';
+import Touchable from '../Touchable';
+
+const ShutterBar = ({ phase, canShoot, onShoot, lastPhoto, onLastPhoto, onDone }) => {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        {lastPhoto && (
+          <Touchable label={t('camera.lastPhoto')} onPress={onLastPhoto} style={styles.last}>
+            <PhotoThumbnail photo={lastPhoto} />
+          </Touchable>
+        )}
+      </View>
+      <Touchable
+        label={t('camera.takePhoto')}
+        disabled={!canShoot}
+        onPress={onShoot}
+        style={[styles.ring, !canShoot && styles.waiting]}
+      >
+        <View style={[styles.shutter, { backgroundColor: phaseTones[phase].strong }]}>
+          <Text allowFontScaling={false} style={styles.phase}>
+            {t(`common.phase.${phase}`).toUpperCase()}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={[styles.side, styles.end]}>
+        <Touchable onPress={onDone} style={styles.done}>
+          <Text maxFontSizeMultiplier={1.3} style={styles.doneText}>
+            {t('common.done')}
+          </Text>
+        </Touchable>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.card,
+    paddingVertical: space.small,
+  },
+  side: { flex: 1 },
+  end: { alignItems: 'flex-end' },
+  last: { width: 64 },
+  ring: {
+    width: 96,
+    height: 96,
+    padding: space.tight,
+    borderWidth: 4,
+    borderColor: colors.onCamera,
+    borderRadius: radius.round,
+  },
+  waiting: { opacity: 0.5 },
+  shutter: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  phase: { ...type.label, fontWeight: '800', color: colors.ink },
+  done: {
+    height: 56,
+    justifyContent: 'center',
+    paddingHorizontal: space.gutter,
+    borderRadius: radius.control,
+    backgroundColor: colors.primary,
+  },
+  doneText: { ...type.strong, color: colors.onPrimary },
+});
+
+export default ShutterBar;

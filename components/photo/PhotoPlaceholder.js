@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, tones } from '../../data/theme';
+import Icon from '../Icon';
+
+const MARKS = {
+  captured: <ActivityIndicator aria-hidden color={colors.primary} />,
+  failed: <Icon name="warning" size={28} color={tones.danger.strong} />,
+  remote: <Icon name="cloud-download-outline" size={28} />,
+};
+
+/** Stands where a photo will be once it is processed or fetched. */
+const PhotoPlaceholder = ({ photo }) => {
+  const { t } = useTranslation();
+  const state = photo.failure ? 'failed' : photo.fileState;
+  return (
+    <View role="img" aria-label={t(`photo.state.${state}`)} style={styles.placeholder}>
+      {MARKS[state]}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});
+
+export default PhotoPlaceholder;

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, radius, space, type } from '../../data/theme';
+import IconButton from '../IconButton';
+import ZoomablePhoto from './ZoomablePhoto';
+
+/** One photo, or a before and its after, on black. `onStep` takes 1 or -1. */
+const PhotoStage = ({ photos, hasPrevious, hasNext, onStep }) => {
+  const { t } = useTranslation();
+  const isPair = photos.length > 1;
+  const areLandscape = photos.every((photo) => photo.width > photo.height);
+  const arrow = (step, icon, label, side) => (
+    <IconButton
+      icon={icon}
+      label={label}
+      color={colors.onCamera}
+      onPress={() => onStep(step)}
+      style={[styles.arrow, side]}
+    />
+  );
+  return (
+    <View style={[styles.stage, !areLandscape && styles.across]}>
+      {photos.map((photo) => (
+        <View key={photo.id} style={styles.half}>
+          {isPair && (
+            <Text
+              style={styles.phase}
+            >{`${t(`common.phase.${photo.phase}`)} · ${photo.number}`}</Text>
+          )}
+          <ZoomablePhoto photo={photo} onSwipe={onStep} />
+        </View>
+      ))}
+      {hasPrevious && arrow(-1, 'chevron-back', t('photo.previous'), { left: space.small })}
+      {hasNext && arrow(1, 'chevron-forward', t('photo.next'), { right: space.small })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, gap: 2, backgroundColor: colors.camera },
+  across: { flexDirection: 'row' },
+  half: { flex: 1 },
+  phase: { ...type.label, padding: space.tight, textAlign: 'center', color: colors.onCamera },
+  arrow: {
+    position: 'absolute',
+    bottom: space.small,
+    borderRadius: radius.round,
+    backgroundColor: colors.cameraLabel,
+  },
+});
+
+export default PhotoStage;

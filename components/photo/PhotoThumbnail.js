@@ -1,0 +1,46 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, phaseTones, radius, space, type } from '../../data/theme';
+import StoredImage from '../StoredImage';
+import PhotoPlaceholder from './PhotoPlaceholder';
+
+/** A square of the small copy, with the photo's number. */
+const PhotoThumbnail = ({ photo, children }) => {
+  const tone = phaseTones[photo.phase];
+  return (
+    <View style={styles.square}>
+      {photo.uris ? (
+        <StoredImage uri={photo.uris.small} style={StyleSheet.absoluteFill} />
+      ) : (
+        <PhotoPlaceholder photo={photo} />
+      )}
+      <Text
+        maxFontSizeMultiplier={1.3}
+        style={[styles.number, { color: tone.text, backgroundColor: tone.tint }]}
+      >
+        {photo.number}
+      </Text>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  square: {
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.border,
+  },
+  number: {
+    ...type.small,
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    paddingHorizontal: space.small,
+    paddingVertical: 2,
+    borderBottomRightRadius: radius.thumbnail,
+    fontWeight: '700',
+  },
+});
+
+export default PhotoThumbnail;

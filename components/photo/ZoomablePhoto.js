@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import StoredImage from '../StoredImage';
+import { createZoom } from './createZoom';
+import PhotoPlaceholder from './PhotoPlaceholder';
+
+/** Pinch or double-tap to zoom. Unzoomed, a swipe calls `onSwipe` with 1 for the next or -1. */
+const ZoomablePhoto = ({ photo, onSwipe }) => {
+  const { t } = useTranslation();
+  const [zoom] = useState(createZoom);
+  useEffect(() => zoom.setOnSwipe(onSwipe), [zoom, onSwipe]);
+  return (
+    <GestureDetector gesture={zoom.gesture}>
+      <View collapsable={false} onLayout={zoom.measure} style={styles.window}>
+        <Animated.View style={[styles.picture, { transform: zoom.transform }]}>
+          {photo.uris ? (
+            <StoredImage
+              uri={photo.uris.original}
+              label={t('photo.name', { number: photo.number })}
+              fit="contain"
+              allowDownscaling={false}
+              style={styles.picture}
+            />
+          ) : (
+            <PhotoPlaceholder photo={photo} />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  window: { flex: 1, overflow: 'hidden' },
+  picture: { flex: 1, pointerEvents: 'none' },
+});
+
+export default ZoomablePhoto;

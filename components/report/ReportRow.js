@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, space, tones, type } from '../../data/theme';
+import { formatMoment } from '../../utils/time';
+import Card from '../Card';
+import IconButton from '../IconButton';
+import Pill from '../Pill';
+import Touchable from '../Touchable';
+import { describeReport } from './reportWords';
+
+const ReportRow = ({ report, onOpen, onShare }) => {
+  const { t } = useTranslation();
+  const { version } = report;
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={onOpen} style={styles.words}>
+        <View style={styles.heading}>
+          <Text style={type.strong}>{t('reports.version', { version })}</Text>
+          {report.draft && <Pill tone={tones.waiting} text={t('reports.draft')} />}
+          {report.outOfDate && <Pill text={t('reports.outOfDate')} />}
+        </View>
+        <Text style={type.hint}>{formatMoment(report.generatedAt)}</Text>
+        <Text style={type.hint}>{describeReport(report)}</Text>
+      </Touchable>
+      <IconButton
+        icon="share-outline"
+        color={colors.primary}
+        label={t('reports.shareVersion', { version })}
+        onPress={onShare}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.small },
+});
+
+export default ReportRow;

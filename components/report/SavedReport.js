@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+import { space, tones, type } from '../../data/theme';
+import Button from '../Button';
+import Card from '../Card';
+import Icon from '../Icon';
+import Notice from '../Notice';
+import { describeReport } from './reportWords';
+
+const SavedReport = ({ report, onOpen, onShare }) => {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View role="status" aria-live="polite" style={styles.heading}>
+        <Icon name="checkmark-circle" size={44} color={tones.done.strong} />
+        <View style={styles.words}>
+          <Text style={type.title}>{t('reports.saved', { version: report.version })}</Text>
+          <Text style={type.hint}>{describeReport(report)}</Text>
+        </View>
+      </View>
+      <Notice
+        tone={tones.waiting}
+        icon="information-circle"
+        text={report.draft && t('jobDetail.draftHint')}
+      />
+      <Button icon="document-text-outline" title={t('reports.open')} onPress={onOpen} />
+      <Button kind="soft" icon="share-outline" title={t('common.share')} onPress={onShare} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: space.gap },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  words: { flex: 1 },
+});
+
+export default SavedReport;

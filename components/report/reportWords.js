@@ -1,0 +1,16 @@
+import { t } from '../../data/i18n';
+
+// Decimal megabytes, as upload limits are stated.
+const formatSize = (bytes) =>
+  bytes < 999_500
+    ? t('reports.kilobytes', { size: Math.round(bytes / 1e3) })
+    : t('reports.megabytes', { size: (bytes / 1e6).toFixed(1) });
+
+export const describeReport = ({ format, pageCount, byteSize }) =>
+  [
+    t(`reports.format.${format}`),
+    pageCount && t('reports.pages', { count: pageCount }),
+    byteSize && formatSize(byteSize),
+  ]
+    .filter(Boolean)
+    .join(' · ');

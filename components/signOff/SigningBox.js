@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dimensions, StyleSheet, Text, View } from 'react-native';
+import { colors, radius, space, type } from '../../data/theme';
+import SignaturePad from './SignaturePad';
+
+const SHARE_OF_SCREEN = 0.27;
+
+/** The pad in its frame. It keeps the height that it starts with, since a resize would cut the ink. */
+const SigningBox = ({ ref, hasInk, onInk }) => {
+  const { t } = useTranslation();
+  const [height] = useState(() => Math.round(Dimensions.get('window').height * SHARE_OF_SCREEN));
+  return (
+    <View role="img" aria-label={t('signOff.pad')} style={[styles.box, { height }]}>
+      <SignaturePad ref={ref} onInk={onInk} />
+      <View style={styles.line}>
+        <Text style={[type.hint, hasInk && styles.unseen]}>{t('signOff.padHint')}</Text>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: {
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderColor: colors.primary,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  line: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    bottom: space.small,
+    alignItems: 'center',
+    paddingTop: space.tight,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    pointerEvents: 'none',
+  },
+  unseen: { opacity: 0 },
+});
+
+export default SigningBox;

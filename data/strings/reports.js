@@ -1,0 +1,28 @@
+export default {
+  title: 'Report',
+  building: 'Making the report',
+  stage: {
+    fetching: 'Fetching photos from the server',
+    waiting: 'Finishing the last photos',
+    layout: 'Laying out the pages',
+    photos: 'Placing the photos',
+    saving: 'Saving',
+  },
+  saved: 'Version {{version}} saved',
+  open: 'Open PDF',
+  newVersion: 'New version',
+  format: { full: 'Full', compact: 'Compact' },
+  formatHint: {
+    full: 'Large, sharp photos, for customers, landlords and insurers.',
+    compact: 'Smaller photos on fewer pages, for the size limits of a card dispute.',
+  },
+  versions: 'Versions',
+  version: 'Version {{version}}',
+  shareVersion: 'Share version {{version}}',
+  draft: 'Draft',
+  outOfDate: 'Out of date',
+  pages_one: '1 page',
+  pages_other: '{{count}} pages',
+  kilobytes: '{{size}} kB',
+  megabytes: '{{size}} MB',
+};

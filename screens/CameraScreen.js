@@ -1,0 +1,144 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import CameraDenied from '../components/camera/CameraDenied';
+import CameraFrame from '../components/camera/CameraFrame';
+import CameraTopBar from '../components/camera/CameraTopBar';
+import CaptionStrip from '../components/camera/CaptionStrip';
+import MatchingStrip from '../components/camera/MatchingStrip';
+import ShutterBar from '../components/camera/ShutterBar';
+import Chip from '../components/Chip';
+import { useDialog } from '../components/dialog/DialogProvider';
+import { describeFailedPhotos, photoName, photoOptions } from '../components/photo/photoWords';
+import { describeError } from '../data/i18n';
+import { colors } from '../data/theme';
+import Viewfinder from '../device/Viewfinder';
+import { LIMITS } from '../rules/limits';
+import { useCameraAccess } from '../stores/useCameraAccess';
+import { useMatching } from '../stores/useMatching';
+import { useShutter } from '../stores/useShutter';
+import { withJob } from './withJob';
+
+const COUNTDOWN_FROM = 10;
+
+const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
+  const { t } = useTranslation();
+  const dialog = useDialog();
+  const isFocused = useIsFocused();
+  const access = useCameraAccess();
+  const viewfinder = useRef(null);
+  const shutter = useShutter(viewfinder);
+  const [camera, setCamera] = useState({ isReady: false });
+  const [phase, setPhase] = useState(route.params.phase);
+  const [caption, setCaption] = useState(null);
+  const [isTorchOn, setTorchOn] = useState(false);
+  const matching = useMatching(photos, phase);
+  const { target, befores, matchedCount } = matching;
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  usePreventRemove(true, ({ data }) => shutter.afterShot(() => navigation.dispatch(data.action)));
+
+  if (access.isGranted === false) {
+    return <CameraDenied onAskAgain={access.ask} onBack={navigation.goBack} />;
+  }
+
+  const shoot = async () => {
+    const pairing = target ? { pairedWith: target.id, caption: target.caption } : { caption };
+    const photo = await shutter.press({ jobId: job.id, phase, ...pairing });
+    if (photo && target) matching.markMatched(target);
+  };
+
+  const changePhase = (next) => {
+    // The last room of the before photos is seldom the first of the after photos.
+    if (next !== phase) setCaption(null);
+    setPhase(next);
+  };
+
+  const chooseTarget = async () => {
+    const options = photoOptions(befores, photos);
+    const choice = await dialog.choose({ title: t('camera.matching.chooseTitle'), options });
+    if (choice) matching.choose(choice.photo);
+  };
+
+  const lastPhoto = photos.reduce((a, b) => (a.position > b.position ? a : b), photos[0]);
+  const showLastPhoto = () =>
+    shutter.afterShot(() => {
+      setCamera({ isReady: false });
+      navigation.navigate('PhotoViewer', { jobId: job.id, photoId: lastPhoto.id });
+    });
+
+  const photosLeft = Math.max(0, LIMITS.photosPerJob - photos.length);
+  const warning =
+    (shutter.error && describeError(shutter.error)) ??
+    (camera.error && t('camera.failed', { cause: camera.error.message })) ??
+    describeFailedPhotos(photos);
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <CameraTopBar
+        phase={phase}
+        onPhase={changePhase}
+        isTorchOn={isTorchOn}
+        onTorch={setTorchOn}
+        counts={{ before: befores.length, after: photos.length - befores.length }}
+      />
+      <CameraFrame
+        phase={phase}
+        ghost={target}
+        topLines={[
+          matching.isPossible &&
+            t('camera.matching.progress', { matched: matchedCount, total: befores.length }),
+          photosLeft <= COUNTDOWN_FROM && t('camera.photosLeft', { count: photosLeft }),
+        ]}
+        bottomLines={[target ? t('camera.matching.target', { name: photoName(target) }) : caption]}
+        warning={warning}
+        onRefocus={(point) => viewfinder.current?.refocus(point)}
+      >
+        {access.isGranted && isFocused && (
+          <Viewfinder
+            ref={viewfinder}
+            // A torch asked for before the camera is ready is sent again once it is.
+            isTorchOn={isTorchOn && camera.isReady}
+            onReady={() => setCamera({ isReady: true })}
+            onError={(error) => setCamera({ isReady: false, error })}
+          />
+        )}
+      </CameraFrame>
+      {target ? (
+        <MatchingStrip
+          onSkip={matching.skip}
+          onChoose={chooseTarget}
+          onTurnOff={matching.turnOff}
+        />
+      ) : (
+        <CaptionStrip {...{ photos, caption }} serviceType={job.serviceType} onCaption={setCaption}>
+          {matching.isPossible && (
+            <Chip
+              isDark
+              icon="layers-outline"
+              text={t('camera.matching.turnOn')}
+              onPress={matchedCount < befores.length ? matching.turnOn : chooseTarget}
+            />
+          )}
+        </CaptionStrip>
+      )}
+      <ShutterBar
+        phase={phase}
+        canShoot={camera.isReady && !shutter.isBusy}
+        onShoot={shoot}
+        lastPhoto={lastPhoto}
+        onLastPhoto={showLastPhoto}
+        onDone={navigation.goBack}
+      />
+    </SafeAreaView>
+  );
+};
+
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.camera } });
+
+export default withJob(CameraScreen);

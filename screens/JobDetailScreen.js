@@ -1,0 +1,120 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Button from '../components/Button';
+import ButtonRow from '../components/ButtonRow';
+import { useDialog } from '../components/dialog/DialogProvider';
+import JobSummary from '../components/job/JobSummary';
+import NextStepBar from '../components/job/NextStepBar';
+import NoteList from '../components/job/NoteList';
+import PhotoGrids from '../components/job/PhotoGrids';
+import Notice from '../components/Notice';
+import { describeFailedPhotos } from '../components/photo/photoWords';
+import Screen from '../components/Screen';
+import Section from '../components/Section';
+import OutcomeSection from '../components/signOff/OutcomeSection';
+import { space } from '../data/theme';
+import { nextStep } from '../rules/completion';
+import { retryPhotos } from '../stores/photos';
+import { useJobActions } from './useJobActions';
+import { withJob } from './withJob';
+
+const JobDetailScreen = ({ navigation, view }) => {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const dialog = useDialog();
+  const actions = useJobActions(navigation, view);
+  const { job, photos, notes, isOwn } = view;
+  const jobId = job.id;
+  const step = isOwn ? nextStep(view) : null;
+
+  const openPhoto = useCallback(
+    (photo) => navigation.navigate('PhotoViewer', { jobId, photoId: photo.id }),
+    [navigation, jobId],
+  );
+
+  const showAllActions = async () => {
+    const options = Object.values(actions).filter(Boolean);
+    (await dialog.choose({ title: job.reference, options }))?.onPress();
+  };
+
+  // The next step has the main button, so it does not appear in its section as well.
+  const button = (name, kind = 'outline') =>
+    name !== step && actions[name] && <Button kind={kind} {...actions[name]} />;
+
+  const header = (
+    <View style={styles.header}>
+      <JobSummary job={job} isOwn={isOwn} />
+      <Notice
+        text={describeFailedPhotos(photos)}
+        action={{
+          title: t('common.retry'),
+          onPress: () => dialog.attempt(() => retryPhotos(jobId)),
+        }}
+      />
+    </View>
+  );
+
+  const footer = (
+    <View style={[styles.sections, !step && { paddingBottom: bottom }]}>
+      <OutcomeSection view={view} onEditAcknowledgement={actions.acknowledgement?.onPress}>
+        <ButtonRow>
+          {button('outcome')}
+          {button('refusal')}
+        </ButtonRow>
+      </OutcomeSection>
+      <NoteList notes={notes} add={actions.note} />
+      {(actions.reports || actions.complete) && (
+        <Section
+          title={t('jobDetail.reportSection')}
+          hint={actions.complete && t('jobDetail.draftHint')}
+        >
+          <ButtonRow>
+            {button('complete')}
+            {button('report')}
+            {button('reports')}
+          </ButtonRow>
+        </Section>
+      )}
+      {button('remove', 'danger')}
+    </View>
+  );
+
+  return (
+    <Screen
+      title={job.reference}
+      onBack={navigation.goBack}
+      action={
+        isOwn && {
+          icon: 'create-outline',
+          label: t('jobs.editJob'),
+          onPress: () => navigation.navigate('JobForm', { jobId }),
+        }
+      }
+      footer={
+        step && (
+          <NextStepBar
+            key={step}
+            action={{ ...actions[step], title: t(`jobDetail.step.${step}`, actions[step].title) }}
+            warning={step === 'complete' && t('jobDetail.completeHint')}
+            onMore={showAllActions}
+          />
+        )
+      }
+    >
+      <PhotoGrids
+        {...{ photos, header, footer }}
+        onAdd={actions.before && ((phase) => actions[phase].onPress())}
+        onOpen={openPhoto}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: space.gap },
+  sections: { gap: space.section, paddingTop: space.section },
+});
+
+export default withJob(JobDetailScreen);

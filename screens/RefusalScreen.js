@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import Button from '../components/Button';
+import ChipGroup from '../components/ChipGroup';
+import Field from '../components/Field';
+import { useScreenForm } from '../components/hooks/useScreenForm';
+import Notice from '../components/Notice';
+import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
+import { type } from '../data/theme';
+import { LIMITS } from '../rules/limits';
+import { recordRefusal } from '../stores/jobs';
+import { withJob } from './withJob';
+
+const RefusalScreen = ({ navigation, route, view: { job } }) => {
+  const { t } = useTranslation();
+  const { replace, signerName = job.customerName } = route.params;
+  const form = useScreenForm(
+    { refusalReason: '', signerName },
+    {
+      save: (values) => recordRefusal(job.id, values, { replace }),
+      onSaved: () => navigation.popTo('JobDetail', { jobId: job.id }),
+    },
+  );
+
+  const reasons = t('signOff.reasons', { returnObjects: true });
+  const typed = form.values.refusalReason;
+  const chosen = reasons.find((reason) => typed.startsWith(reason));
+  // A usual reason leads the text; whatever the worker typed stays after it.
+  const choose = (reason) =>
+    form.setValue(
+      'refusalReason',
+      chosen ? reason + typed.slice(chosen.length) : [reason, typed].filter(Boolean).join('. '),
+    );
+
+  return (
+    <Screen
+      title={t('signOff.refusalTitle')}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <Notice text={form.failure} />
+          <Button title={t('common.save')} busy={form.isBusy} onPress={form.submit} />
+        </>
+      }
+    >
+      <ScrollBody>
+        <Text style={type.hint}>{t('signOff.refusalHint')}</Text>
+        <ChipGroup
+          label={t('signOff.usualReasons')}
+          options={reasons.map((text) => ({ value: text, text }))}
+          value={chosen}
+          onChange={choose}
+        />
+        <Field
+          label={t('signOff.reason')}
+          limit={LIMITS.refusalReason}
+          multiline
+          {...form.field('refusalReason')}
+        />
+        <Field
+          label={t('signOff.refuserName')}
+          limit={LIMITS.personName}
+          autoCapitalize="words"
+          {...form.field('signerName')}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export default withJob(RefusalScreen);

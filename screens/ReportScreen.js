@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import Button from '../components/Button';
+import { useDialog } from '../components/dialog/DialogProvider';
+import LoadState from '../components/LoadState';
+import Notice from '../components/Notice';
+import BuildProgress from '../components/report/BuildProgress';
+import ReportRow from '../components/report/ReportRow';
+import SavedReport from '../components/report/SavedReport';
+import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
+import Section from '../components/Section';
+import Segmented from '../components/Segmented';
+import { describeError } from '../data/i18n';
+import { type } from '../data/theme';
+import { openPdf, shareFile } from '../device/viewer';
+import { useReportBuild, useReports } from '../stores/reports';
+import { withJob } from './withJob';
+
+const FORMATS = ['full', 'compact'];
+
+const ReportScreen = ({ navigation, route, view: { job, isOwn } }) => {
+  const { t } = useTranslation();
+  const dialog = useDialog();
+  const reports = useReports(job.id);
+  const build = useReportBuild(job.id);
+  const [format, setFormat] = useState(FORMATS[0]);
+
+  const buildIfAsked = useEffectEvent(() => route.params.buildsAtOnce && build.start(format));
+  useEffect(() => {
+    buildIfAsked();
+  }, []);
+
+  const handlers = (report) => ({
+    report,
+    onOpen: () =>
+      dialog.attempt(() => openPdf(report.uri, () => navigation.navigate('Pdf', { report }))),
+    onShare: () => dialog.attempt(() => shareFile(report.uri)),
+  });
+
+  const saved = reports.data?.find(({ id }) => id === build.report?.id);
+
+  return (
+    <Screen title={t('reports.title')} onBack={navigation.goBack}>
+      <ScrollBody>
+        {build.progress && <BuildProgress progress={build.progress} onCancel={build.cancel} />}
+        {saved && <SavedReport {...handlers(saved)} />}
+        <Notice text={build.error && describeError(build.error)} />
+        {isOwn && !build.progress && (
+          <Section title={t('reports.newVersion')}>
+            <Segmented
+              options={FORMATS.map((value) => ({ value, text: t(`reports.format.${value}`) }))}
+              value={format}
+              onChange={setFormat}
+            />
+            <Text style={type.hint}>{t(`reports.formatHint.${format}`)}</Text>
+            <Button
+              kind={saved ? 'outline' : 'main'}
+              title={t('jobDetail.generateReport')}
+              onPress={() => build.start(format)}
+            />
+          </Section>
+        )}
+        {!reports.data && <LoadState query={reports} />}
+        {reports.data?.length > 0 && (
+          <Section title={t('reports.versions')}>
+            {reports.data.map((report) => (
+              <ReportRow key={report.id} {...handlers(report)} />
+            ))}
+          </Section>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export default withJob(ReportScreen);

@@ -1,0 +1,118 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+import Button from '../components/Button';
+import ButtonRow from '../components/ButtonRow';
+import Field from '../components/Field';
+import { useScreenForm } from '../components/hooks/useScreenForm';
+import Notice from '../components/Notice';
+import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
+import AcknowledgedPhotos from '../components/signOff/AcknowledgedPhotos';
+import SigningBox from '../components/signOff/SigningBox';
+import { colors, radius, space, type } from '../data/theme';
+import { jobDay } from '../rules/completion';
+import { LIMITS } from '../rules/limits';
+import { takeSnapshot } from '../rules/signOff';
+import { recordSignature } from '../stores/jobs';
+import { formatDay } from '../utils/time';
+import { withJob } from './withJob';
+
+const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } }) => {
+  const { t } = useTranslation();
+  const pad = useRef(null);
+  const [hasInk, setHasInk] = useState(false);
+  const { replace } = route.params;
+
+  const form = useScreenForm(
+    { signerName: job.customerName },
+    {
+      save: async (values) => {
+        const shown = takeSnapshot(job, photos);
+        await recordSignature(
+          job.id,
+          { ...values, ...(await pad.current.read()) },
+          { replace, shown },
+        );
+      },
+      onSaved: () => navigation.goBack(),
+      hasOtherInput: hasInk,
+    },
+  );
+
+  const clear = () => {
+    pad.current.clear();
+    setHasInk(false);
+  };
+
+  const refuse = () => {
+    const { signerName } = form.values;
+    clear();
+    form.setValue('signerName', job.customerName);
+    navigation.navigate('Refusal', { ...route.params, signerName });
+  };
+
+  const openPhoto = (photo) =>
+    navigation.navigate('PhotoViewer', { jobId: job.id, photoId: photo.id, isForCustomer: true });
+
+  const details = [
+    [job.reference, t(`common.service.${job.serviceType}`), formatDay(jobDay(job))],
+    [job.siteAddress?.replaceAll('\n', ', '), job.itemDescription],
+    [job.customerPhone, job.customerEmail],
+  ].map((parts) => parts.filter(Boolean).join(' · '));
+
+  // The pad is outside the scrolling part, so an upright stroke cannot scroll the page.
+  const footer = (
+    <>
+      <Notice text={form.failure} />
+      <SigningBox ref={pad} hasInk={hasInk} onInk={() => setHasInk(true)} />
+      <ButtonRow>
+        <Button kind="danger" title={t('signOff.refuse')} onPress={refuse} />
+        <Button kind="soft" title={t('signOff.clear')} onPress={clear} />
+        <Button
+          title={t('signOff.accept')}
+          busy={form.isBusy}
+          onPress={form.submit}
+          style={styles.accept}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen
+      title={letterhead.businessName ?? t('signOff.title')}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
+      <ScrollBody persistentScrollbar style={styles.body}>
+        <View>
+          <Text style={type.title}>{job.customerName}</Text>
+          <Text style={type.hint}>{details.filter(Boolean).join('\n')}</Text>
+        </View>
+        <Text style={styles.acknowledgement}>{job.ackText}</Text>
+        <AcknowledgedPhotos photos={photos} onOpen={openPhoto} />
+        <Field
+          label={t('signOff.signerName')}
+          limit={LIMITS.personName}
+          autoCapitalize="words"
+          autoCorrect={false}
+          {...form.field('signerName')}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  body: { gap: space.gap, paddingTop: space.gap, paddingBottom: space.gap },
+  acknowledgement: {
+    ...type.body,
+    padding: space.gap,
+    borderRadius: radius.control,
+    backgroundColor: colors.primaryTint,
+  },
+  accept: { minWidth: 112 },
+});
+
+export default withJob(SignatureScreen);

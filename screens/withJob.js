@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import LoadState from '../components/LoadState';
+import Screen from '../components/Screen';
+import { useJob } from '../stores/jobs';
+
+/** Gives a screen the `view` of its route's job, and stands in for it until that is loaded. */
+export const withJob = (JobScreen) => {
+  const ScreenWithJob = (props) => {
+    const { t } = useTranslation();
+    const query = useJob(props.route.params.jobId);
+    if (query.data && query.error?.code !== 'jobNotFound') {
+      return <JobScreen {...props} view={query.data} />;
+    }
+    return (
+      <Screen title={t('jobDetail.title')} onBack={props.navigation.goBack}>
+        <LoadState query={query} />
+      </Screen>
+    );
+  };
+  return ScreenWithJob;
+};

@@ -1,0 +1,33 @@
+import { useEffect, useRef, useState } from 'react';
+import { generateReport } from '../services/report/generateReport';
+import { listReports } from '../services/report/listReports';
+import { inWorkspace, LOCAL, useWorkspaceQuery } from './queries';
+
+export const useReports = (jobId) =>
+  useWorkspaceQuery([LOCAL, 'reports', jobId], (workspace) => listReports(workspace, jobId));
+
+/** One build at a time, with its `progress`, then its `report` or `error`. Leaving cancels it. */
+export const useReportBuild = (jobId) => {
+  const running = useRef(null);
+  const [state, setState] = useState({});
+  const cancel = () => running.current?.abort();
+  useEffect(() => cancel, []);
+
+  const start = async (format) => {
+    if (running.current) return;
+    running.current = new AbortController();
+    const { signal } = running.current;
+    const onProgress = (progress) => signal.aborted || setState({ progress });
+    onProgress({ stage: 'waiting', fraction: 0 });
+    try {
+      setState({
+        report: await inWorkspace(generateReport)(jobId, { format, onProgress, signal }),
+      });
+    } catch (error) {
+      setState({ error });
+    }
+    running.current = null;
+  };
+
+  return { ...state, start, cancel };
+};
