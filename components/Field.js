@@ -8,8 +8,20 @@ import IconButton from './IconButton';
 
 const COUNTER_FROM = 0.8;
 
+const heightOf = (lines) => 2 * inputText.padding + 21 * lines;
+
 /** A text input. Near its `limit` it shows a counter; it never cuts what is typed or pasted. */
-const Field = ({ label, value, onChange, error, hint, limit, isPassword, ...inputProps }) => {
+const Field = ({
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+  limit,
+  lines = 2,
+  isPassword,
+  ...inputProps
+}) => {
   const { t } = useTranslation();
   const [isFocused, setFocused] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
@@ -26,7 +38,10 @@ const Field = ({ label, value, onChange, error, hint, limit, isPassword, ...inpu
         onBlur={() => setFocused(false)}
         secureTextEntry={isPassword && !isRevealed}
         placeholderTextColor={colors.textSecondary}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          inputProps.multiline && [styles.multiline, { minHeight: heightOf(lines) }],
+        ]}
         {...inputProps}
       />
       {isPassword && (
@@ -44,7 +59,7 @@ const Field = ({ label, value, onChange, error, hint, limit, isPassword, ...inpu
 const styles = StyleSheet.create({
   // The frame shows the focus, so the browser's own ring is off.
   input: { ...inputText, outlineWidth: 0, outlineStyle: 'solid' },
-  multiline: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
+  multiline: { maxHeight: heightOf(7), textAlignVertical: 'top' },
 });
 
 export default Field;

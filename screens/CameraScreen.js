@@ -59,7 +59,7 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
   };
 
   const chooseTarget = async () => {
-    const options = photoOptions(befores, photos);
+    const options = photoOptions(matching.choices, photos);
     const choice = await dialog.choose({ title: t('camera.matching.chooseTitle'), options });
     if (choice) matching.choose(choice.photo);
   };

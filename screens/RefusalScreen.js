@@ -56,6 +56,7 @@ const RefusalScreen = ({ navigation, route, view: { job } }) => {
           label={t('signOff.reason')}
           limit={LIMITS.refusalReason}
           multiline
+          lines={4}
           {...form.field('refusalReason')}
         />
         <Field

@@ -40,6 +40,11 @@ const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } 
     },
   );
 
+  const startStroke = () => {
+    setHasInk(true);
+    form.clearFailure();
+  };
+
   const clear = () => {
     pad.current.clear();
     setHasInk(false);
@@ -65,7 +70,7 @@ const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } 
   const footer = (
     <>
       <Notice text={form.failure} />
-      <SigningBox ref={pad} hasInk={hasInk} onInk={() => setHasInk(true)} />
+      <SigningBox ref={pad} hasInk={hasInk} onInk={startStroke} />
       <ButtonRow>
         <Button kind="danger" title={t('signOff.refuse')} onPress={refuse} />
         <Button kind="soft" title={t('signOff.clear')} onPress={clear} />

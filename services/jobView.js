@@ -2,7 +2,7 @@ import { arrangePhotos } from '../rules/photoOrder';
 import { Problem } from '../rules/problems';
 import { arrangeOutcomes } from '../rules/signOff';
 import { readLetterhead } from './business';
-import { fileUri, jobFolder, photoPath, signaturePath } from './files/paths';
+import { cameraFilePath, fileUri, jobFolder, photoPath, signaturePath } from './files/paths';
 import { SYNC_STATE_COLUMNS, UPLOAD_STATE_COLUMN } from './outbox';
 
 const withFiles = (workspace, jobId) => {
@@ -14,6 +14,8 @@ const withFiles = (workspace, jobId) => {
     return {
       ...photo,
       failure: workspace.photoQueue.failureOf(photo),
+      // The shot as the camera gave it, to show until its copies are made.
+      cameraUri: photo.fileState === 'captured' ? fileUri(workspace, cameraFilePath(photo)) : null,
       uris:
         photo.fileState === 'ready'
           ? { original: uriOf('original'), print: uriOf('print'), small: uriOf('small') }

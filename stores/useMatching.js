@@ -9,7 +9,9 @@ export const useMatching = (photos, phase) => {
   const befores = inPhase(photos, 'before');
   const isPossible = phase === 'after' && befores.length > 0;
   const chosen = befores.find((photo) => photo.id === state.chosenId);
-  const target = isPossible && state.isOn ? (chosen ?? nextUnmatched(photos, state)) : null;
+  // A photo that is not on this phone cannot be shown, so it is not offered.
+  const atHand = photos.filter((photo) => photo.fileState !== 'remote');
+  const target = isPossible && state.isOn ? (chosen ?? nextUnmatched(atHand, state)) : null;
 
   const moveOn = (before, skippedIds = []) =>
     setState((earlier) => ({
@@ -23,6 +25,7 @@ export const useMatching = (photos, phase) => {
     isPossible,
     target,
     befores,
+    choices: inPhase(atHand, 'before'),
     matchedCount: befores.filter((photo) => photo.partnerId).length,
     markMatched: (before) => moveOn(before),
     skip: () => moveOn(target, [target.id]),

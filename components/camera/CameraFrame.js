@@ -58,7 +58,7 @@ const CameraFrame = ({ phase, ghost, topLines, bottomLines, warning, onRefocus, 
         {ghost && (
           <StoredImage
             testID="ghost"
-            uri={ghost.uris?.print}
+            uri={ghost.uris?.print ?? ghost.cameraUri}
             fit="contain"
             style={[styles.ghost, ghostStyle(ghost, size)]}
           />

@@ -38,6 +38,7 @@ const PromptDialog = ({ title, message, name, value = '', yes, save, close, ...f
       {message ? <Text style={type.hint}>{message}</Text> : null}
       <Field
         autoFocus
+        lines={4}
         onSubmitEditing={fieldProps.multiline ? undefined : form.submit}
         {...fieldProps}
         {...form.field(name)}

@@ -19,5 +19,7 @@ export const useAction = (action) => {
     setState({ isBusy: false, error });
   };
 
-  return { ...state, run };
+  const clearError = () => setState((earlier) => ({ ...earlier, error: null }));
+
+  return { ...state, run, clearError };
 };

@@ -47,5 +47,6 @@ export const useForm = (startingValues, save) => {
     submit: () => action.run(),
     isBusy: action.isBusy,
     failure: action.error && describeError(action.error),
+    clearFailure: action.clearError,
   };
 };

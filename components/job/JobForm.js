@@ -86,6 +86,7 @@ const JobForm = ({ draft, isNew, save, onSaved, ...header }) => {
             label={t('jobs.form.notes')}
             hint={t('jobs.form.notesHint')}
             limit={LIMITS.note}
+            lines={4}
             multiline
           />
         )}

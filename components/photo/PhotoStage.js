@@ -27,7 +27,9 @@ const PhotoStage = ({ photos, hasPrevious, hasNext, onStep }) => {
               style={styles.phase}
             >{`${t(`common.phase.${photo.phase}`)} · ${photo.number}`}</Text>
           )}
-          <ZoomablePhoto photo={photo} onSwipe={onStep} />
+          <View style={isPair && !areLandscape ? styles.upright : styles.filling}>
+            <ZoomablePhoto photo={photo} onSwipe={onStep} />
+          </View>
         </View>
       ))}
       {hasPrevious && arrow(-1, 'chevron-back', t('photo.previous'), { left: space.small })}
@@ -39,7 +41,9 @@ const PhotoStage = ({ photos, hasPrevious, hasNext, onStep }) => {
 const styles = StyleSheet.create({
   stage: { flex: 1, gap: 2, backgroundColor: colors.camera },
   across: { flexDirection: 'row' },
-  half: { flex: 1 },
+  half: { flex: 1, justifyContent: 'center' },
+  filling: { flex: 1 },
+  upright: { width: '100%', aspectRatio: 3 / 4, flexShrink: 1 },
   phase: { ...type.label, padding: space.tight, textAlign: 'center', color: colors.onCamera },
   arrow: {
     position: 'absolute',

@@ -10,14 +10,15 @@ import PhotoPlaceholder from './PhotoPlaceholder';
 const ZoomablePhoto = ({ photo, onSwipe }) => {
   const { t } = useTranslation();
   const [zoom] = useState(createZoom);
+  const uri = photo.uris?.original ?? (photo.failure && photo.cameraUri);
   useEffect(() => zoom.setOnSwipe(onSwipe), [zoom, onSwipe]);
   return (
     <GestureDetector gesture={zoom.gesture}>
       <View collapsable={false} onLayout={zoom.measure} style={styles.window}>
         <Animated.View style={[styles.picture, { transform: zoom.transform }]}>
-          {photo.uris ? (
+          {uri ? (
             <StoredImage
-              uri={photo.uris.original}
+              uri={uri}
               label={t('photo.name', { number: photo.number })}
               fit="contain"
               allowDownscaling={false}
