@@ -12,8 +12,7 @@ const TYPES = {
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
-/** Shows the share sheet. With `name`, it shares a copy of that name. */
-export const shareFile = async (uri, name) => {
+const showShareSheet = async (uri, name) => {
   let file = new File(uri);
   if (name) {
     // The last copy stays until now, since the app that got it may read it after the sheet closes.
@@ -26,9 +25,7 @@ export const shareFile = async (uri, name) => {
   await shareAsync(file.uri, TYPES[file.extension]);
 };
 
-/** iOS has no viewer to hand a file to, so there `showInApp` is called. */
-export const openPdf = async (uri, showInApp) => {
-  if (Platform.OS === 'ios') return showInApp();
+const showInViewer = async (uri) => {
   try {
     await startActivityAsync('android.intent.action.VIEW', {
       data: new File(uri).contentUri,
@@ -37,6 +34,26 @@ export const openPdf = async (uri, showInApp) => {
     });
   } catch {
     // No PDF viewer is installed.
-    await shareFile(uri);
+    await showShareSheet(uri);
   }
 };
+
+let isHandingOver = false;
+
+// Android throws if a second request comes before the first returns, as on a double tap.
+const handOver = async (task) => {
+  if (isHandingOver) return;
+  isHandingOver = Platform.OS === 'android';
+  try {
+    await task();
+  } finally {
+    isHandingOver = false;
+  }
+};
+
+/** Shows the share sheet. With `name`, it shares a copy of that name. */
+export const shareFile = (uri, name) => handOver(() => showShareSheet(uri, name));
+
+/** iOS has no viewer to hand a file to, so there `showInApp` is called. */
+export const openPdf = async (uri, showInApp) =>
+  Platform.OS === 'ios' ? showInApp() : handOver(() => showInViewer(uri));

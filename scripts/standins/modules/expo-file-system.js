@@ -1,5 +1,5 @@
 import * as fs from 'node:fs';
-import { basename, dirname } from 'node:path';
+import { basename, dirname, extname } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { diskStep, phone, phoneFolder, requireRoom } from '../phone.js';
 
@@ -100,6 +100,10 @@ export class File extends Entry {
     return fs.statSync(toPath(this)).size;
   }
 
+  get extension() {
+    return extname(toPath(this));
+  }
+
   get contentUri() {
     return this.uri.replace('file://', 'content://files');
   }
@@ -138,6 +142,11 @@ export class File extends Entry {
     body.append(fieldName, new Blob([await this.bytes()]), this.name);
     const response = await fetch(url, { method: 'POST', headers, signal, body });
     return { status: response.status, body: await response.text() };
+  }
+
+  async copy(destination) {
+    requireRoom();
+    await fs.promises.copyFile(toPath(this), toPath(destination), fs.constants.COPYFILE_EXCL);
   }
 
   async move(destination, { overwrite } = {}) {
