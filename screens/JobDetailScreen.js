@@ -14,9 +14,12 @@ import { describeFailedPhotos } from '../components/photo/photoWords';
 import Screen from '../components/Screen';
 import Section from '../components/Section';
 import OutcomeSection from '../components/signOff/OutcomeSection';
-import { space } from '../data/theme';
+import { describeError } from '../data/i18n';
+import { space, tones } from '../data/theme';
 import { nextStep } from '../rules/completion';
 import { retryPhotos } from '../stores/photos';
+import { useJobFiles } from '../stores/useJobFiles';
+import { retrySync } from '../stores/sync';
 import { useJobActions } from './useJobActions';
 import { withJob } from './withJob';
 
@@ -28,6 +31,9 @@ const JobDetailScreen = ({ navigation, view }) => {
   const { job, photos, notes, isOwn } = view;
   const jobId = job.id;
   const step = isOwn ? nextStep(view) : null;
+
+  const files = useJobFiles(view);
+  const retryUploads = useCallback(() => retrySync(jobId), [jobId]);
 
   const openPhoto = useCallback(
     (photo) => navigation.navigate('PhotoViewer', { jobId, photoId: photo.id }),
@@ -52,6 +58,16 @@ const JobDetailScreen = ({ navigation, view }) => {
           title: t('common.retry'),
           onPress: () => dialog.attempt(() => retryPhotos(jobId)),
         }}
+      />
+      <Notice
+        text={job.syncState === 'error' && t('jobDetail.syncFailed', { cause: job.syncError })}
+        action={{ title: t('jobDetail.retrySync'), onPress: retryUploads }}
+      />
+      <Notice
+        tone={tones.waiting}
+        icon="cloud-download-outline"
+        text={files.error && t('jobDetail.fetchFailed', { cause: describeError(files.error) })}
+        action={{ title: t('jobDetail.fetchAgain'), onPress: () => files.refetch() }}
       />
     </View>
   );
@@ -107,6 +123,7 @@ const JobDetailScreen = ({ navigation, view }) => {
         {...{ photos, header, footer }}
         onAdd={actions.before && ((phase) => actions[phase].onPress())}
         onOpen={openPhoto}
+        onRetryUpload={isOwn ? retryUploads : null}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import Button from '../components/Button';
 import { useDialog } from '../components/dialog/DialogProvider';
+import { useAction } from '../components/hooks/useAction';
 import LoadState from '../components/LoadState';
 import Notice from '../components/Notice';
 import BuildProgress from '../components/report/BuildProgress';
@@ -15,6 +16,7 @@ import Segmented from '../components/Segmented';
 import { describeError } from '../data/i18n';
 import { type } from '../data/theme';
 import { openPdf, shareFile } from '../device/viewer';
+import { fetchReportFile } from '../stores/remoteFiles';
 import { useReportBuild, useReports } from '../stores/reports';
 import { withJob } from './withJob';
 
@@ -27,16 +29,28 @@ const ReportScreen = ({ navigation, route, view: { job, isOwn } }) => {
   const build = useReportBuild(job.id);
   const [format, setFormat] = useState(FORMATS[0]);
 
+  const [wantedId, setWantedId] = useState(null);
+
   const buildIfAsked = useEffectEvent(() => route.params.buildsAtOnce && build.start(format));
   useEffect(() => {
     buildIfAsked();
   }, []);
 
+  // A report made on another phone is fetched the first time that it is wanted.
+  const handOver = useAction((report, task) =>
+    dialog.attempt(async () => {
+      setWantedId(report.id);
+      await fetchReportFile(report).finally(() => setWantedId(null));
+      await task();
+    }),
+  );
+
   const handlers = (report) => ({
     report,
+    isFetching: report.id === wantedId,
     onOpen: () =>
-      dialog.attempt(() => openPdf(report.uri, () => navigation.navigate('Pdf', { report }))),
-    onShare: () => dialog.attempt(() => shareFile(report.uri)),
+      handOver.run(report, () => openPdf(report.uri, () => navigation.navigate('Pdf', { report }))),
+    onShare: () => handOver.run(report, () => shareFile(report.uri)),
   });
 
   const saved = reports.data?.find(({ id }) => id === build.report?.id);

@@ -1,7 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
+import { Problem } from '../rules/problems';
 import { generateReport } from '../services/report/generateReport';
 import { listReports } from '../services/report/listReports';
 import { inWorkspace, LOCAL, useWorkspaceQuery } from './queries';
+import { fetchJobFiles } from './remoteFiles';
 
 export const useReports = (jobId) =>
   useWorkspaceQuery([LOCAL, 'reports', jobId], (workspace) => listReports(workspace, jobId));
@@ -18,8 +20,12 @@ export const useReportBuild = (jobId) => {
     running.current = new AbortController();
     const { signal } = running.current;
     const onProgress = (progress) => signal.aborted || setState({ progress });
-    onProgress({ stage: 'waiting', fraction: 0 });
+    const cancelled = new Promise((_, reject) => {
+      signal.addEventListener('abort', () => reject(new Problem('reportCancelled')));
+    });
+    onProgress({ stage: 'fetching', fraction: 0 });
     try {
+      await Promise.race([fetchJobFiles(jobId), cancelled]);
       setState({
         report: await inWorkspace(generateReport)(jobId, { format, onProgress, signal }),
       });

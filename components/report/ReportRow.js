@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { colors, space, tones, type } from '../../data/theme';
 import { formatMoment } from '../../utils/time';
 import Card from '../Card';
@@ -8,7 +8,7 @@ import Pill from '../Pill';
 import Touchable from '../Touchable';
 import { describeReport } from './reportWords';
 
-const ReportRow = ({ report, onOpen, onShare }) => {
+const ReportRow = ({ report, isFetching, onOpen, onShare }) => {
   const { t } = useTranslation();
   const { version } = report;
   return (
@@ -22,6 +22,7 @@ const ReportRow = ({ report, onOpen, onShare }) => {
         <Text style={type.hint}>{formatMoment(report.generatedAt)}</Text>
         <Text style={type.hint}>{describeReport(report)}</Text>
       </Touchable>
+      {isFetching && <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />}
       <IconButton
         icon="share-outline"
         color={colors.primary}

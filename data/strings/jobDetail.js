@@ -32,5 +32,8 @@ export default {
   deleteTitle: 'Delete this job?',
   deleteMessage: 'Its photos, sign-off and reports go with it, on all your phones.',
   photosFailed: '{{cause}} ({{numbers}}). The shot itself is kept.',
+  retrySync: 'Retry sync',
+  fetchFailed: 'Some of this job’s pictures are not on this phone yet. {{cause}}',
+  fetchAgain: 'Fetch again',
   syncFailed: 'The server refused this job: {{cause}}',
 };

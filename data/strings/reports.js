@@ -2,7 +2,7 @@ export default {
   title: 'Report',
   building: 'Making the report',
   stage: {
-    fetching: 'Fetching photos from the server',
+    fetching: 'Gathering the photos',
     waiting: 'Finishing the last photos',
     layout: 'Laying out the pages',
     photos: 'Placing the photos',
