@@ -10,8 +10,8 @@ sharp.cache(false);
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 
 class ImageRef {
-  constructor({ data, info: { width, height, channels } }) {
-    Object.assign(this, { data, width, height, channels });
+  constructor({ data, info: { width, height, channels } }, sourceUri) {
+    Object.assign(this, { data, width, height, channels, sourceUri });
     phone.liveImages.add(this);
   }
 
@@ -49,7 +49,8 @@ export const ImageManipulator = {
       },
       async renderAsync() {
         if (isFile) await phone.beforeDecode();
-        return new ImageRef(await picture.raw().toBuffer({ resolveWithObject: true }));
+        const pixels = await picture.raw().toBuffer({ resolveWithObject: true });
+        return new ImageRef(pixels, isFile ? source : source.sourceUri);
       },
       release() {},
     };
