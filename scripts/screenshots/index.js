@@ -1,0 +1,100 @@
+// Does a sample job in the browser build, and saves the README's pictures. Needs poppler's pdftoppm.
+import { execFileSync } from 'node:child_process';
+import sharp from 'sharp';
+import { signUp } from '../../tests/support/account.js';
+import { openBrowserPhone } from '../../tests/support/browser.js';
+import { download, drawOnPad } from '../../tests/support/browserJob.js';
+import { startTestServer } from '../../tests/support/server.js';
+import { buildWebIfStale, WEB_ROOT } from '../webBuild.js';
+import { drawRoom, ROOM_NAMES } from './scenes.js';
+
+const GAP = 24;
+const SETTLE_MS = 700;
+
+const makeCameraShowCanvas = () => {
+  const canvas = Object.assign(document.createElement('canvas'), { width: 1200, height: 1600 });
+  const scene = new Image();
+  setInterval(() => canvas.getContext('2d').drawImage(scene, 0, 0), 100);
+  navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+  window.pointCameraAt = (url) => Object.assign(scene, { src: url }).decode();
+};
+
+const saveSideBySide = async (pictures, path) => {
+  const { width, height } = await sharp(pictures[0]).metadata();
+  const size = { width: pictures.length * (width + GAP) + GAP, height: height + 2 * GAP };
+  await sharp({ create: { ...size, channels: 3, background: '#E5E7EB' } })
+    .composite(
+      pictures.map((input, index) => ({ input, left: GAP + index * (width + GAP), top: GAP })),
+    )
+    .webp({ quality: 88 })
+    .toFile(path);
+};
+
+const doSampleJob = async (phone) => {
+  const screens = [];
+  const capture = async () => {
+    await phone.page.waitForTimeout(SETTLE_MS);
+    screens.push(await phone.page.screenshot());
+  };
+  const choose = (name) => phone.tap(phone.page.getByRole('radio', { name }));
+  const pointAt = async (room, phase) => {
+    const png = await sharp(Buffer.from(drawRoom(room, phase)))
+      .png()
+      .toBuffer();
+    await phone.page.evaluate(
+      (url) => window.pointCameraAt(url),
+      `data:image/png;base64,${png.toString('base64')}`,
+    );
+    await phone.page.waitForTimeout(SETTLE_MS);
+  };
+
+  await phone.tap('New job');
+  await phone.field('Customer name').fill('Sample Customer');
+  await choose('Cleaning');
+  await phone.field('Site address').fill('1 Example Road, Sampletown');
+  await phone.field('Item or vehicle').fill('End of tenancy clean');
+  await phone.field('Job notes').fill('Keys handed back to the customer.');
+  await phone.tap('Save');
+
+  await phone.tap('Add before');
+  for (const phase of ['before', 'after']) {
+    if (phase === 'after') await phone.tap('After');
+    for (const room of ROOM_NAMES) {
+      await pointAt(room, phase);
+      if (phase === 'before') await choose(room);
+      if (phase === 'before' ? screens.length === 0 : room === ROOM_NAMES.at(-1)) await capture();
+      await phone.tap('Take photo');
+      await phone.button('Take photo').tap({ trial: true });
+    }
+  }
+  await phone.tap('Done');
+  await capture();
+  await phone.tap('Get signature');
+  await drawOnPad(phone);
+  await capture();
+  await phone.tap('Accept');
+  await phone.see('Signed');
+  await phone.tap('Complete job');
+  await phone.see('Completed');
+  await phone.tap('Generate report');
+  return { screens, pdf: (await download(phone)).bytes };
+};
+
+buildWebIfStale();
+const server = await startTestServer({ webRoot: WEB_ROOT });
+const phone = await openBrowserPhone(server.url, { scale: 1.5, initScript: makeCameraShowCanvas });
+try {
+  await signUp(phone);
+  const { screens, pdf } = await doSampleJob(phone);
+  await saveSideBySide(screens, 'docs/images/screens.webp');
+  const pages = ['1', '2'].map((page) =>
+    execFileSync('pdftoppm', ['-png', '-r', '110', '-f', page, '-l', page], {
+      input: pdf,
+      maxBuffer: 1e8,
+    }),
+  );
+  await saveSideBySide(pages, 'docs/images/report.webp');
+} finally {
+  await phone.close();
+  await server.close();
+}

@@ -1,0 +1,83 @@
+// Drives the whole app, on the phone's own files in device/, a real SQLite and real files.
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { closePrinter } from '../../scripts/standins/modules/expo-print';
+import { removePhones, switchToNewPhone } from '../../scripts/standins/phone';
+import { listJobs } from '../../services/jobIndex';
+import { loadJob } from '../../services/jobView';
+import { queryClient } from '../../stores/queries';
+import { useSession } from '../../stores/session';
+import { drawSignature } from '../support/pictures';
+import { camera } from './fakes/expo-camera';
+import { pad } from './fakes/react-native-webview';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+beforeEach(() => {
+  // Real disks and databases answer when they will, so the tests wait on the screen, not on act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.clearAllMocks();
+  camera.reset();
+  pad.ink = null;
+  switchToNewPhone();
+});
+
+afterEach(async () => {
+  await useSession.getState().workspace.photoQueue.idle();
+  useSession.setState({ workspace: null });
+  queryClient.clear();
+});
+
+afterAll(async () => {
+  await closePrinter();
+  removePhones();
+});
+
+export const button = (name) => screen.findByRole('button', { name, disabled: false });
+
+export const tap = async (name) => {
+  fireEvent.press(await button(name));
+};
+
+export const launch = () => render(<App />);
+
+export const startJob = async () => {
+  launch();
+  await tap('New job');
+  fireEvent.changeText(await screen.findByLabelText('Customer name'), 'Sample Customer');
+  await tap('Save');
+  await button('Add before');
+};
+
+export const cameraView = () => screen.findByTestId('camera');
+
+export const openCamera = async (action = 'Add before') => {
+  await tap(action);
+  fireEvent(await cameraView(), 'cameraReady');
+};
+
+export const takePhoto = async () => {
+  await tap('Take photo');
+  await button('Take photo');
+};
+
+/** iOS's control is one native view; Android's has a button for each segment. */
+export const chooseSegment = (text) => {
+  const control = screen.UNSAFE_root.findAll((node) => node.props.values?.includes(text)).at(-1);
+  const selectedSegmentIndex = control.props.values.indexOf(text);
+  act(() => control.props.onChange({ nativeEvent: { selectedSegmentIndex, value: text } }));
+};
+
+export const sign = async () => {
+  await tap('Get signature');
+  await button('Accept');
+  pad.ink = await drawSignature();
+  await tap('Accept');
+};
+
+/** The newest job as it is stored, once the photo queue is done. */
+export const storedJob = async () => {
+  const { workspace } = useSession.getState();
+  await act(workspace.photoQueue.idle);
+  return loadJob(workspace, (await listJobs(workspace)).jobs[0].id);
+};
