@@ -70,6 +70,11 @@ BEGIN
 END $$;
 GRANT UPDATE (record, deleted_at) ON photos TO job_photo_user;
 
+CREATE POLICY in_its_job ON media AS RESTRICTIVE FOR INSERT WITH CHECK (CASE kind
+  WHEN 'photo' THEN job_id = (SELECT job_id FROM photos WHERE id = record_id)
+  WHEN 'signature' THEN job_id = (SELECT job_id FROM outcomes WHERE id = record_id)
+  WHEN 'report' THEN job_id = (SELECT job_id FROM reports WHERE id = record_id)
+  ELSE true END);
 CREATE POLICY read_logo ON media FOR SELECT USING (org_id = (SELECT active_org()));
 CREATE POLICY add_logo ON media FOR INSERT WITH CHECK (
   org_id = (SELECT admin_org()) AND record_id = org_id);

@@ -1,7 +1,7 @@
 import { passwordForm, profileForm } from '../../rules/accounts.js';
 import { validate } from '../../rules/fields.js';
 import { deleteAccount, readUser, rename, setPassword } from '../services/accounts.js';
-import { removeDiscardedFiles } from '../services/media/files.js';
+import { startRemovingFiles } from '../services/media/discards.js';
 import { readStanding } from '../services/orgs.js';
 import { withinLimits } from '../services/rateLimits.js';
 
@@ -32,7 +32,7 @@ export const meRoutes = async (app, { context }) => {
 
   app.delete('/me', async (request) => {
     await request.asUser(deleteAccount);
-    await removeDiscardedFiles(context);
+    await startRemovingFiles(context);
     return {};
   });
 };

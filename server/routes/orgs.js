@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { companyForm, inviteForm } from '../../rules/accounts.js';
 import { id, validate } from '../../rules/fields.js';
-import { removeDiscardedFiles } from '../services/media/files.js';
+import { startRemovingFiles } from '../services/media/discards.js';
 import * as orgs from '../services/orgs.js';
 import { withinLimits } from '../services/rateLimits.js';
 
@@ -18,7 +18,7 @@ const inOrg = (work, bodySchema) => (request) => {
 export const orgRoutes = async (app, { context }) => {
   const removal = (work) => async (request) => {
     await inOrg(work)(request);
-    await removeDiscardedFiles(context);
+    await startRemovingFiles(context);
     return {};
   };
 

@@ -72,8 +72,8 @@ export const readCompanyJob = async (sql, jobId) => {
 /** Reopening an open job does nothing, so the request can be repeated. */
 export const reopenJob = async (sql, jobId) => {
   await requireAdmin(sql);
-  const admin = await sql.first('SELECT display_name FROM users WHERE id = me()');
-  const text = `Reopened by ${admin.display_name}.`;
+  // Only `authorId` says who, so the admin's name does not outlive their account.
+  const text = 'Reopened by a company admin.';
   const note = { id: randomUUID(), jobId, text, createdAt: new Date().toISOString() };
   await sql.run('SELECT reopen_job($1, $2, $3)', jobId, note, foldForSearch(text));
   return readCompanyJob(sql, jobId);

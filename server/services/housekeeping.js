@@ -1,6 +1,6 @@
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { removeDiscardedFiles } from './media/files.js';
+import { removeDiscardedFiles } from './media/discards.js';
 
 const HOUR_MS = 60 * 60 * 1000;
 const DUE = "deleted_at < now() - interval '30 days'";

@@ -73,17 +73,3 @@ export const describeFile = async (sql, key) => {
   if (!file) throw new Problem('fileNotFound');
   return file;
 };
-
-/** Removes the files whose rows have gone. A failure is logged, and the next sweep tries again. */
-export const removeDiscardedFiles = async ({ db, store, log }) => {
-  try {
-    for (const { key } of await db.system.all(
-      'SELECT key FROM discarded_files WHERE due_at <= now()',
-    )) {
-      await store.remove(key);
-      await db.system.run('DELETE FROM discarded_files WHERE key = $1', key);
-    }
-  } catch (err) {
-    log.error({ err }, 'Discarded files could not be removed');
-  }
-};

@@ -23,7 +23,10 @@ export const receiveFile = async (stream, path) => {
       yield chunk;
     }
   };
-  await pipeline(stream, measure, createWriteStream(path, { mode: 0o600 }));
+  const target = createWriteStream(path, { mode: 0o600 });
+  // A broken upload can fail before the file is even open, which would then outlast its removal.
+  const closed = new Promise((resolve) => target.on('close', resolve));
+  await pipeline(stream, measure, target).finally(() => closed);
   const { truncated } = stream;
   return { path, byteSize, truncated, start: start.toString('hex'), sha256: hash.digest('hex') };
 };

@@ -27,6 +27,7 @@ const readState = async (batch, jobId) => {
   const handover = isHandover(batch, job.org_id);
   const completed = job.status === 'completed';
   return {
+    handover,
     locked: handover || completed,
     // A completed job that still lacks its evidence is waiting for rows that were made in time.
     late: handover || (completed && (await hasItsEvidence(sql, jobId))),
@@ -35,7 +36,8 @@ const readState = async (batch, jobId) => {
 
 /**
  * A job as it stood before this push, so that a completion does not lock out the rows that come
- * with it: null if unknown, `{purged}`, or whether its photos are `locked` and new rows are `late`.
+ * with it: null if unknown, `{purged}`, or whether this is a removed member's `handover`, its
+ * photos are `locked` and new rows are `late`.
  */
 export const jobState = async (batch, jobId) => {
   if (!batch.jobStates.has(jobId)) batch.jobStates.set(jobId, await readState(batch, jobId));

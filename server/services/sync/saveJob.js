@@ -38,19 +38,21 @@ const addJob = async (batch, orgId, pushed) => {
     job.deleted,
   );
   if (!added) throw new Problem('recordTaken');
-  return { locked: handover, late: handover };
+  return { handover, locked: handover, late: handover };
 };
 
-const editJob = async (sql, pushed) => {
+const editJob = async (sql, pushed, { handover }) => {
   const { record: kept } = await sql.first('SELECT record FROM jobs WHERE id = $1', pushed.id);
   const job = mergeJob(kept, {
-    ...clampToNow(pushed, kept, Date.now()),
+    ...(handover ? kept : clampToNow(pushed, kept, Date.now())),
+    status: pushed.status,
+    completedAt: pushed.completedAt,
     // Only an admin's Reopen raises the count.
     reopenCount: Math.min(pushed.reopenCount, kept.reopenCount),
   });
   if (isDeepStrictEqual(job, kept) && isDeepStrictEqual(job, pushed)) return;
-  // Written even if the push lost, so the device pulls what was kept. The row rules skip the write
-  // for a removed member, who can only add.
+  // Written even if the push lost, so the device pulls what was kept. For a removed member the
+  // row rules skip the write, unless it completes a job that they are handing over.
   await sql.run(
     `UPDATE jobs SET record = $2, day = $3, search_text = $4,
        deleted_at = CASE WHEN $5 THEN coalesce(deleted_at, now()) END
@@ -68,5 +70,5 @@ const editJob = async (sql, pushed) => {
 export const saveJob = async (batch, { ownerId, orgId, ...pushed }) => {
   const state = await jobState(batch, pushed.id);
   if (!state) batch.jobStates.set(pushed.id, await addJob(batch, orgId, pushed));
-  else if (!state.purged) await editJob(batch.sql, pushed);
+  else if (!state.purged) await editJob(batch.sql, pushed, state);
 };
