@@ -4,10 +4,26 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startServer } from '../../server/start.js';
 import { keepHouse } from '../../server/services/housekeeping.js';
-import { apiClient, signUpAt } from './serverClient.js';
+import { admit } from '../../server/services/accounts.js';
+import { hashPassword } from '../../server/services/secrets.js';
+import { apiClient, emailOf, PASSWORD, signedInClient, signUpAt } from './serverClient.js';
 import { prepareDatabase } from './serverDatabase.js';
 
 export { emailOf, PASSWORD } from './serverClient.js';
+
+let passwordHash;
+
+// Hashing a password is slow on purpose, so the many nameless users of a test run share one hash.
+const addUser = async (db) => {
+  const name = `Worker ${randomUUID().slice(0, 8)}`;
+  const { id } = await db.system.first(
+    'INSERT INTO users (email, display_name, password_hash) VALUES ($1, $2, $3) RETURNING id',
+    emailOf(name),
+    name,
+    await (passwordHash ??= hashPassword(PASSWORD)),
+  );
+  return db.system.transaction((sql) => admit(sql, id));
+};
 
 /**
  * A real server on a free loopback port, with a folder and a database of its own: PGlite, or
@@ -35,7 +51,8 @@ export const startTestServer = async ({ env = {}, webRoot, dump } = {}) => {
     /** A caller who is not signed in. */
     nobody: apiClient(url),
     /** A signed-in caller whose address is `emailOf(name)`; with no name, a new one each time. */
-    signUp: (name = `Worker ${randomUUID().slice(0, 8)}`) => signUpAt(url, name),
+    signUp: async (name) =>
+      name ? signUpAt(url, name) : signedInClient(url, await addUser(context.db)),
     /** The latest magic link mailed to an address, as `{code, link}`; else null. */
     magicLinkFor: (email) => {
       const mail = printed.findLast((text) => text.includes(`Mail to ${email}\n`));

@@ -50,8 +50,13 @@ export const apiClient = (url, accessToken) => {
   return { call, ok, upload, push, pull };
 };
 
+export const signedInClient = (url, { user, ...tokens }) => ({
+  ...user,
+  ...tokens,
+  ...apiClient(url, tokens.accessToken),
+});
+
 export const signUpAt = async (url, name) => {
   const account = { email: emailOf(name), password: PASSWORD, displayName: name };
-  const { user, ...tokens } = await apiClient(url).ok('POST', '/auth/signup', account);
-  return { ...user, ...tokens, ...apiClient(url, tokens.accessToken) };
+  return signedInClient(url, await apiClient(url).ok('POST', '/auth/signup', account));
 };
