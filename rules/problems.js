@@ -80,6 +80,11 @@ export const PROBLEM_MESSAGES = {
   requestTooLarge: 'The request is too large.',
   routeNotFound: 'The server has no such address.',
   serverFault: 'The server could not do this. Try again later.',
+
+  reportCancelled: 'The report was cancelled. Nothing was saved.',
+  printTimedOut: 'The device took too long to lay out the report. Try again.',
+  photoMissing: 'The file of photo {{numbers}} is missing or damaged, so no report was made.',
+  signatureMissing: 'The signature of {{name}} is missing or damaged, so no report was made.',
 };
 
 export const problemMessage = (code, details = {}) =>

@@ -1,0 +1,87 @@
+export default {
+  title: 'Job evidence report',
+  documentTitle: 'Job evidence report {{reference}}, version {{version}}',
+  fileName: 'Report {{reference}} v{{version}}',
+  fileNameDraft: '(draft)',
+  version: 'Version {{version}}',
+  shortId: 'ID {{id}}',
+  made: 'Made {{time}}',
+  page: 'Page {{number}} of {{total}}',
+  watermark: 'DRAFT',
+  clock: 'Times are from the device’s clock, in {{offset}} unless marked otherwise.',
+
+  customer: 'Customer',
+  worker: 'Worker',
+  status: 'Status',
+  open: 'Open, not yet completed',
+  completed: 'Completed {{time}}',
+  scheduled: 'Scheduled {{day}}',
+  phasePhotos: { before: 'Before photos', after: 'After photos' },
+  photoCount_zero: 'None',
+  photoCount_one: '1 photo',
+  photoCount_other: '{{count}} photos',
+
+  signOff: {
+    title: 'Customer sign-off',
+    label: 'Sign-off',
+    signed: 'Signed',
+    refused: 'Not signed',
+    pending: 'Pending',
+    acknowledgement: 'Acknowledgement',
+    unsignedAcknowledgement: 'Acknowledgement (not signed)',
+    shown: 'Photos in the job at that time: {{before}} before, {{after}} after.',
+    at: { signed: 'Signed {{time}}', refused: 'Did not sign. Recorded {{time}}' },
+    refusal: 'Refusal to sign',
+    workersRecord: 'The worker’s record, not the customer’s statement.',
+    none: 'No signature or refusal has been recorded.',
+    late: 'This sign-off reached the server after the job was completed.',
+    noSnapshot:
+      'This is the job’s present wording. No copy was kept at the time, so later edits cannot be listed.',
+    event: { signed: 'sign-off', refused: 'the refusal' },
+    addedAfter: 'Added after {{event}}',
+    changedAfter: 'Changed after {{event}}',
+  },
+
+  photos: {
+    pairs: 'Before and after',
+    pairsHint: 'Paired by the worker',
+    title: 'Photos',
+    other: 'Other photos',
+    unpairedHint: 'Not paired',
+    late: 'Received after completion',
+  },
+
+  notes: { title: 'Notes', hint: 'Not part of the acknowledgement' },
+
+  changes: {
+    title: 'Changes after {{event}}',
+    notice_one: '1 change was made after {{event}}. It is listed later in this report.',
+    notice_other:
+      '{{count}} changes were made after {{event}}. They are listed later in this report.',
+    photoAdded: 'Photo {{number}} added',
+    photoRemoved: { before: 'A before photo was removed', after: 'An after photo was removed' },
+    photoChanged: 'Photo {{number}}: {{field}} changed',
+    job: '{{field}} changed',
+    taken: 'Taken',
+    was: 'Was',
+    now: 'Now',
+    blank: '(blank)',
+    sha256: 'SHA-256',
+  },
+
+  history: {
+    title: 'Other sign-offs',
+    notice_one: '1 other signature or refusal was recorded. It is listed later in this report.',
+    notice_other:
+      '{{count}} other signatures or refusals were recorded. They are listed later in this report.',
+    replaced: 'Replaced by a later sign-off',
+    late: 'Reached the server after the job was completed, and did not replace its sign-off',
+  },
+
+  originals: {
+    title: 'Original photos',
+    explanation:
+      'The pictures shown are smaller copies. Each original file can be checked against its SHA-256 below.',
+    unknown: 'Not recorded',
+  },
+};

@@ -1,0 +1,6 @@
+/** Tests set the region here. It starts as the computer's. */
+export const locale = {
+  regionCode: new Intl.Locale(Intl.DateTimeFormat().resolvedOptions().locale).region ?? null,
+};
+
+export const getLocales = () => [locale];

@@ -1,0 +1,68 @@
+// Chromium in expo-print's place. Android's WebView prints with the same engine.
+import { randomUUID } from 'node:crypto';
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { launchChromium } from '../../chromium.js';
+import { diskStep, phoneFolder, requireRoom } from '../phone.js';
+
+const IDLE_MS = 1500;
+
+let browser = null;
+let idleTimer;
+let isPrinting = false;
+
+/** Tests set `intercept(options, print)` to watch, hold or alter a print. `print` gives its bytes. */
+export const printer = { intercept: null };
+
+/** Chromium starts at the first print, unless this has started it. */
+export const openPrinter = () => {
+  clearTimeout(idleTimer);
+  return (browser ??= launchChromium());
+};
+
+/** Chromium also closes by itself when it has been idle, so that a process can end. */
+export const closePrinter = async () => {
+  clearTimeout(idleTimer);
+  const closing = browser;
+  browser = null;
+  await (await closing)?.close();
+};
+
+const inches = (points) => `${points / 72}in`;
+
+const printInChromium = async ({ html, width = 612, height = 792, margins = {} }) => {
+  const source = join(phoneFolder('cache', 'WebView'), `${randomUUID()}.html`);
+  // A page for each print, as expo-print makes a web view for each.
+  const page = await (await openPrinter()).newPage({ javaScriptEnabled: false });
+  try {
+    writeFileSync(source, html);
+    await page.goto(pathToFileURL(source).href, { timeout: 0 });
+    const margin = Object.entries(margins).map(([side, points]) => [side, inches(points)]);
+    return await page.pdf({
+      width: inches(width),
+      height: inches(height),
+      margin: Object.fromEntries(margin),
+    });
+  } finally {
+    rmSync(source, { force: true });
+    page.close().catch(() => {});
+    idleTimer = setTimeout(closePrinter, IDLE_MS);
+  }
+};
+
+export const printToFileAsync = async (options) => {
+  if (isPrinting) throw new Error('Two prints at once, on which expo-print would hang');
+  isPrinting = true;
+  try {
+    const bytes = await (printer.intercept?.(options, printInChromium) ?? printInChromium(options));
+    const path = join(phoneFolder('cache', 'Print'), `${randomUUID()}.pdf`);
+    diskStep('print', () => {
+      requireRoom();
+      writeFileSync(path, bytes);
+    });
+    return { uri: pathToFileURL(path).href };
+  } finally {
+    isPrinting = false;
+  }
+};

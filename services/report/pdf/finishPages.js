@@ -1,0 +1,76 @@
+import { t } from '../../../data/i18n';
+import { colors } from '../../../data/theme';
+import { pdfLibrary } from '../../../utils/pdfLibrary.cjs';
+import { FOOTER } from '../template/styles';
+
+const FOOTER_GAP = 12;
+const WATERMARK = { size: 132, angle: 38, capHeight: 0.72 };
+
+const colourOperands = (hex) =>
+  [1, 3, 5].map((at) => (parseInt(hex.slice(at, at + 2), 16) / 255).toFixed(3)).join(' ');
+
+/**
+ * The template's first sheet holds only the footer's words. They are set by the printer because
+ * a reference may be in any script, and the PDF's standard fonts have only Latin.
+ */
+const liftFooter = async (pdf, { width, height, margins }) => {
+  const top = height - margins.top;
+  const box = { left: 0, right: width, top: top + 2, bottom: top - FOOTER.height };
+  const footer = await pdf.embedPage(pdf.getPage(0), box);
+  await footer.embed();
+  pdf.removePage(0);
+  return footer.ref;
+};
+
+// Faint enough to see a photo through; the outline keeps it visible on a mid-grey one.
+const watermarkOperators = (font, { width, height }) => {
+  const text = t('pdf.watermark');
+  const { size, angle, capHeight } = WATERMARK;
+  const [cos, sin] = [Math.cos, Math.sin].map((of) => of((angle * Math.PI) / 180).toFixed(4));
+  return `q /StampFaint gs ${cos} ${sin} ${-sin} ${cos} ${width / 2} ${height / 2} cm
+    0.5 g 0.35 G 1 w BT /StampBold ${size} Tf 2 Tr
+    ${(-font.widthOfTextAtSize(text, size) / 2).toFixed(1)} ${(-size * capHeight) / 2} Td
+    ${font.encodeText(text)} Tj ET Q`;
+};
+
+const footerOperators = (font, { width, margins }, label) => {
+  const top = margins.bottom - FOOTER_GAP;
+  const labelX = width - margins.right - font.widthOfTextAtSize(label, FOOTER.fontSize);
+  return `q 1 0 0 1 0 ${top - FOOTER.height} cm /StampFooter Do Q
+    q ${colourOperands(colors.textSecondary)} rg BT /StampRegular ${FOOTER.fontSize} Tf
+    ${labelX.toFixed(1)} ${top - FOOTER.baseline} Td ${font.encodeText(label)} Tj ET Q`;
+};
+
+const describe = (pdf, { job, letterhead }, report) => {
+  const title = t('pdf.documentTitle', { reference: job.reference, version: report.version });
+  const author = letterhead.businessName ?? letterhead.workerName;
+  pdf.setTitle(title, { showInWindowTitleBar: true });
+  if (author) pdf.setAuthor(author);
+  pdf.setCreator(t('common.appName'));
+  pdf.setLanguage('en');
+  pdf.setCreationDate(new Date(report.generatedAt));
+  pdf.setModificationDate(new Date(report.generatedAt));
+};
+
+/** Adds what CSS cannot repeat in every engine, the footer and DRAFT, and the document's title. */
+export const finishPages = async (pdf, { view, report, paper }) => {
+  const { PDFName, StandardFonts } = pdfLibrary();
+  const { context } = pdf;
+  const footer = await liftFooter(pdf, paper);
+  const regular = pdf.embedStandardFont(StandardFonts.Helvetica);
+  const bold = report.draft && pdf.embedStandardFont(StandardFonts.HelveticaBold);
+  const watermark = bold ? watermarkOperators(bold, paper) : '';
+
+  pdf.getPages().forEach(({ node }, index, { length: total }) => {
+    node.setXObject(PDFName.of('StampFooter'), footer);
+    node.setFontDictionary(PDFName.of('StampRegular'), regular.ref);
+    if (bold) {
+      node.setFontDictionary(PDFName.of('StampBold'), bold.ref);
+      node.setExtGState(PDFName.of('StampFaint'), context.obj({ ca: 0.13, CA: 0.3 }));
+    }
+    const label = t('pdf.page', { number: index + 1, total });
+    const stamps = `${footerOperators(regular, paper, label)}\n${watermark}`;
+    node.addContentStream(context.register(context.stream(stamps)));
+  });
+  describe(pdf, view, report);
+};

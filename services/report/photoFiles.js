@@ -1,0 +1,68 @@
+import { fileSize, readBytes, removePath } from '../../device/files';
+import { saveCopies } from '../../device/images';
+import { PHOTO_COPIES } from '../../rules/limits';
+import { Problem } from '../../rules/problems';
+import { isWholeJpeg } from '../photos/wholeJpeg';
+
+const COPY_BY_FORMAT = { full: 'print', compact: 'small' };
+
+// Stripe's limit on the evidence for a card dispute.
+const COMPACT_BYTES = 4_500_000;
+const SHORTEST_LONG_SIDE = 160;
+
+const uriOf = (photo, format) => photo.uris?.[COPY_BY_FORMAT[format]];
+
+export const requirePhotoFiles = async (photos, format, afterEach) => {
+  const numbers = [];
+  for (const [index, photo] of photos.entries()) {
+    if (!(await isWholeJpeg(uriOf(photo, format)))) numbers.push(photo.number);
+    await afterEach((index + 1) / photos.length);
+  }
+  if (numbers.length > 0) throw new Problem('photoMissing', { numbers: numbers.join(', ') });
+};
+
+/** The most bytes that any one photo may take. Small photos leave their spare bytes to the rest. */
+const fairShare = (sizes, budget) => {
+  let left = budget;
+  for (const [index, size] of [...sizes].sort((a, b) => a - b).entries()) {
+    const share = left / (sizes.length - index);
+    if (size > share) return Math.max(1, share);
+    left -= size;
+  }
+  return Infinity;
+};
+
+const readScaled = async (uri, longSide) => {
+  let bytes;
+  await saveCopies(uri, [{ ...PHOTO_COPIES.small, longSide }], async (saved) => {
+    try {
+      if (!(await isWholeJpeg(saved.uri))) throw new Problem('photoUnreadable');
+      bytes = await readBytes(saved.uri);
+    } finally {
+      await removePath(saved.uri);
+    }
+  });
+  return bytes;
+};
+
+const readWithin = async (workspace, uri, share) => {
+  let bytes = await readBytes(uri);
+  let { longSide } = PHOTO_COPIES.small;
+  while (bytes.length > share && longSide > SHORTEST_LONG_SIDE) {
+    const scale = 0.98 * Math.sqrt(share / bytes.length);
+    longSide = Math.max(SHORTEST_LONG_SIDE, Math.floor(longSide * scale));
+    bytes = await workspace.photoQueue.run(() => readScaled(uri, longSide));
+  }
+  return bytes;
+};
+
+/**
+ * Returns `readPhoto(photo)`, which gives the JPEG to print. In a compact report, photos too
+ * detailed to fit beside `otherBytes` of text and artwork are scaled down further.
+ */
+export const createPhotoReader = async (workspace, photos, format, otherBytes) => {
+  if (format === 'full') return (photo) => readBytes(uriOf(photo, format));
+  const sizes = await Promise.all(photos.map((photo) => fileSize(uriOf(photo, format))));
+  const share = fairShare(sizes, COMPACT_BYTES - otherBytes);
+  return (photo) => readWithin(workspace, uriOf(photo, format), share);
+};

@@ -1,0 +1,59 @@
+import { t } from '../../../data/i18n';
+import { changesSince } from '../../../rules/signOff';
+import { appendix } from './appendix';
+import { createClock } from './clock';
+import { html } from './html';
+import { SLACK } from './measure';
+import { stack } from './parts';
+import { photoBlocks } from './photos';
+import { signOff } from './signOff';
+import { HEADING_HEIGHT, STYLES } from './styles';
+import { identity, summary } from './summary';
+
+const HEAD = `<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
+<style>${STYLES}</style>`;
+
+const sinceOutcome = ({ job, photos, outcome }) => {
+  const isAfterOutcome = (moment) =>
+    Boolean(outcome) && Date.parse(moment) > Date.parse(outcome.recordedAt);
+  // With no snapshot, only the clock can tell that a photo came later.
+  const changes = outcome?.snapshot
+    ? changesSince(outcome.snapshot, job, photos)
+    : photos
+        .filter((photo) => isAfterOutcome(photo.takenAt))
+        .map((photo) => ({ kind: 'photoAdded', photo }));
+  return { isAfterOutcome, changes, event: outcome && t(`pdf.signOff.event.${outcome.type}`) };
+};
+
+const textBlock = (markup) => ({ photos: [], toHtml: () => html`${markup}`.text });
+
+/**
+ * The report's one template, a pure function of the job. It gives `blocks`, each with the `photos`
+ * that it shows, and `toHtml(blocks, srcOf)`, the document for all of them or for a run of them.
+ */
+export const composeReport = ({ view, report, paper, artwork }) => {
+  const clock = createClock(
+    view.photos[0]?.takenAt ?? view.outcome?.recordedAt ?? report.generatedAt,
+  );
+  const context = { view, report, paper, artwork, clock, ...sinceOutcome(view) };
+  const opening = stack([summary(context), signOff(context)]);
+  const closing = appendix(context);
+
+  // The first photos go on page one if they fit. If they are all, so does the rest of the report.
+  const room = paper.textHeight - SLACK * (opening.height + HEADING_HEIGHT);
+  const roomsFor = (rowCount) => (rowCount === 1 ? [room - SLACK * closing.height, room] : [room]);
+
+  return {
+    blocks: [
+      // A sheet of its own, which finishing lifts off and repeats at the foot of every page.
+      textBlock([html`<div class="footer">${identity(context)}</div>`, opening.markup]),
+      ...photoBlocks(context, roomsFor),
+      textBlock(closing.markup),
+    ],
+    toHtml: (blocks, srcOf) => {
+      const body = blocks.map((block) => block.toHtml(srcOf)).join('');
+      return `<!DOCTYPE html><html lang="en"><head>${HEAD}</head><body>${body}</body></html>`;
+    },
+  };
+};

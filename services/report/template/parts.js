@@ -1,0 +1,33 @@
+import { html } from './html';
+import { sum } from './measure';
+import { HEADING_HEIGHT } from './styles';
+
+// A part is `{markup, height}`: a piece of the report with an estimate of the room that it takes.
+
+export const stack = (parts) => {
+  const present = parts.filter(Boolean);
+  return {
+    markup: present.map((part) => part.markup),
+    height: sum(present.map((part) => part.height)),
+  };
+};
+
+export const heading = (title, hint) =>
+  html`<h2><span>${title}</span>${hint && html`<span class="small">${hint}</span>`}</h2>`;
+
+const TALLEST_KEPT_WHOLE = 160;
+
+/** Keeps a part on one page, unless that could leave much of a page empty. */
+export const keepIfShort = ({ markup, height }) => ({
+  markup: height > TALLEST_KEPT_WHOLE ? markup : html`<div class="keep">${markup}</div>`,
+  height,
+});
+
+/** A heading over its entries, or nothing if there are none. */
+export const section = (title, hint, [first, ...rest]) =>
+  first &&
+  stack([
+    // WebKit ignores `break-after: avoid`, so the heading is tied to the first entry.
+    keepIfShort(stack([{ markup: heading(title, hint), height: HEADING_HEIGHT - 4.5 }, first])),
+    ...rest.map(keepIfShort),
+  ]);

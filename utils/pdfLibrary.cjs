@@ -1,0 +1,3 @@
+// The library is large, so it is evaluated at the first report and not at launch. `import()` would
+// make it a separate download in the browser, where a report must also build with no network.
+exports.pdfLibrary = () => require('@cantoo/pdf-lib');
