@@ -77,14 +77,14 @@ ALTER TABLE notes
   ADD search_text text NOT NULL;
 CREATE INDEX ON notes (author_id);
 
-CREATE FUNCTION index_note() RETURNS trigger
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  UPDATE jobs SET notes_search_text = notes_search_text || ' ' || NEW.search_text
-  WHERE id = NEW.job_id;
-  RETURN NULL;
-END $$;
-CREATE TRIGGER index_note AFTER INSERT ON notes FOR EACH ROW EXECUTE FUNCTION index_note();
+-- Copies a job's notes into its row, so a search reads one table. It changes nothing that a user
+-- wrote and reveals nothing, so it need not check its caller.
+CREATE FUNCTION index_notes(job uuid) RETURNS void
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  UPDATE jobs SET notes_search_text =
+    (SELECT coalesce(string_agg(search_text, ' '), '') FROM notes WHERE job_id = job)
+  WHERE id = job;
+$$;
 
 -- Makes the owner's devices pull a job again with everything in it.
 CREATE FUNCTION resend_job(job uuid) RETURNS void LANGUAGE sql AS $$

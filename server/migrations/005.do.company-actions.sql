@@ -94,6 +94,7 @@ BEGIN
   IF NOT FOUND THEN RETURN; END IF;
   INSERT INTO notes (id, job_id, owner_id, author_id, record, search_text)
   VALUES ((note ->> 'id')::uuid, job, worker, me(), note, note_search_text);
+  PERFORM index_notes(job);
 END $$;
 
 CREATE FUNCTION delete_account() RETURNS void
@@ -112,9 +113,9 @@ BEGIN
 END $$;
 
 -- Functions are open to every role unless closed.
-REVOKE EXECUTE ON FUNCTION stamp_change, index_note, track_file, resend_job, purge_jobs, me,
+REVOKE EXECUTE ON FUNCTION stamp_change, index_notes, track_file, resend_job, purge_jobs, me,
   active_org, admin_org, handover_orgs, begin_device_write, lock_org, create_org, accept_invite,
   remove_member, transfer_org, delete_org, reopen_job, delete_account FROM PUBLIC;
-GRANT EXECUTE ON FUNCTION resend_job, me, active_org, admin_org, handover_orgs, begin_device_write,
-  create_org, accept_invite, remove_member, transfer_org, delete_org, reopen_job, delete_account
-TO job_photo_user;
+GRANT EXECUTE ON FUNCTION index_notes, resend_job, me, active_org, admin_org, handover_orgs,
+  begin_device_write, create_org, accept_invite, remove_member, transfer_org, delete_org,
+  reopen_job, delete_account TO job_photo_user;

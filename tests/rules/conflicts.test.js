@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { clampToNow, mergeJob, mergePhoto } from '../../rules/conflicts.js';
 import { RECORD_SCHEMAS } from '../../rules/records.js';
 import { aJob, aPhoto, at, completed } from '../support/serverRecords.js';

@@ -46,6 +46,8 @@ export const push = async (sql, userId, items) => {
     userId,
     activeOrgId: membership?.status === 'active' ? membership.orgId : null,
     jobStates: new Map(),
+    rowCounts: new Map(),
+    jobsWithNewNotes: new Set(),
   };
   const results = items.map((item) => ({
     recordId: typeof item?.recordId === 'string' ? item.recordId : null,
@@ -58,5 +60,6 @@ export const push = async (sql, userId, items) => {
       Object.assign(results[index], { status: 'rejected', error: { code, message } });
     });
   }
+  for (const jobId of batch.jobsWithNewNotes) await sql.run('SELECT index_notes($1)', jobId);
   return { results };
 };

@@ -11,14 +11,16 @@ const CAPS = {
   notes: { limit: LIMITS.notesPerJob, problem: 'tooManyNotes', live: 'author_id = owner_id' },
 };
 
-const requireRoom = async (sql, table, record) => {
-  if (!CAPS[table] || record.deleted) return;
+// Rows are counted once a push, after its deletions.
+const withinCap = async ({ sql, rowCounts }, table, record, add) => {
+  if (!CAPS[table] || record.deleted) return add();
   const { limit, problem, live } = CAPS[table];
-  const { count } = await sql.first(
-    `SELECT count(*)::int FROM ${table} WHERE job_id = $1 AND ${live}`,
-    record.jobId,
-  );
-  if (count >= limit) throw new Problem(problem, { limit });
+  const key = `${table} ${record.jobId}`;
+  const counting = `SELECT count(*)::int FROM ${table} WHERE job_id = $1 AND ${live}`;
+  if (!rowCounts.has(key)) rowCounts.set(key, (await sql.first(counting, record.jobId)).count);
+  if (rowCounts.get(key) >= limit) throw new Problem(problem, { limit });
+  await add();
+  rowCounts.set(key, rowCounts.get(key) + 1);
 };
 
 const ownColumns = (table, record, userId) => {
@@ -27,8 +29,7 @@ const ownColumns = (table, record, userId) => {
   return {};
 };
 
-const addChild = async ({ sql, userId }, table, pushed, { late }) => {
-  await requireRoom(sql, table, pushed);
+const addChild = async ({ sql, userId, jobsWithNewNotes }, table, pushed, { late }) => {
   const row = {
     id: pushed.id,
     job_id: pushed.jobId,
@@ -44,6 +45,7 @@ const addChild = async ({ sql, userId }, table, pushed, { late }) => {
     ...Object.values(row),
   );
   if (!added) throw new Problem('recordTaken');
+  if (table === 'notes') jobsWithNewNotes.add(pushed.jobId);
 };
 
 const editPhoto = (sql, kept, pushed) => {
@@ -65,7 +67,7 @@ export const saveChild = async (batch, table, { authorId, ...pushed }) => {
   if (state.purged) return;
 
   const kept = (await sql.first(`SELECT record FROM ${table} WHERE id = $1`, pushed.id))?.record;
-  if (!kept) return addChild(batch, table, pushed, state);
+  if (!kept) return withinCap(batch, table, pushed, () => addChild(batch, table, pushed, state));
   if (kept.jobId !== pushed.jobId) throw new Problem('recordTaken');
   if (isDeepStrictEqual(kept, pushed)) return;
   if (table === 'photos' && !state.locked) return editPhoto(sql, kept, pushed);
