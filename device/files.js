@@ -60,9 +60,9 @@ export const listNames = async (folderUri) => {
   return folder.exists ? folder.list().map((entry) => entry.name) : [];
 };
 
-/** Clears what the camera and the image library left in the cache when the app was killed. */
+/** Clears what the camera, the image library and an iOS upload left in the cache at a kill. */
 export const clearPictureCache = async () => {
-  for (const name of ['Camera', 'ImageManipulator'])
+  for (const name of ['Camera', 'ImageManipulator', 'uploads'])
     await removePath(Paths.join(Paths.cache, name));
 };
 

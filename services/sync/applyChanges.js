@@ -3,6 +3,7 @@ import { RECORD_SCHEMAS, SERVER_FIELDS } from '../../rules/records';
 import { indexJob } from '../jobIndex';
 import { wipeJob } from './cleanUp';
 import { FILE_KINDS } from './fileKinds';
+import { readStanding } from './standing';
 
 // The shutter waits in the same queue as these transactions.
 const CHANGES_PER_TRANSACTION = 20;
@@ -20,12 +21,16 @@ const toRow = (table, record) =>
 const isUnsent = (sql, table, id) =>
   sql.first('SELECT 1 FROM outbox WHERE tableName = ? AND recordId = ?', table, id);
 
+const insertRow = async (sql, table, row) => {
+  if (STARTS_REMOTE.includes(table)) row.fileState = 'remote';
+  // The answer may have been on its way when the device learnt of a removal.
+  if (row.orgId) row.isWithheld = (await readStanding(sql)).removedOrgIds.includes(row.orgId);
+  await sql.insert(table, row);
+};
+
 const saveRecord = async (sql, table, record) => {
   const stored = await sql.find(table, record.id);
-  if (!stored) {
-    const row = toRow(table, record);
-    return sql.insert(table, STARTS_REMOTE.includes(table) ? { ...row, fileState: 'remote' } : row);
-  }
+  if (!stored) return insertRow(sql, table, toRow(table, record));
   // The server has had its say on all that was sent. Only an unsent edit can still outrank it.
   const hasEdit = MERGES[table] && (await isUnsent(sql, table, record.id));
   const { id, ...changes } = toRow(table, hasEdit ? MERGES[table](record, stored) : record);

@@ -7,7 +7,8 @@ export const readBacklog = (workspace) =>
       `SELECT (SELECT count(*) FROM outbox) AS waitingRows,
               (SELECT count(*) FROM uploads) AS waitingFiles,
               count(DISTINCT jobId) AS waitingJobs,
-              count(DISTINCT CASE WHEN rejected THEN jobId END) AS failedJobs
+              count(DISTINCT CASE WHEN rejected AND jobId IN (SELECT jobId FROM jobIndex)
+                                  THEN jobId END) AS failedJobs
        FROM (SELECT jobId, rejected FROM outbox UNION ALL SELECT jobId, rejected FROM uploads)`,
     )),
     lastSyncedAt: await readSetting(sql, 'lastSyncedAt'),

@@ -1,0 +1,170 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { serverAddress } from '../../device/serverAddress.js';
+import { systemEvents } from '../../scripts/standins/phone.js';
+import { eraseSession } from '../../services/account/session.js';
+import { readBacklog } from '../../services/sync/backlog.js';
+import { createHandset, newWorker, serveHandsets } from '../support/handset.js';
+import { loseAnswer, loseRequest, SERVER_FAULT } from '../support/network.js';
+import { startJob, startSignedJob } from '../support/worker.js';
+
+const world = serveHandsets();
+
+const expire = (worker, kind) => world.server.expireTokens(worker.workspace.userId, kind);
+const syncStates = async (worker) => (await worker.jobs()).map((job) => job.syncState);
+const askWhoIAm = (worker) => worker.use(({ server }) => server.get('/me'));
+
+/** Resolves when a sync that the engine began by itself has ended. */
+const nextSync = ({ workspace }) =>
+  new Promise((resolve) => {
+    const stop = workspace.sync.status.subscribe((now, earlier) => {
+      if (earlier.isRunning && !now.isRunning) resolve(stop());
+    });
+  });
+
+test('the sign-in expires with photos waiting: they upload after signing in again', async () => {
+  const worker = await newWorker();
+  await worker.use(startSignedJob);
+  world.network.once('POST /media', (_, pass) => expire(worker, 'refresh').then(pass));
+  assert.equal((await worker.sync()).isSignInExpired, true);
+
+  await worker.relaunch();
+  await worker.use(startJob);
+  assert.equal((await worker.sync()).isSignInExpired, true);
+  assert.deepEqual(await syncStates(worker), ['pending', 'pending']);
+
+  await worker.signIn(worker.email);
+  assert.equal((await worker.sync()).isSignInExpired, false);
+  assert.deepEqual(await syncStates(worker), ['synced', 'synced']);
+});
+
+test('calls that meet a 401 together share one refresh, whose tokens outlast a launch', async () => {
+  const worker = await newWorker();
+  await expire(worker);
+  await Promise.all([1, 2, 3].map(() => askWhoIAm(worker)));
+  await worker.relaunch();
+  assert.equal((await askWhoIAm(worker)).user.email, worker.email);
+  assert.equal(world.network.count('POST /auth/refresh'), 1);
+});
+
+test('a refresh that fails for any reason but a 401 signs nobody out', async () => {
+  const worker = await newWorker();
+  await expire(worker);
+  for (const rule of [loseRequest, loseAnswer, () => SERVER_FAULT]) {
+    world.network.once('POST /auth/refresh', rule);
+    const { error, isSignInExpired } = await worker.sync();
+    assert.deepEqual([Boolean(error), isSignInExpired], [true, false]);
+  }
+  assert.equal((await worker.sync()).error, null);
+});
+
+test('after the first sign-in the app launches without the network', async () => {
+  const worker = await newWorker();
+  await worker.use(startJob);
+  world.network.calls.length = 0;
+  await worker.relaunch();
+  assert.equal((await worker.jobs()).length, 1);
+  assert.deepEqual(world.network.calls, []);
+});
+
+test('unsent work waits for its own user, and the next one sees and sends none of it', async () => {
+  const shared = await newWorker();
+  const { email } = shared;
+  const job = await shared.use(startSignedJob);
+  await shared.signOut();
+  assert.deepEqual(readdirSync(join(shared.root, 'keychain')), []);
+
+  await shared.signUp();
+  await shared.sync();
+  assert.deepEqual(await shared.jobs(), []);
+  await assert.rejects(shared.job(job), { code: 'jobNotFound' });
+  assert.equal(world.network.count('POST /sync/push'), 0);
+
+  // This time the change of user follows an expiry.
+  await expire(shared, 'refresh');
+  await shared.sync();
+  await shared.signIn(email);
+  await shared.relaunch();
+  await shared.sync();
+  assert.deepEqual(await syncStates(shared), ['synced']);
+});
+
+test('signing out ends the sign-in on the server too', async () => {
+  const worker = await newWorker();
+  const { tokens } = JSON.parse(readFileSync(join(worker.root, 'keychain', 'session')));
+  const ended = new Promise((resolve) =>
+    world.network.once('POST /auth/signout', (_, pass) => pass().finally(resolve)),
+  );
+  await worker.signOut();
+  await ended;
+  assert.equal((await world.server.nobody.call('POST', '/auth/refresh', tokens)).status, 401);
+});
+
+test('tokens that outlive an uninstall, as on iOS, sign nobody in', async () => {
+  const worker = await newWorker();
+  await worker.quit();
+  rmSync(join(worker.root, 'documents'), { recursive: true });
+  await worker.relaunch();
+  assert.equal(worker.workspace, null);
+});
+
+test('erasing leaves nothing of the user, even if the app is killed halfway', async () => {
+  for (const steps of [2, 4, Infinity]) {
+    const worker = await newWorker();
+    await worker.use(startSignedJob);
+    worker.killAfter(steps);
+    await worker.use(eraseSession).catch(() => {});
+    await worker.relaunch();
+    const left = ['keychain', 'documents/SQLite', 'documents/users'].flatMap((folder) =>
+      readdirSync(join(worker.root, folder)),
+    );
+    assert.deepEqual([worker.workspace, left], [null, []]);
+  }
+});
+
+test('a sign-in that is cut short leaves the phone signed out', async () => {
+  const { email } = await newWorker();
+  const fresh = createHandset();
+  world.network.once('GET /me', loseRequest);
+  await assert.rejects(fresh.signIn(email), { code: 'offline' });
+  await fresh.relaunch();
+  assert.equal(fresh.workspace, null);
+});
+
+test('sync runs after a write, on reconnecting and on returning, and not on its own writes', async () => {
+  const worker = await newWorker();
+  await worker.use(({ sync }) => sync.start());
+  await Promise.all([nextSync(worker), worker.use(startJob)]);
+  assert.deepEqual(await syncStates(worker), ['synced']);
+
+  world.network.rule = loseRequest;
+  systemEvents.emit('network', { isConnected: false });
+  await Promise.all([nextSync(worker), worker.use(startJob)]);
+  assert.equal((await worker.use(readBacklog)).waitingJobs, 1);
+
+  world.network.mend();
+  await Promise.all([nextSync(worker), systemEvents.emit('network', { isConnected: true })]);
+  assert.deepEqual(await syncStates(worker), ['synced', 'synced']);
+
+  await Promise.all([nextSync(worker), systemEvents.emit('appState', 'active')]);
+  await Promise.all([nextSync(worker), worker.use(startJob)]);
+  assert.equal(world.network.count('GET /sync/pull'), 5);
+  assert.equal(world.network.count('POST /sync/push'), 4);
+});
+
+test('a release build refuses plain HTTP, except to loopback', (context) => {
+  const settings = process.env;
+  context.after(() => (process.env = settings));
+  const addressOf = (url) => {
+    process.env = { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: url };
+    return serverAddress();
+  };
+  assert.equal(addressOf('https://jobs.example.com/'), 'https://jobs.example.com');
+  assert.equal(addressOf('http://127.0.0.1:3000'), 'http://127.0.0.1:3000');
+  assert.throws(() => addressOf(undefined), { code: 'serverNotSet' });
+  for (const host of ['jobs.example.com', 'localhost.example.com', 'localhost:1@example.com']) {
+    assert.throws(() => addressOf(`http://${host}`), { code: 'serverNotSecure' });
+  }
+});
