@@ -33,7 +33,12 @@ export const queueUpload = (sql, kind, record) =>
 export const SYNC_STATE_COLUMNS = `
   (SELECT CASE max(rejected) WHEN 1 THEN 'error' WHEN 0 THEN 'pending' ELSE 'synced' END
    FROM (SELECT rejected FROM outbox WHERE jobId = jobs.id
-         UNION ALL SELECT rejected FROM uploads WHERE jobId = jobs.id)) AS syncState,
+         UNION ALL SELECT rejected FROM uploads WHERE jobId = jobs.id
+         -- Files that another phone has yet to upload.
+         UNION ALL SELECT 0 FROM photos WHERE jobId = jobs.id AND deleted = 0 AND remoteKey IS NULL
+         UNION ALL SELECT 0 FROM outcomes
+                   WHERE jobId = jobs.id AND type = 'signed' AND signatureKey IS NULL
+         UNION ALL SELECT 0 FROM reports WHERE jobId = jobs.id AND remoteKey IS NULL)) AS syncState,
   (SELECT lastError FROM outbox WHERE jobId = jobs.id AND rejected
    UNION ALL SELECT lastError FROM uploads WHERE jobId = jobs.id AND rejected) AS syncError`;
 

@@ -1,10 +1,18 @@
 import { createStore, useStore } from 'zustand';
+import { describeError } from '../data/i18n';
 import { readBacklog } from '../services/sync/backlog';
 import { inWorkspace, LOCAL, useWorkspaceQuery } from './queries';
 import { useSession } from './session';
 
 const SIGNED_OUT = createStore(() => ({}));
-const NO_BACKLOG = { waitingJobs: 0, waitingRows: 0, waitingFiles: 0, failedJobs: 0 };
+const NO_BACKLOG = {
+  waitingJobs: 0,
+  waitingRows: 0,
+  waitingFiles: 0,
+  failedJobs: 0,
+  lastError: null,
+  lastSyncedAt: null,
+};
 
 const useEngineStatus = (selector) =>
   useStore(
@@ -21,10 +29,11 @@ export const retrySync = inWorkspace(async (workspace, jobId) => workspace?.sync
 export const useIsSignInExpired = () => useEngineStatus((status) => status.isSignInExpired);
 
 /**
- * `{isRunning, isOffline, isSignInExpired, error, lastSyncedAt}`, and the counts `waitingJobs`,
- * `waitingRows`, `waitingFiles` and `failedJobs`.
+ * `{isRunning, isOffline, isSignInExpired, lastSyncedAt, lastError}`, the last as text to show, and
+ * the counts `waitingJobs`, `waitingRows`, `waitingFiles` and `failedJobs`.
  */
 export const useSyncStatus = () => {
-  const { data = NO_BACKLOG } = useWorkspaceQuery([LOCAL, 'backlog'], readBacklog);
-  return { lastSyncedAt: null, ...data, ...useEngineStatus() };
+  const { data: backlog = NO_BACKLOG } = useWorkspaceQuery([LOCAL, 'backlog'], readBacklog);
+  const { error, ...status } = useEngineStatus();
+  return { ...backlog, ...status, ...(error && { lastError: describeError(error) }) };
 };

@@ -15,8 +15,16 @@ const AccountPage = ({ title, lead, onBack, children }) => {
       <View style={[styles.circle, styles.lowerCircle]} />
       <ScrollBody>
         <View style={styles.brand}>
-          {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
-          <Image aria-hidden alt="" source={require('../../assets/icon.png')} style={styles.icon} />
+          {onBack ? (
+            <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />
+          ) : (
+            <Image
+              aria-hidden
+              alt=""
+              source={require('../../assets/icon.png')}
+              style={styles.icon}
+            />
+          )}
           <Text style={[type.title, styles.name]}>{t('common.appName')}</Text>
         </View>
         <View style={styles.heading}>

@@ -1,15 +1,18 @@
 import { readSetting } from '../settings';
 
-/** What the server still lacks, and when it was last reached. */
+const BACKLOG = `
+  WITH waiting AS (SELECT jobId, rejected, lastError FROM outbox
+                   UNION ALL SELECT jobId, rejected, lastError FROM uploads),
+       listed AS (SELECT * FROM waiting WHERE jobId IN (SELECT jobId FROM jobIndex))
+  SELECT (SELECT count(*) FROM outbox) AS waitingRows,
+         (SELECT count(*) FROM uploads) AS waitingFiles,
+         (SELECT count(DISTINCT jobId) FROM waiting) AS waitingJobs,
+         (SELECT count(DISTINCT jobId) FROM listed WHERE rejected) AS failedJobs,
+         (SELECT max(lastError) FROM listed) AS lastError`;
+
+/** What the server still lacks and why. Only a job that the user can open counts as failed. */
 export const readBacklog = (workspace) =>
   workspace.db.read(async (sql) => ({
-    ...(await sql.first(
-      `SELECT (SELECT count(*) FROM outbox) AS waitingRows,
-              (SELECT count(*) FROM uploads) AS waitingFiles,
-              count(DISTINCT jobId) AS waitingJobs,
-              count(DISTINCT CASE WHEN rejected AND jobId IN (SELECT jobId FROM jobIndex)
-                                  THEN jobId END) AS failedJobs
-       FROM (SELECT jobId, rejected FROM outbox UNION ALL SELECT jobId, rejected FROM uploads)`,
-    )),
+    ...(await sql.first(BACKLOG)),
     lastSyncedAt: await readSetting(sql, 'lastSyncedAt'),
   }));

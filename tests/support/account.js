@@ -1,6 +1,6 @@
 // The ways into the app, for a phone from browser.js.
 import { randomUUID } from 'node:crypto';
-import { emailOf, PASSWORD } from './serverClient.js';
+import { apiClient, emailOf, PASSWORD } from './serverClient.js';
 
 const submitCredentials = async (phone, email, button) => {
   await phone.field('Email').fill(email);
@@ -30,4 +30,10 @@ export const signUp = async (phone, name) => {
 export const signIn = async (phone, email) => {
   await submitCredentials(phone, email, 'Sign in');
   await phone.button('New job').waitFor();
+};
+
+/** The same user as a caller of the API, to see what the server has. */
+export const callerFor = async (server, email) => {
+  const signedIn = await server.nobody.ok('POST', '/auth/signin', { email, password: PASSWORD });
+  return { ...signedIn.user, ...apiClient(server.url, signedIn.accessToken) };
 };

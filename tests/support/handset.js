@@ -53,11 +53,11 @@ export const createHandset = () => {
   };
 
   /** Calls a service on this phone, with its workspace first. */
-  const use = async (service, ...input) => turn.run(handset, service, handset.workspace, ...input);
+  const act = async (service, ...input) => turn.run(handset, service, handset.workspace, ...input);
 
   const enter = async (admit, email, options) => {
     const account = { email, password: PASSWORD };
-    handset.workspace = await use((current) =>
+    handset.workspace = await act((current) =>
       openSession(() => admit(account), { current, ...options }),
     );
     return Object.assign(handset, { email });
@@ -74,30 +74,30 @@ export const createHandset = () => {
 
   handsets.push(handset);
   return Object.assign(handset, {
-    use,
+    act,
     quit,
     signUp: () => enter(register, emailOf(`Worker ${randomUUID()}`), { isNewAccount: true }),
     signIn: (email) => enter(checkPassword, email),
-    signOut: () => use(closeSession).then(() => (handset.workspace = null)),
+    signOut: () => act(closeSession).then(() => (handset.workspace = null)),
     /** Kills the app after so many more changes to the disk. */
     killAfter: (steps) => (stepsToLive = steps),
     relaunch: async () => {
       await quit();
       stepsToLive = Infinity;
       handset.isDead = false;
-      handset.workspace = await use(resumeSession);
+      handset.workspace = await act(resumeSession);
     },
     /** One sync, once the photos are processed. Gives its status. */
     sync: () =>
-      use(async ({ photoQueue, sync }) => {
+      act(async ({ photoQueue, sync }) => {
         await photoQueue.idle();
         await sync.run();
         return sync.status.getState();
       }),
-    retry: (jobId) => use(({ sync }) => sync.retry(jobId)),
-    job: ({ id }) => use(loadJob, id),
-    jobs: async () => (await use(listJobs)).jobs,
-    rows: (query) => use(({ db }) => db.read((sql) => sql.all(query))),
+    retry: (jobId) => act(({ sync }) => sync.retry(jobId)),
+    job: ({ id }) => act(loadJob, id),
+    jobs: async () => (await act(listJobs)).jobs,
+    rows: (query) => act(({ db }) => db.read((sql) => sql.all(query))),
     /** The names of the photos, signatures and reports on the phone. */
     files: () =>
       readdirSync(join(handset.root, 'documents'), { recursive: true, withFileTypes: true })

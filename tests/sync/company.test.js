@@ -19,14 +19,14 @@ const idsOf = async (handset) => (await handset.jobs()).map((job) => job.id);
 
 const startCompany = async () => {
   const admin = await newWorker();
-  await admin.use(createCompany, { name: 'Sample Company' });
+  await admin.act(createCompany, { name: 'Sample Company' });
   const { orgId } = await membershipOf(admin);
   const { server } = admin.workspace;
   return {
     admin,
     orgId,
     server,
-    hire: async (worker) => worker.use(joinCompany, await server.post(`/orgs/${orgId}/invites`)),
+    hire: async (worker) => worker.act(joinCompany, await server.post(`/orgs/${orgId}/invites`)),
     remove: async (worker) =>
       server.delete(`/orgs/${orgId}/members/${(await membershipOf(worker)).id}`),
   };
@@ -35,7 +35,7 @@ const startCompany = async () => {
 const startCrew = async () => {
   const company = await startCompany();
   const crew = await newWorker();
-  const personal = await crew.use(startJob);
+  const personal = await crew.act(startJob);
   await company.hire(crew);
   return { ...company, crew, personal };
 };
@@ -43,9 +43,9 @@ const startCrew = async () => {
 test('jobs belong to the company from the moment of joining, on a new phone too', async () => {
   const { crew, orgId, personal } = await startCrew();
   assert.equal(personal.orgId, null);
-  assert.equal((await crew.use(startJob)).orgId, orgId);
+  assert.equal((await crew.act(startJob)).orgId, orgId);
   const fresh = await createHandset().signIn(crew.email);
-  assert.equal((await fresh.use(startJob)).orgId, orgId);
+  assert.equal((await fresh.act(startJob)).orgId, orgId);
 });
 
 test('a pull that left before the user joined does not undo the joining', async () => {
@@ -59,24 +59,24 @@ test('a pull that left before the user joined does not undo the joining', async 
 test('creating a company can be repeated after a lost answer', async () => {
   const admin = await newWorker();
   world.network.once('POST /orgs', loseAnswer);
-  await assert.rejects(admin.use(createCompany, { name: 'Sample Company' }), { code: 'offline' });
-  await assert.rejects(admin.use(createCompany, { name: 'Another' }), { code: 'alreadyInCompany' });
-  await admin.use(createCompany, { name: 'Sample Company' });
+  await assert.rejects(admin.act(createCompany, { name: 'Sample Company' }), { code: 'offline' });
+  await assert.rejects(admin.act(createCompany, { name: 'Another' }), { code: 'alreadyInCompany' });
+  await admin.act(createCompany, { name: 'Sample Company' });
   assert.equal((await membershipOf(admin)).role, 'admin');
 });
 
 test('a removed member’s unsent work is hidden, handed over, and only then wiped', async () => {
   const { crew, personal, server, remove } = await startCrew();
-  const sent = await crew.use(startSignedJob, { customerName: 'Company Customer' });
+  const sent = await crew.act(startSignedJob, { customerName: 'Company Customer' });
   await crew.sync();
-  const unsent = await crew.use(startSignedJob, { customerName: 'Company Customer' });
+  const unsent = await crew.act(startSignedJob, { customerName: 'Company Customer' });
   await remove(crew);
 
   world.network.rule = ({ call }, pass) => (call === 'POST /media' ? SERVER_FAULT : pass());
   await crew.sync();
   assert.deepEqual(await idsOf(crew), [personal.id]);
   await assert.rejects(crew.job(unsent), { code: 'jobNotFound' });
-  await assert.rejects(crew.use(addNote, unsent.id, { text: 'Sample' }), { code: 'jobNotFound' });
+  await assert.rejects(crew.act(addNote, unsent.id, { text: 'Sample' }), { code: 'jobNotFound' });
   assert.deepEqual(await crew.rows('SELECT id FROM jobs WHERE orgId NOTNULL'), [{ id: unsent.id }]);
   assert.equal(crew.files().length, 7);
 
@@ -92,14 +92,14 @@ test('a removed member’s unsent work is hidden, handed over, and only then wip
     const keys = [...photos.map((photo) => photo.remoteKey), outcomes[0].signatureKey];
     assert.equal(keys.filter(Boolean).length, 3);
   }
-  assert.equal((await crew.use(startJob)).orgId, null);
+  assert.equal((await crew.act(startJob)).orgId, null);
 });
 
 test('work that is too late to hand over stays hidden until a new invitation', async () => {
   const { crew, personal, remove, hire } = await startCrew();
-  const sent = await crew.use(startJob);
+  const sent = await crew.act(startJob);
   await crew.sync();
-  const unsent = await crew.use(startSignedJob);
+  const unsent = await crew.act(startSignedJob);
   await remove(crew);
   await world.server.db.system.run(
     "UPDATE memberships SET removed_at = now() - interval '31 days' WHERE user_id = $1",
@@ -116,7 +116,7 @@ test('work that is too late to hand over stays hidden until a new invitation', a
 
 test('no error wipes anything', async () => {
   const { crew } = await startCrew();
-  await crew.use(startSignedJob);
+  await crew.act(startSignedJob);
   await crew.sync();
   const answers = [403, 404, 500, 200, 401].map((status) => () => ({ status, body: {} }));
   for (const rule of [loseRequest, ...answers]) {
@@ -128,9 +128,9 @@ test('no error wipes anything', async () => {
 
 test('deleting the company clears its jobs from the crew’s phones', async () => {
   const { crew, personal, server, orgId } = await startCrew();
-  await crew.use(startSignedJob);
+  await crew.act(startSignedJob);
   await crew.sync();
-  await crew.use(startSignedJob);
+  await crew.act(startSignedJob);
   await server.delete(`/orgs/${orgId}`);
   await crew.sync();
   assert.deepEqual(await crew.rows('SELECT id FROM jobs'), [{ id: personal.id }]);
@@ -139,11 +139,11 @@ test('deleting the company clears its jobs from the crew’s phones', async () =
 
 test('a phone that has not heard of a reopening cannot close the job again', async () => {
   const { crew, server } = await startCrew();
-  const job = await crew.use(startSignedJob);
-  await crew.use(completeJob, job.id);
+  const job = await crew.act(startSignedJob);
+  await crew.act(completeJob, job.id);
   await crew.sync();
   await server.post(`/org/jobs/${job.id}/reopen`);
-  await crew.use(updateJob, job.id, { ...job, customerName: 'Renamed' });
+  await crew.act(updateJob, job.id, { ...job, customerName: 'Renamed' });
   await crew.sync();
 
   const view = await crew.job(job);
@@ -153,14 +153,14 @@ test('a phone that has not heard of a reopening cannot close the job again', asy
 
 test('an admin’s copy of a crew job gets its files, and is neither listed nor sent', async () => {
   const { admin, crew, server } = await startCrew();
-  const job = await crew.use(startSignedJob);
+  const job = await crew.act(startSignedJob);
   await crew.sync();
   const { job: record, ...children } = await server.get(`/org/jobs/${job.id}`);
   const changes = Object.entries({ jobs: [record], ...children }).flatMap(([table, records]) =>
     records.map((each) => ({ table, record: each })),
   );
-  await admin.use(applyChanges, changes);
-  await admin.use(downloadJobFiles, job.id);
+  await admin.act(applyChanges, changes);
+  await admin.act(downloadJobFiles, job.id);
 
   assert.equal((await admin.job(job)).isOwn, false);
   assert.deepEqual(admin.files().sort(), crew.files().sort());

@@ -4,6 +4,7 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { phone } from '../../scripts/standins/phone.js';
 import { fileUri, reportPath } from '../../services/files/paths.js';
+import { readBacklog } from '../../services/sync/backlog.js';
 import { downloadJobFiles, downloadReportFile } from '../../services/sync/downloads.js';
 import { newWorker, secondPhone, serveHandsets } from '../support/handset.js';
 import { createMediaStandIn } from '../support/mediaStandIn.js';
@@ -19,16 +20,16 @@ const startUpload = async () => {
   const media = createMediaStandIn();
   world.network.rule = media.rule;
   const worker = await newWorker();
-  const job = await worker.use(startJob);
-  await worker.use(shoot, job, 'before');
+  const job = await worker.act(startJob);
+  await worker.act(shoot, job, 'before');
   const photo = async () => (await worker.job(job)).photos[0];
   return { media, worker, job, photo };
 };
 
 const startNewPhone = async () => {
   const worker = await newWorker();
-  const job = await worker.use(startSignedJob);
-  const report = await worker.use(storeReport, job);
+  const job = await worker.act(startSignedJob);
+  const report = await worker.act(storeReport, job);
   await worker.sync();
   return { worker, job, report, fresh: await secondPhone(worker) };
 };
@@ -52,6 +53,11 @@ for (const fault of ['isFailing', 'isOffline']) {
     }
     assert.deepEqual(states, ['pending', 'pending', 'pending', 'pending', 'failed', 'failed']);
     assert.equal((await worker.job(job)).job.syncState, 'pending');
+
+    await worker.sync();
+    const { waitingFiles, lastError } = await worker.act(readBacklog);
+    assert.equal(waitingFiles, 1);
+    assert.match(lastError, /Sample fault|could not be reached/);
 
     media[fault] = false;
     await worker.retry(job.id);
@@ -84,7 +90,7 @@ test('a slow upload holds up neither the shutter nor a sign-out', async () => {
   media.isSlow = true;
   const syncing = worker.sync();
   await once(media, 'held');
-  await worker.use(shoot, job, 'after');
+  await worker.act(shoot, job, 'after');
   assert.equal((await worker.job(job)).job.syncState, 'pending');
   await worker.signOut();
   await syncing;
@@ -97,7 +103,7 @@ test('a slow upload holds up neither the shutter nor a sign-out', async () => {
 
 test('a file that is damaged or gone fails its job with the reason, and the others go up', async () => {
   const worker = await newWorker();
-  const job = await worker.use(startSignedJob);
+  const job = await worker.act(startSignedJob);
   const [before, after] = (await worker.job(job)).photos;
   rmSync(new URL(before.uris.original));
   writeFileSync(new URL(after.uris.original), read(after.uris.original).subarray(0, 200));
@@ -122,8 +128,8 @@ test('a new phone gets the jobs, and their files when they are opened', async ()
   assert.deepEqual([listed.photos[0].uris, listed.outcome.signatureUri], [null, null]);
   assert.deepEqual(fresh.files(), []);
 
-  await Promise.all([1, 2].map(() => fresh.use(downloadJobFiles, job.id)));
-  await fresh.use(downloadReportFile, report);
+  await Promise.all([1, 2].map(() => fresh.act(downloadJobFiles, job.id)));
+  await fresh.act(downloadReportFile, report);
   assert.equal(world.network.count('GET /media'), 4);
 
   const [original, copy] = [await worker.job(job), await fresh.job(job)];
@@ -134,8 +140,8 @@ test('a new phone gets the jobs, and their files when they are opened', async ()
   assert.deepEqual(fresh.files().sort(), worker.files().sort());
 
   world.network.rule = loseRequest;
-  await fresh.use(downloadJobFiles, job.id);
-  await fresh.use(downloadReportFile, report);
+  await fresh.act(downloadJobFiles, job.id);
+  await fresh.act(downloadReportFile, report);
 });
 
 test('a download that fails names the cause, and keeps no part of the file', async () => {
@@ -151,28 +157,29 @@ test('a download that fails names the cause, and keeps no part of the file', asy
   ];
   for (const [code, rule] of causes) {
     world.network.rule = rule;
-    await assert.rejects(fresh.use(downloadJobFiles, job.id), { code });
-    await assert.rejects(fresh.use(downloadReportFile, report), { code });
+    await assert.rejects(fresh.act(downloadJobFiles, job.id), { code });
+    await assert.rejects(fresh.act(downloadReportFile, report), { code });
   }
   world.network.rule = changeBytes((bytes) => bytes.reverse());
-  await assert.rejects(fresh.use(downloadJobFiles, job.id), { code: 'downloadDamaged' });
+  await assert.rejects(fresh.act(downloadJobFiles, job.id), { code: 'downloadDamaged' });
 
   world.network.mend();
   phone.isDiskFull = true;
-  await assert.rejects(fresh.use(downloadJobFiles, job.id), { code: 'noRoom' });
+  await assert.rejects(fresh.act(downloadJobFiles, job.id), { code: 'noRoom' });
   phone.isDiskFull = false;
   assert.deepEqual(fresh.files(), []);
 });
 
 test('a photo that the other phone has not uploaded does not hold back the rest', async () => {
   const worker = await newWorker();
-  const job = await worker.use(startSignedJob);
+  const job = await worker.act(startSignedJob);
   world.network.once('POST /media', () => ({ status: 500, body: {} }));
   await worker.sync();
   const fresh = await secondPhone(worker);
 
-  await assert.rejects(fresh.use(downloadJobFiles, job.id), { code: 'notUploadedYet' });
-  const { photos } = await fresh.job(job);
+  await assert.rejects(fresh.act(downloadJobFiles, job.id), { code: 'notUploadedYet' });
+  const { photos, job: listed } = await fresh.job(job);
+  assert.equal(listed.syncState, 'pending');
   assert.deepEqual(
     photos.map((photo) => photo.fileState),
     ['remote', 'ready'],

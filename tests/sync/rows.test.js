@@ -16,7 +16,7 @@ const world = serveHandsets();
 const HOUR_MS = 60 * 60 * 1000;
 
 const rename = (handset, job, customerName) =>
-  handset.use(updateJob, job.id, { ...job, customerName });
+  handset.act(updateJob, job.id, { ...job, customerName });
 
 const jobOf = async (handset, job) => (await handset.job(job)).job;
 
@@ -25,7 +25,7 @@ const countOnServer = async (table, job) =>
 
 test('the server saves, and its answer is lost: the retry makes no duplicate', async () => {
   const worker = await newWorker();
-  const job = await worker.use(startSignedJob, { notes: 'Sample note' });
+  const job = await worker.act(startSignedJob, { notes: 'Sample note' });
   world.network.once('POST /sync/push', loseAnswer);
   world.network.once('POST /media', loseAnswer);
 
@@ -43,7 +43,7 @@ test('the server saves, and its answer is lost: the retry makes no duplicate', a
 
 test('an edit made with the clock set back an hour holds, and reaches the other phone', async () => {
   const worker = await newWorker();
-  const job = await worker.use(startJob);
+  const job = await worker.act(startJob);
   await worker.sync();
   const other = await secondPhone(worker);
 
@@ -59,7 +59,7 @@ test('an edit made with the clock set back an hour holds, and reaches the other 
 test('an edit from a clock that runs ahead does not outrank later edits', async () => {
   const worker = await newWorker();
   worker.clockErrorMs = 24 * HOUR_MS;
-  const job = await worker.use(startJob);
+  const job = await worker.act(startJob);
   await worker.sync();
   const other = await secondPhone(worker);
   await rename(other, job, 'Later');
@@ -71,7 +71,7 @@ test('an edit from a clock that runs ahead does not outrank later edits', async 
 for (const call of ['POST /sync/push', 'GET /sync/pull']) {
   test(`an edit made during ${call} is kept, and sent next`, async () => {
     const worker = await newWorker();
-    const job = await worker.use(startJob);
+    const job = await worker.act(startJob);
     world.network.once(call, (_, pass) => rename(worker, job, 'Meanwhile').then(pass));
     await worker.sync();
     const { customerName, syncState } = await jobOf(worker, job);
@@ -83,7 +83,7 @@ for (const call of ['POST /sync/push', 'GET /sync/pull']) {
 
 test('a push that fails for now leaves its items with one more attempt and the error', async () => {
   const worker = await newWorker();
-  const job = await worker.use(startJob);
+  const job = await worker.act(startJob);
   const answers = [
     loseRequest(),
     SERVER_FAULT,
@@ -107,7 +107,7 @@ test('a 4xx marks one job with its reason, the rest go on, and Retry sends it ag
   const worker = await newWorker();
   const names = ['First', 'Refused', 'Third'];
   const jobs = [];
-  for (const customerName of names) jobs.push(await worker.use(startJob, { customerName }));
+  for (const customerName of names) jobs.push(await worker.act(startJob, { customerName }));
   const refusal = { status: 413, body: { code: 'sampleRefusal', message: 'Sample reason.' } };
   world.network.rule = ({ body }, pass) => (body.includes('Refused') ? refusal : pass());
   const states = async () => (await worker.jobs()).map((job) => job.syncState);
@@ -125,8 +125,8 @@ test('a 4xx marks one job with its reason, the rest go on, and Retry sends it ag
 
 test('an item that the server rejects shows the server’s reason', async () => {
   const worker = await newWorker();
-  const job = await worker.use(startJob);
-  await worker.use(({ db }) => db.write((sql) => sql.update('jobs', job.id, { reference: '' })));
+  const job = await worker.act(startJob);
+  await worker.act(({ db }) => db.write((sql) => sql.update('jobs', job.id, { reference: '' })));
   await worker.sync();
   const { syncState, syncError } = await jobOf(worker, job);
   assert.equal(syncState, 'error');
@@ -135,13 +135,13 @@ test('an item that the server rejects shows the server’s reason', async () => 
 
 test('a photo waits until it is processed, and its job does not', async () => {
   const worker = await newWorker();
-  const job = await worker.use(startJob);
+  const job = await worker.act(startJob);
   let release;
   const held = new Promise((resolve) => (release = resolve));
   phone.beforeDecode = () => held;
-  await worker.use(shoot, job, 'before');
+  await worker.act(shoot, job, 'before');
 
-  await worker.use(({ sync }) => sync.run());
+  await worker.act(({ sync }) => sync.run());
   assert.deepEqual(await worker.rows('SELECT tableName FROM outbox'), [{ tableName: 'photos' }]);
   assert.equal(await countOnServer('photos', job), 0);
 
@@ -152,14 +152,14 @@ test('a photo waits until it is processed, and its job does not', async () => {
 
 test('a job completed offline with 100 photos and 500 notes arrives whole', async () => {
   const worker = await newWorker();
-  const job = await worker.use(startJob);
+  const job = await worker.act(startJob);
   const bytes = await drawJpeg({ width: 30, height: 40 });
-  await worker.use(shoot, job, 'before', { bytes });
-  await worker.use(shoot, job, 'after', { bytes });
-  await worker.use(sign, job);
-  for (let note = 0; note < 500; note += 1) await worker.use(addNote, job.id, { text: `${note}` });
-  for (let shot = 2; shot < 100; shot += 1) await worker.use(shoot, job, 'after', { bytes });
-  await worker.use(completeJob, job.id);
+  await worker.act(shoot, job, 'before', { bytes });
+  await worker.act(shoot, job, 'after', { bytes });
+  await worker.act(sign, job);
+  for (let note = 0; note < 500; note += 1) await worker.act(addNote, job.id, { text: `${note}` });
+  for (let shot = 2; shot < 100; shot += 1) await worker.act(shoot, job, 'after', { bytes });
+  await worker.act(completeJob, job.id);
 
   const photosWhenCompleted = [];
   world.network.rule = async ({ call }, pass) => {
@@ -174,7 +174,7 @@ test('a job completed offline with 100 photos and 500 notes arrives whole', asyn
   assert.equal((await jobOf(worker, job)).syncState, 'synced');
 
   const other = await secondPhone(worker);
-  await other.use(downloadJobFiles, job.id);
+  await other.act(downloadJobFiles, job.id);
   const view = await other.job(job);
   assert.equal(view.job.status, 'completed');
   assert.equal(view.notes.length, 500);
@@ -183,13 +183,13 @@ test('a job completed offline with 100 photos and 500 notes arrives whole', asyn
 
 test('a deleted job’s files go at once if the server has them, and on every phone', async () => {
   const worker = await newWorker();
-  const job = await worker.use(startSignedJob);
+  const job = await worker.act(startSignedJob);
   await worker.sync();
   const other = await secondPhone(worker);
-  await other.use(downloadJobFiles, job.id);
+  await other.act(downloadJobFiles, job.id);
 
-  await worker.use(deleteJob, job.id);
-  await worker.use(freeUploadedDeletions);
+  await worker.act(deleteJob, job.id);
+  await worker.act(freeUploadedDeletions);
   assert.deepEqual(worker.files(), []);
 
   await worker.sync();
@@ -203,11 +203,11 @@ test('a deleted job’s files go at once if the server has them, and on every ph
 
 test('deleted files that exist nowhere else go once the server has the deletion', async () => {
   const worker = await newWorker();
-  const deleted = await worker.use(startSignedJob);
-  const kept = await worker.use(startSignedJob);
-  await worker.use(deleteJob, deleted.id);
-  await worker.use(deletePhoto, (await worker.job(kept)).photos[0].id);
-  await worker.use(freeUploadedDeletions);
+  const deleted = await worker.act(startSignedJob);
+  const kept = await worker.act(startSignedJob);
+  await worker.act(deleteJob, deleted.id);
+  await worker.act(deletePhoto, (await worker.job(kept)).photos[0].id);
+  await worker.act(freeUploadedDeletions);
   assert.equal(worker.files().length, 14);
 
   await worker.sync();
@@ -218,22 +218,22 @@ test('deleted files that exist nowhere else go once the server has the deletion'
 
 test('a deletion that another phone outranks loses no file', async () => {
   const worker = await newWorker();
-  const edited = await worker.use(startSignedJob);
-  const completed = await worker.use(startSignedJob);
+  const edited = await worker.act(startSignedJob);
+  const completed = await worker.act(startSignedJob);
   world.network.once('POST /media', loseRequest);
   await worker.sync();
   const other = await secondPhone(worker);
 
-  await worker.use(deleteJob, edited.id);
-  await worker.use(deletePhoto, (await worker.job(completed)).photos[0].id);
-  await worker.use(freeUploadedDeletions);
+  await worker.act(deleteJob, edited.id);
+  await worker.act(deletePhoto, (await worker.job(completed)).photos[0].id);
+  await worker.act(freeUploadedDeletions);
   await rename(other, edited, 'Still wanted');
-  await other.use(completeJob, completed.id);
+  await other.act(completeJob, completed.id);
   await other.sync();
   await worker.retry();
   await other.sync();
 
-  for (const job of [edited, completed]) await other.use(downloadJobFiles, job.id);
+  for (const job of [edited, completed]) await other.act(downloadJobFiles, job.id);
   assert.equal(other.files().length, 14);
   assert.equal((await worker.jobs()).length, 2);
 });

@@ -14,7 +14,7 @@ const world = serveHandsets();
 
 const expire = (worker, kind) => world.server.expireTokens(worker.workspace.userId, kind);
 const syncStates = async (worker) => (await worker.jobs()).map((job) => job.syncState);
-const askWhoIAm = (worker) => worker.use(({ server }) => server.get('/me'));
+const askWhoIAm = (worker) => worker.act(({ server }) => server.get('/me'));
 
 /** Resolves when a sync that the engine began by itself has ended. */
 const nextSync = ({ workspace }) =>
@@ -26,12 +26,12 @@ const nextSync = ({ workspace }) =>
 
 test('the sign-in expires with photos waiting: they upload after signing in again', async () => {
   const worker = await newWorker();
-  await worker.use(startSignedJob);
+  await worker.act(startSignedJob);
   world.network.once('POST /media', (_, pass) => expire(worker, 'refresh').then(pass));
   assert.equal((await worker.sync()).isSignInExpired, true);
 
   await worker.relaunch();
-  await worker.use(startJob);
+  await worker.act(startJob);
   assert.equal((await worker.sync()).isSignInExpired, true);
   assert.deepEqual(await syncStates(worker), ['pending', 'pending']);
 
@@ -62,7 +62,7 @@ test('a refresh that fails for any reason but a 401 signs nobody out', async () 
 
 test('after the first sign-in the app launches without the network', async () => {
   const worker = await newWorker();
-  await worker.use(startJob);
+  await worker.act(startJob);
   world.network.calls.length = 0;
   await worker.relaunch();
   assert.equal((await worker.jobs()).length, 1);
@@ -72,7 +72,7 @@ test('after the first sign-in the app launches without the network', async () =>
 test('unsent work waits for its own user, and the next one sees and sends none of it', async () => {
   const shared = await newWorker();
   const { email } = shared;
-  const job = await shared.use(startSignedJob);
+  const job = await shared.act(startSignedJob);
   await shared.signOut();
   assert.deepEqual(readdirSync(join(shared.root, 'keychain')), []);
 
@@ -113,9 +113,9 @@ test('tokens that outlive an uninstall, as on iOS, sign nobody in', async () => 
 test('erasing leaves nothing of the user, even if the app is killed halfway', async () => {
   for (const steps of [2, 4, Infinity]) {
     const worker = await newWorker();
-    await worker.use(startSignedJob);
+    await worker.act(startSignedJob);
     worker.killAfter(steps);
-    await worker.use(eraseSession).catch(() => {});
+    await worker.act(eraseSession).catch(() => {});
     await worker.relaunch();
     const left = ['keychain', 'documents/SQLite', 'documents/users'].flatMap((folder) =>
       readdirSync(join(worker.root, folder)),
@@ -135,21 +135,21 @@ test('a sign-in that is cut short leaves the phone signed out', async () => {
 
 test('sync runs after a write, on reconnecting and on returning, and not on its own writes', async () => {
   const worker = await newWorker();
-  await worker.use(({ sync }) => sync.start());
-  await Promise.all([nextSync(worker), worker.use(startJob)]);
+  await worker.act(({ sync }) => sync.start());
+  await Promise.all([nextSync(worker), worker.act(startJob)]);
   assert.deepEqual(await syncStates(worker), ['synced']);
 
   world.network.rule = loseRequest;
   systemEvents.emit('network', { isConnected: false });
-  await Promise.all([nextSync(worker), worker.use(startJob)]);
-  assert.equal((await worker.use(readBacklog)).waitingJobs, 1);
+  await Promise.all([nextSync(worker), worker.act(startJob)]);
+  assert.equal((await worker.act(readBacklog)).waitingJobs, 1);
 
   world.network.mend();
   await Promise.all([nextSync(worker), systemEvents.emit('network', { isConnected: true })]);
   assert.deepEqual(await syncStates(worker), ['synced', 'synced']);
 
   await Promise.all([nextSync(worker), systemEvents.emit('appState', 'active')]);
-  await Promise.all([nextSync(worker), worker.use(startJob)]);
+  await Promise.all([nextSync(worker), worker.act(startJob)]);
   assert.equal(world.network.count('GET /sync/pull'), 5);
   assert.equal(world.network.count('POST /sync/push'), 4);
 });

@@ -86,7 +86,7 @@ const misbehave = async (handsets, seed) => {
       else ledger.jobs.push(await pick([startJob, startSignedJob])(workspace, { reference }));
       await workspace.photoQueue.idle();
     };
-    await handset.use(move).catch((error) => {
+    await handset.act(move).catch((error) => {
       if (!(error instanceof Problem || handset.isDead)) throw error;
     });
   };
@@ -155,11 +155,11 @@ for (const seed of SEEDS) {
     // A download is checked against its record's size and hash.
     const wasNeverDeleted = ({ id, jobId = id }) => !ledger.deleted.has(jobId);
     for (const job of records.jobs.filter(wasNeverDeleted)) {
-      await witness.use(downloadJobFiles, job.id);
+      await witness.act(downloadJobFiles, job.id);
     }
     for (const report of ledger.reports.filter(wasNeverDeleted)) {
       assert.ok(find('reports', report.id));
-      await witness.use(downloadReportFile, report);
+      await witness.act(downloadReportFile, report);
     }
   });
 }

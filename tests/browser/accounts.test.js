@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { formatCode } from '../../rules/accounts.js';
+import { WEB_ROOT } from '../../scripts/webBuild.js';
+import { callerFor, register, signIn, signUp } from '../support/account.js';
+import { openBrowserPhone } from '../support/browser.js';
+import { startTestServer } from '../support/server.js';
+
+let server;
+before(async () => {
+  server = await startTestServer({ webRoot: WEB_ROOT });
+});
+after(() => server.close());
+
+const openPhone = async (context) => {
+  const phone = await openBrowserPhone(server.url);
+  context.after(async () => {
+    await phone.close();
+    assert.deepEqual(phone.faults, []);
+  });
+  return phone;
+};
+
+test('acceptance 1: a new user who works alone sees "No jobs yet" and New job', async (context) => {
+  const phone = await openPhone(context);
+  await phone.tap('Sign up');
+  await phone.field('Email').fill(" Pat.O'Neil+van@Example.COM ");
+  await phone.field('Password').fill('sample password');
+  await phone.tap('Sign up');
+  await phone.button('Working alone').waitFor();
+  // Onboarding outlasts a kill, and does not come back once it is done.
+  await phone.page.reload();
+  await phone.tap('Working alone');
+  await phone.see('No jobs yet');
+  await phone.page.reload();
+  await phone.see('No jobs yet');
+  assert.equal(await phone.button('New job').count(), 1);
+});
+
+test('a refused sign-in or sign-up says why, and keeps what was typed', async (context) => {
+  const { email } = await server.signUp();
+  const phone = await openPhone(context);
+  await phone.tap('Sign in');
+  await phone.see('Enter your email address.');
+  await phone.field('Email').fill(email.toUpperCase());
+  await phone.field('Password').fill('not the password');
+  await phone.tap('Sign in');
+  await phone.see('The email address or password is wrong.');
+
+  await phone.tap('Sign up');
+  await phone.field('Your name').waitFor();
+  await phone.field('Password').fill('short');
+  await phone.tap('Sign up');
+  await phone.see('Use at least 8 characters.');
+  await phone.field('Password').fill('long enough');
+  await phone.tap('Sign up');
+  await phone.see('This email address already has an account. Sign in instead.');
+
+  await phone.tap('Sign in');
+  await phone.button('Email me a sign-in link').waitFor();
+  await phone.context.setOffline(true);
+  await phone.tap('Sign in');
+  await phone.see('The server could not be reached. Check your connection, then try again.');
+  assert.equal(await phone.field('Password').inputValue(), 'not the password');
+  await phone.context.setOffline(false);
+  await signIn(phone, email.toUpperCase());
+});
+
+test('a mailed code or link signs in, and Jobs offers a new password', async (context) => {
+  const { email } = await server.signUp();
+  const phone = await openPhone(context);
+  await phone.field('Email').fill(email);
+  await phone.tap('Email me a sign-in link');
+  await phone.tap('Send link');
+  await phone.field('Code').fill('AAAA-AAAA');
+  await phone.tap('Sign in');
+  await phone.see('This code is wrong, used or over 15 minutes old. Ask for a new one.');
+
+  await phone.page.goto(server.magicLinkFor(email).link);
+  await phone.tap(phone.page.getByRole('link', { name: 'Continue in this browser' }));
+  await phone.field('Code').waitFor();
+  assert.equal(new URL(phone.page.url()).search, '');
+  await phone.tap('Sign in');
+
+  await phone.tap('Set password');
+  await phone.field('New password').fill('another sample');
+  await phone.tap('Save');
+  await phone.field('New password').waitFor({ state: 'detached' });
+  await server.nobody.ok('POST', '/auth/signin', { email, password: 'another sample' });
+});
+
+test('one user creates a company, and another joins it with a code', async (context) => {
+  const [owner, crew] = await Promise.all([openPhone(context), openPhone(context)]);
+  const [{ email }] = await Promise.all([register(owner), register(crew)]);
+  await owner.tap('Create company');
+  await owner.field('Company name').fill('Sample Company');
+  await owner.tap('Create company');
+  await owner.see('No jobs yet');
+
+  const admin = await callerFor(server, email);
+  const { orgId } = (await admin.ok('GET', '/me')).membership;
+  const { inviteCode } = await admin.ok('POST', `/orgs/${orgId}/invites`, {});
+  await crew.tap('Join company');
+  await crew.field('Invite code').fill('AAAA-AAAA');
+  await crew.tap('Join company');
+  await crew.see('No invitation has this code. Check it and try again.');
+  await crew.field('Invite code').fill(formatCode(inviteCode).toLowerCase());
+  await crew.tap('Join company');
+  await crew.see('No jobs yet');
+
+  const { members } = await admin.ok('GET', `/orgs/${orgId}/members`);
+  assert.deepEqual(
+    members.map(({ status }) => status),
+    ['active', 'active'],
+  );
+});
+
+test('a second tab says so, and opens once the first has closed', async (context) => {
+  const phone = await openPhone(context);
+  await signUp(phone);
+  const second = await phone.context.newPage();
+  await second.goto(server.url);
+  await second.getByText('The app is open in another tab.').waitFor();
+  await phone.page.close();
+  await second.getByRole('button', { name: 'Retry' }).tap();
+  await second.getByText('No jobs yet').waitFor();
+});
+
+test('one browser holds more accounts than expo-sqlite makes room for', async (context) => {
+  const phone = await openPhone(context);
+  for (let account = 0; account < 6; account += 1) {
+    await phone.page.evaluate(() => localStorage.clear());
+    await phone.page.reload();
+    await register(phone);
+  }
+  await phone.tap('Working alone');
+  await phone.see('No jobs yet');
+});
