@@ -1,25 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { formatCode } from '../../rules/accounts.js';
-import { WEB_ROOT } from '../../scripts/webBuild.js';
 import { callerFor, register, signIn, signUp } from '../support/account.js';
-import { openBrowserPhone } from '../support/browser.js';
-import { startTestServer } from '../support/server.js';
+import { serveNewPhones } from '../support/servedPhones.js';
 
-let server;
-before(async () => {
-  server = await startTestServer({ webRoot: WEB_ROOT });
-});
-after(() => server.close());
-
-const openPhone = async (context) => {
-  const phone = await openBrowserPhone(server.url);
-  context.after(async () => {
-    await phone.close();
-    assert.deepEqual(phone.faults, []);
-  });
-  return phone;
-};
+const { world, openPhone } = serveNewPhones();
 
 test('acceptance 1: a new user who works alone sees "No jobs yet" and New job', async (context) => {
   const phone = await openPhone(context);
@@ -38,7 +23,7 @@ test('acceptance 1: a new user who works alone sees "No jobs yet" and New job', 
 });
 
 test('a refused sign-in or sign-up says why, and keeps what was typed', async (context) => {
-  const { email } = await server.signUp();
+  const { email } = await world.server.signUp();
   const phone = await openPhone(context);
   await phone.tap('Sign in');
   await phone.see('Enter your email address.');
@@ -67,7 +52,7 @@ test('a refused sign-in or sign-up says why, and keeps what was typed', async (c
 });
 
 test('a mailed code or link signs in, and Jobs offers a new password', async (context) => {
-  const { email } = await server.signUp();
+  const { email } = await world.server.signUp();
   const phone = await openPhone(context);
   await phone.field('Email').fill(email);
   await phone.tap('Email me a sign-in link');
@@ -76,7 +61,7 @@ test('a mailed code or link signs in, and Jobs offers a new password', async (co
   await phone.tap('Sign in');
   await phone.see('This code is wrong, used or over 15 minutes old. Ask for a new one.');
 
-  await phone.page.goto(server.magicLinkFor(email).link);
+  await phone.page.goto(world.server.magicLinkFor(email).link);
   await phone.tap(phone.page.getByRole('link', { name: 'Continue in this browser' }));
   await phone.field('Code').waitFor();
   assert.equal(new URL(phone.page.url()).search, '');
@@ -86,7 +71,7 @@ test('a mailed code or link signs in, and Jobs offers a new password', async (co
   await phone.field('New password').fill('another sample');
   await phone.tap('Save');
   await phone.field('New password').waitFor({ state: 'detached' });
-  await server.nobody.ok('POST', '/auth/signin', { email, password: 'another sample' });
+  await world.server.nobody.ok('POST', '/auth/signin', { email, password: 'another sample' });
 });
 
 test('one user creates a company, and another joins it with a code', async (context) => {
@@ -97,7 +82,7 @@ test('one user creates a company, and another joins it with a code', async (cont
   await owner.tap('Create company');
   await owner.see('No jobs yet');
 
-  const admin = await callerFor(server, email);
+  const admin = await callerFor(world.server, email);
   const { orgId } = (await admin.ok('GET', '/me')).membership;
   const { inviteCode } = await admin.ok('POST', `/orgs/${orgId}/invites`, {});
   await crew.tap('Join company');
@@ -119,7 +104,7 @@ test('a second tab says so, and opens once the first has closed', async (context
   const phone = await openPhone(context);
   await signUp(phone);
   const second = await phone.context.newPage();
-  await second.goto(server.url);
+  await second.goto(world.server.url);
   await second.getByText('The app is open in another tab.').waitFor();
   await phone.page.close();
   await second.getByRole('button', { name: 'Retry' }).tap();

@@ -70,6 +70,7 @@ test('a removed member’s unsent work is hidden, handed over, and only then wip
   const sent = await crew.act(startSignedJob, { customerName: 'Company Customer' });
   await crew.sync();
   const unsent = await crew.act(startSignedJob, { customerName: 'Company Customer' });
+  await crew.act(completeJob, unsent.id);
   await remove(crew);
 
   world.network.rule = ({ call }, pass) => (call === 'POST /media' ? SERVER_FAULT : pass());
@@ -92,6 +93,8 @@ test('a removed member’s unsent work is hidden, handed over, and only then wip
     const keys = [...photos.map((photo) => photo.remoteKey), outcomes[0].signatureKey];
     assert.equal(keys.filter(Boolean).length, 3);
   }
+  const { status, late } = (await server.get(`/org/jobs/${unsent.id}`)).job;
+  assert.deepEqual([status, late], ['completed', true]);
   assert.equal((await crew.act(startJob)).orgId, null);
 });
 

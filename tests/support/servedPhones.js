@@ -1,0 +1,27 @@
+import assert from 'node:assert/strict';
+import { after, before } from 'node:test';
+import { WEB_ROOT } from '../../scripts/webBuild.js';
+import { openBrowserPhone } from './browser.js';
+import { startTestServer } from './server.js';
+
+/**
+ * Serves the app from `world.server` for one test file. `openPhone` opens a phone at Sign in for
+ * one test, and fails that test if the app throws or calls another address.
+ */
+export const serveNewPhones = () => {
+  const world = {};
+  before(async () => {
+    world.server = await startTestServer({ webRoot: WEB_ROOT });
+  });
+  after(() => world.server.close());
+
+  const openPhone = async (context, options) => {
+    const phone = await openBrowserPhone(world.server.url, options);
+    context.after(async () => {
+      await phone.close();
+      assert.deepEqual(phone.faults, []);
+    });
+    return phone;
+  };
+  return { world, openPhone };
+};
