@@ -1,18 +1,12 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
-import { after, before, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
+import { test } from 'node:test';
 import { castCallers } from '../support/serverCast.js';
-import { allRows } from '../support/serverChecks.js';
+import { allRows, serverForFile } from '../support/serverChecks.js';
 import { aJob, at } from '../support/serverRecords.js';
 
-let server;
-let cast;
-before(async () => {
-  server = await startTestServer();
-  cast = await castCallers(server);
-});
-after(() => server.close());
+const cast = {};
+const server = serverForFile({}, async () => Object.assign(cast, await castCallers(server)));
 
 // Attempts are counted even when refused.
 const snapshot = () => allRows(server, { except: ['rate_limits'] });

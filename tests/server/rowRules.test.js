@@ -1,19 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
+import { test } from 'node:test';
 import { castCallers } from '../support/serverCast.js';
-import { tableNames } from '../support/serverChecks.js';
+import { tableNames, serverForFile } from '../support/serverChecks.js';
 
 // These tests go round the routes, to show that the database itself refuses.
 
-let server;
-let cast;
-before(async () => {
-  server = await startTestServer();
-  cast = await castCallers(server);
-});
-after(() => server.close());
+const cast = {};
+const server = serverForFile({}, async () => Object.assign(cast, await castCallers(server)));
 
 const REFUSALS = ['42501', '23503', 'adminOnly', 'jobNotFound'];
 const CHILDREN = ['photos', 'notes', 'outcomes', 'reports'];

@@ -4,10 +4,13 @@ import { join } from 'node:path';
 import { after, before } from 'node:test';
 import { joinCompany, startTestServer } from './server.js';
 
-/** One server for a test file. The object is filled in before the first test runs. */
-export const serverForFile = (options) => {
+/** One server for a test file. The object is filled in, and `prepare` run, before the first test. */
+export const serverForFile = (options, prepare) => {
   const server = {};
-  before(async () => Object.assign(server, await startTestServer(options)));
+  before(async () => {
+    Object.assign(server, await startTestServer(options));
+    await prepare?.();
+  });
   after(() => server.close?.());
   return server;
 };
