@@ -60,10 +60,11 @@ export const listNames = async (folderUri) => {
   return folder.exists ? folder.list().map((entry) => entry.name) : [];
 };
 
-/** Clears the pictures that a kill, or the last Share, left in the cache. */
+const CACHE_FOLDERS = ['Camera', 'ImageManipulator', 'Print', 'Shared', 'uploads'];
+
+/** Clears the copies of evidence that a kill, or the last Share, left in the cache. */
 export const clearPictureCache = async () => {
-  for (const name of ['Camera', 'ImageManipulator', 'Shared'])
-    await removePath(Paths.join(Paths.cache, name));
+  for (const name of CACHE_FOLDERS) await removePath(Paths.join(Paths.cache, name));
 };
 
 /** A URI that an image view can load, and the function to call when it no longer needs it. */
