@@ -11,16 +11,16 @@ const JobHeading = ({ job, lines }) => {
   const { t } = useTranslation();
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.names}>
-          <Text numberOfLines={lines} style={type.title}>
-            {job.customerName}
-          </Text>
-          <Text numberOfLines={lines} style={type.hint}>
+      <View>
+        <View style={styles.row}>
+          <Text numberOfLines={lines} style={styles.reference}>
             {job.reference}
           </Text>
+          <StatusPill status={job.status} />
         </View>
-        <StatusPill status={job.status} />
+        <Text numberOfLines={lines} style={type.title}>
+          {job.customerName}
+        </Text>
       </View>
       <DetailRow
         icon="calendar-outline"
@@ -36,8 +36,8 @@ const JobHeading = ({ job, lines }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.small },
-  names: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  reference: { ...type.hint, flex: 1 },
 });
 
 export default JobHeading;

@@ -14,6 +14,8 @@ const SignaturePad = ({ ref, onInk }) => {
     const element = canvas.current;
     pad.current = new Pad(element, PEN);
     pad.current.addEventListener('beginStroke', () => reportInk());
+    // Chrome takes a quick last stroke for a fling, and would spend the tap on Accept stopping it.
+    element.addEventListener('touchstart', (event) => event.preventDefault(), { passive: false });
     const observer = new ResizeObserver(() => {
       if (element.clientWidth === 0) return;
       element.width = element.clientWidth * PIXELS_PER_POINT;

@@ -1,12 +1,16 @@
 // Drives the whole app, on the phone's own files in device/, a real SQLite and real files.
+import { randomUUID } from 'node:crypto';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
+import { writeSecret } from '../../device/secrets';
 import { closePrinter } from '../../scripts/standins/modules/expo-print';
 import { removePhones, switchToNewPhone } from '../../scripts/standins/phone';
+import { writeProfile } from '../../services/account/profile';
 import { listJobs } from '../../services/jobIndex';
 import { loadJob } from '../../services/jobView';
+import { closeWorkspace, openWorkspace } from '../../services/workspace';
 import { queryClient } from '../../stores/queries';
-import { useSession } from '../../stores/session';
+import { signOut, useSession } from '../../stores/session';
 import { drawSignature } from '../support/pictures';
 import { camera } from './fakes/expo-camera';
 import { pad } from './fakes/react-native-webview';
@@ -23,8 +27,8 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  await useSession.getState().workspace.photoQueue.idle();
-  useSession.setState({ workspace: null });
+  await signOut();
+  useSession.setState({ isStarted: false });
   queryClient.clear();
 });
 
@@ -39,10 +43,21 @@ export const tap = async (name) => {
   fireEvent.press(await button(name));
 };
 
-export const launch = () => render(<App />);
+/** Opens the app with no network, for a user who signed in on an earlier day. */
+export const launch = async () => {
+  const userId = randomUUID();
+  const workspace = await openWorkspace(userId);
+  await workspace.db.write((sql) => writeProfile(sql, { displayName: 'Sample Worker' }));
+  await closeWorkspace(workspace);
+  await writeSecret(
+    'session',
+    JSON.stringify({ userId, tokens: { accessToken: 'a', refreshToken: 'r' } }),
+  );
+  render(<App />);
+};
 
 export const startJob = async () => {
-  launch();
+  await launch();
   await tap('New job');
   fireEvent.changeText(await screen.findByLabelText('Customer name'), 'Sample Customer');
   await tap('Save');

@@ -93,7 +93,7 @@ test('a refusal on an open job is shared as a DRAFT with its reason', async () =
 });
 
 test('an empty name is refused inline, and a chosen date is saved', async () => {
-  launch();
+  await launch();
   await screen.findByText('No jobs yet');
   await tap('New job');
   await tap('Scheduled date');

@@ -1,3 +1,4 @@
+jest.mock('axios', () => ({ request: () => Promise.reject(new Error('Network Error')) }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),
