@@ -26,11 +26,8 @@ export const writeReportFile = async (uri, { workspace, view, report, monitor })
   const placeholders = createPlaceholders(photos, [artwork.logo, ...artwork.signatures.values()]);
   const print = (html) => monitor.unlessCancelled(printHtml(html, paper));
 
-  // The printer works on another thread, so the files are checked meanwhile.
-  const [printed] = await Promise.all([
-    print(template.toHtml(template.blocks, placeholders.srcOf)),
-    requirePhotoFiles(photos, report.format, (done) => monitor.reach('layout', done / 4)),
-  ]);
+  await requirePhotoFiles(photos, report.format, (done) => monitor.reach('layout', done / 4));
+  const printed = await print(template.toHtml(template.blocks, placeholders.srcOf));
   await monitor.reach('layout', 0.75);
   let pdf = await loadPdf(printed);
   await monitor.reach('photos', 0);

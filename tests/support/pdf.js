@@ -39,6 +39,8 @@ const readPictures = async (page, pageHeight) => {
   return pictures;
 };
 
+const isLineEnd = (item, next) => item.hasEOL || item.transform[5] !== next?.transform[5];
+
 const readPage = async (page, withPictures) => {
   const [, , width, height] = page.view;
   const { items } = await page.getTextContent();
@@ -46,9 +48,10 @@ const readPage = async (page, withPictures) => {
     width,
     height,
     text: items
-      .map((item) => item.str + (item.hasEOL ? ' ' : ''))
+      .map((item, index) => item.str + (isLineEnd(item, items[index + 1]) ? ' ' : ''))
       .join('')
-      .replace(/\s+/g, ' '),
+      .replace(/\s+/g, ' ')
+      .trim(),
     runs: items
       .filter((item) => item.str.trim())
       .map(({ str, width: runWidth, transform: [, , , , x, y] }) => ({

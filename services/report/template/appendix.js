@@ -1,6 +1,6 @@
 import { t } from '../../../data/i18n';
 import { formatDay } from '../../../utils/time';
-import { html, typed } from './html';
+import { html, typed, typedInline } from './html';
 import { sum, textHeight } from './measure';
 import { section, stack } from './parts';
 import { otherOutcomes } from './signOff';
@@ -63,10 +63,7 @@ const changes = (context) => {
     const [title, details] = describeChange(change, context);
     const lines = details.map(
       ([label, value]) =>
-        html`<div class="detail">
-          <div class="small">${label}</div>
-          ${typed(value)}
-        </div>`,
+        html`<div class="detail"><span class="small">${label}</span>${typedInline(value)}</div>`,
     );
     const values = details.map(([, value]) => value);
     return entry(

@@ -3,7 +3,7 @@ import { changesSince } from '../../../rules/signOff';
 import { appendix } from './appendix';
 import { createClock } from './clock';
 import { html } from './html';
-import { SLACK } from './measure';
+import { SLACK, SPARE_HEIGHT } from './measure';
 import { stack } from './parts';
 import { photoBlocks } from './photos';
 import { signOff } from './signOff';
@@ -41,7 +41,7 @@ export const composeReport = ({ view, report, paper, artwork }) => {
   const closing = appendix(context);
 
   // The first photos go on page one if they fit. If they are all, so does the rest of the report.
-  const room = paper.textHeight - SLACK * (opening.height + HEADING_HEIGHT);
+  const room = paper.textHeight - SPARE_HEIGHT - SLACK * (opening.height + HEADING_HEIGHT);
   const roomsFor = (rowCount) => (rowCount === 1 ? [room - SLACK * closing.height, room] : [room]);
 
   return {

@@ -4,6 +4,9 @@
 /** WebKit prints a CSS length about 7% larger than Chromium does. */
 export const SLACK = 1.07;
 
+/** Left free on a page for what the estimates miss. */
+export const SPARE_HEIGHT = 14;
+
 const LETTER_WIDTH = 0.5;
 const WIDE_LETTERS = /[\u2e80-\ud7ff]/g;
 

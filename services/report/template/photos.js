@@ -1,6 +1,6 @@
 import { t } from '../../../data/i18n';
 import { html, raw, typed } from './html';
-import { SLACK, textHeight } from './measure';
+import { SLACK, SPARE_HEIGHT, textHeight } from './measure';
 import { heading } from './parts';
 import { arrangeRows } from './photoRows';
 import { GAP, HEADING_HEIGHT, TYPE } from './styles';
@@ -13,7 +13,7 @@ const LAYOUTS = {
 // Above this, a compact report needs the dense layout to stay within Mastercard's 19 pages.
 const MOST_PHOTOS_WITH_ROOM = 40;
 const SHORTEST_FRAME = 110;
-const SHORTEST_FRAME_ON_PAGE_ONE = 165;
+const SHORTEST_FRAME_ON_PAGE_ONE = 135;
 
 const percent = (share) => `${(100 * share).toFixed(2)}%`;
 
@@ -41,7 +41,8 @@ const createSizer = (layout, paper, flagOf) => {
     const trim = SLACK * (GAP + 1.5 + label + Math.max(...photos.map(captionHeight)));
     const natural = width * Math.max(...photos.map((photo) => photo.height / photo.width));
     const rows = layout.rows + (natural < width ? 1 : 0);
-    const share = (paper.textHeight - HEADING_HEIGHT) / rows - trim;
+    const title = row.title ? SLACK * HEADING_HEIGHT : 0;
+    const share = (paper.textHeight - SPARE_HEIGHT) / rows - title - trim;
     const usual = Math.min(natural, Math.max(SHORTEST_FRAME, share));
     const room = rooms.find((each) => each - trim >= Math.min(usual, SHORTEST_FRAME_ON_PAGE_ONE));
     return { width, height: room ? Math.min(usual, room - trim) : usual };

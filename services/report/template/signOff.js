@@ -1,11 +1,12 @@
 import { t } from '../../../data/i18n';
 import { inPhase } from '../../../rules/photoOrder';
 import { html, raw, typed, typedInline } from './html';
-import { textHeight } from './measure';
+import { sum, textHeight } from './measure';
 import { section, stack } from './parts';
 import { GAP, SIGNATURE_HEIGHT, TYPE } from './styles';
 
 const MARK_SHARE = 0.42;
+const LONGEST_IN_BODY_TYPE = 900;
 const TALLEST_BESIDE_MARK = 130;
 
 const small = (text) => text && html`<div class="small">${text}</div>`;
@@ -17,12 +18,15 @@ const statement = (outcome, { view }, width) => {
   const remark = snapshot
     ? t('pdf.signOff.shown', { before: count('before'), after: count('after') })
     : outcome && t('pdf.signOff.noSnapshot');
+  // Smaller type keeps the longest wording and its signature together on page one.
+  const [type, className] =
+    text.length > LONGEST_IN_BODY_TYPE ? [TYPE.caption, 'fine'] : [TYPE.body];
   const label = outcome?.type === 'signed' ? 'acknowledgement' : 'unsignedAcknowledgement';
   return {
     markup: html`<div class="statement">
-      ${small(t(`pdf.signOff.${label}`))}${typed(text)}${small(remark)}
+      ${small(t(`pdf.signOff.${label}`))}${typed(text, className)}${small(remark)}
     </div>`,
-    height: 15 + textHeight(text, TYPE.body, width) + textHeight(remark, TYPE.small, width),
+    height: 15 + textHeight(text, type, width) + textHeight(remark, TYPE.small, width),
   };
 };
 
@@ -45,17 +49,21 @@ const refusal = ({ refusalReason }, width) => ({
   height: 6 + TYPE.body.line + TYPE.small.line + textHeight(refusalReason, TYPE.body, width),
 });
 
-const mark = (outcome, context, outerWidth, className = '') => {
-  const width = outerWidth - 22;
-  const content = outcome
-    ? stack([
+/** The signature or refusal in its box. In a wide one, the name stands beside it. */
+const mark = (outcome, context, isWide) => {
+  const width = context.paper.textWidth * (isWide ? 0.5 : MARK_SHARE) - 22;
+  const parts = outcome
+    ? [
         outcome.type === 'signed' ? signature(outcome, context) : refusal(outcome, width),
         signer(outcome, context, width),
-      ])
-    : { markup: t('pdf.signOff.none'), height: 2 * TYPE.body.line };
+      ]
+    : [{ markup: t('pdf.signOff.none'), height: 2 * TYPE.body.line }];
+  const heights = parts.map((part) => part.height);
   return {
-    markup: html`<div class="mark ${outcome?.type} ${className}">${content.markup}</div>`,
-    height: 14 + content.height,
+    markup: html`<div class="mark ${outcome?.type} ${isWide && 'wide row spaced'}">
+      ${parts.map((part) => html`<div>${part.markup}</div>`)}
+    </div>`,
+    height: 14 + (isWide ? GAP + Math.max(...heights) : sum(heights)),
   };
 };
 
@@ -64,7 +72,7 @@ const outcomeBlock = (outcome, context) => {
   const { textWidth } = context.paper;
   const sides = [
     statement(outcome, context, textWidth * (1 - MARK_SHARE) - 15),
-    mark(outcome, context, textWidth * MARK_SHARE),
+    mark(outcome, context, false),
   ];
   const height = Math.max(...sides.map((side) => side.height));
   if (height <= TALLEST_BESIDE_MARK) {
@@ -72,8 +80,8 @@ const outcomeBlock = (outcome, context) => {
   }
   return stack([
     statement(outcome, context, textWidth),
-    mark(outcome, context, textWidth, 'spaced'),
-    { height: GAP + 4.5 },
+    mark(outcome, context, true),
+    { height: 4.5 },
   ]);
 };
 

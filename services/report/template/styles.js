@@ -13,7 +13,7 @@ export const TYPE = {
 export const FOOTER = { height: 26, fontSize: TYPE.small.size, baseline: 12 };
 export const GAP = 9;
 export const HEADING_HEIGHT = 13.5 + TYPE.heading.line;
-export const LOGO_HEIGHT = 33;
+export const LOGO_HEIGHT = 30;
 export const SIGNATURE_HEIGHT = 54;
 
 const font = ({ size, line }) => `font-size:${size}pt;line-height:${line}pt`;
@@ -33,6 +33,7 @@ img{display:block}
 .spaced{margin-top:${GAP}pt}
 .strong{font-weight:700}
 .small{${font(TYPE.small)};color:${colors.textOnWell}}
+.fine{${font(TYPE.caption)}}
 .flag{font-weight:700;color:${tones.waiting.text}}
 
 .footer{break-after:page;${font(TYPE.small)};color:${colors.textSecondary};border-top:${hairline};padding:3.75pt 15% 0 0}
@@ -63,6 +64,8 @@ h2+*,h2+.spaced{margin-top:4.5pt}
 .mark{border:${hairline};border-radius:6pt;padding:6pt 10.5pt;break-inside:avoid}
 .mark img{max-height:${SIGNATURE_HEIGHT}pt;max-width:100%;margin:0 auto}
 .signer{border-top:${hairline};margin-top:3pt;padding-top:3.75pt}
+.wide{align-items:flex-end}
+.wide .signer{margin-left:15pt}
 .reason{margin:3pt 0}
 .refused{border:1.5pt solid ${colors.text}}
 
@@ -80,8 +83,8 @@ h2+*,h2+.spaced{margin-top:4.5pt}
 
 .entry{border-left:1.5pt solid ${colors.border};padding-left:9pt}
 .lead{break-after:avoid}
-.detail{padding-left:42pt}
-.detail .small{float:left;margin-left:-42pt;line-height:${TYPE.body.line}pt}
+.detail{padding-left:42pt;text-indent:-42pt}
+.detail .small{display:inline-block;width:42pt;text-indent:0}
 .original{display:flex;${font(TYPE.small)};break-inside:avoid}
 .original .strong{width:27pt}
 .hash{font-family:Menlo,'Liberation Mono',monospace;white-space:nowrap}

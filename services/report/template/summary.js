@@ -76,10 +76,12 @@ const details = (context) => {
 
   const isLong = ({ lines }) => sum(lines.map((line) => line.length)) > LONGEST_IN_A_COLUMN;
   const short = facts.filter((each) => !isLong(each));
+  // A fourth fact joins the first row, where it would be alone on the second.
+  const columns = short.length === COLUMNS + 1 ? short.length : COLUMNS;
   const rows = stack([
     isLong(facts[0]) && factRow([facts[0]], 1, context),
-    ...inGroupsOf(COLUMNS, short).map((row) => factRow(row, COLUMNS, context)),
-    ...facts.slice(1).map((each) => isLong(each) && factRow([each], 1, context)),
+    ...inGroupsOf(columns, short).map((row) => factRow(row, columns, context)),
+    ...facts.slice(1).map((each) => isLong(each) && factRow([each], 1, context, 'fine')),
   ]);
   return {
     markup: html`<div class="details spaced">${rows.markup}</div>`,
@@ -91,12 +93,12 @@ const timeline = (context) => {
   const { view, clock } = context;
   const phases = PHASES.map((phase) => {
     const times = inPhase(view.photos, phase).map((photo) => photo.takenAt);
-    const lines = [t('pdf.photoCount', { count: times.length }), times[0] && clock.span(times)];
-    return fact(t(`pdf.phasePhotos.${phase}`), lines, { isLead: true });
+    const label = t(`pdf.taken.${phase}`, { count: times.length });
+    return fact(label, [times.length > 0 ? clock.span(times) : t('pdf.none')], { isLead: true });
   });
   const { type = 'pending', recordedAt } = view.outcome ?? {};
-  const lines = [t(`pdf.signOff.${type}`), recordedAt && clock.time(recordedAt)];
-  const signOff = fact(t('pdf.signOff.label'), lines, { isLead: true });
+  const when = recordedAt ? clock.time(recordedAt) : t('pdf.none');
+  const signOff = fact(t(`pdf.signOff.${type}`), [when], { isLead: true });
   const row = factRow([...phases, signOff], COLUMNS, context, 'timeline spaced');
   return {
     markup: html`${row.markup}

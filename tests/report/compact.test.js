@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { statSync } from 'node:fs';
+import { before, test } from 'node:test';
+import sharp from 'sharp';
+import { locale } from '../../scripts/standins/modules/expo-localization.js';
+import { loadJob } from '../../services/jobView.js';
+import { addNote } from '../../services/notes.js';
+import { filesOnPhone, openNewPhone, shoot, sign, startJob } from '../support/worker.js';
+import { setUpPrinters, withEachPrinter } from './support/printers.js';
+import { assertPagesSound, printJob, words } from './support/reports.js';
+
+const BYTE_LIMIT = 4_500_000;
+const PAGE_LIMIT = 19;
+
+setUpPrinters();
+let workspace;
+let job;
+
+before(async () => {
+  workspace = await openNewPhone();
+  job = await startJob(workspace);
+  // Pure noise is the worst that a JPEG can be given.
+  const noise = { type: 'gaussian', mean: 128, sigma: 60 };
+  const create = { width: 480, height: 640, channels: 3, noise };
+  const bytes = await sharp({ create }).jpeg({ quality: 90 }).toBuffer();
+  let previous;
+  for (let index = 0; index < 100; index += 1) {
+    const isAfter = index % 2 === 1;
+    const pairedWith = isAfter && index < 50 ? previous.id : null;
+    const details = { bytes, pairedWith, caption: words(40) };
+    previous = await shoot(workspace, job, isAfter ? 'after' : 'before', details);
+  }
+  for (let count = 0; count < 10; count += 1)
+    await addNote(workspace, job.id, { text: words(200) });
+  await sign(workspace, job);
+});
+
+withEachPrinter(() => {
+  test('100 grainy portrait photos fit a card dispute’s size and page limits', async () => {
+    locale.regionCode = 'US';
+    const { photos } = await loadJob(workspace, job.id);
+    assert.ok(100 * statSync(new URL(photos[0].uris.small)).size > 2 * BYTE_LIMIT);
+
+    const pdf = await printJob(workspace, job, { format: 'compact' });
+    assert.ok(pdf.bytes.length <= BYTE_LIMIT, `${pdf.bytes.length} bytes`);
+    assert.ok(pdf.pages.length <= PAGE_LIMIT, `${pdf.pages.length} pages`);
+    assert.equal(pdf.pictures.filter((picture) => picture.pixelHeight >= 320).length, 100);
+    assertPagesSound(pdf);
+    assert.ok(!filesOnPhone().some((path) => path.startsWith('cache')));
+  });
+});
