@@ -6,9 +6,9 @@ export const missingForCompletion = ({ photos, outcome }) => [
   ...(outcome ? [] : ['outcome']),
 ];
 
-/** What the worker does next: 'before', 'after', 'outcome', 'complete' or 'report'. */
-export const nextStep = ({ job, photos, outcome }) => {
-  if (job.status === 'completed') return 'report';
+/** What the worker does next: 'before', 'after', 'outcome', 'complete', 'report', and at last 'reports'. */
+export const nextStep = ({ job, photos, outcome, reports }) => {
+  if (job.status === 'completed') return reports[0]?.draft === false ? 'reports' : 'report';
   return missingForCompletion({ photos, outcome })[0] ?? 'complete';
 };
 

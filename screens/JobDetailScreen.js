@@ -47,7 +47,9 @@ const JobDetailScreen = ({ navigation, view }) => {
 
   // The next step has the main button, so it does not appear in its section as well.
   const button = (name, kind = 'outline') =>
-    name !== step && actions[name] && <Button kind={kind} {...actions[name]} />;
+    name !== step && actions[name] && <Button key={name} kind={kind} {...actions[name]} />;
+
+  const reportButtons = ['complete', 'report', 'reports'].map((name) => button(name));
 
   const header = (
     <View style={styles.header}>
@@ -81,16 +83,12 @@ const JobDetailScreen = ({ navigation, view }) => {
         </ButtonRow>
       </OutcomeSection>
       <NoteList notes={notes} add={actions.note} />
-      {(actions.reports || actions.complete) && (
+      {reportButtons.some(Boolean) && (
         <Section
           title={t('jobDetail.reportSection')}
           hint={actions.complete && t('jobDetail.draftHint')}
         >
-          <ButtonRow>
-            {button('complete')}
-            {button('report')}
-            {button('reports')}
-          </ButtonRow>
+          <ButtonRow>{reportButtons}</ButtonRow>
         </Section>
       )}
       {button('remove', 'danger')}

@@ -53,7 +53,11 @@ const ReportScreen = ({ navigation, route, view: { job, isOwn } }) => {
     onShare: () => handOver.run(report, () => shareFile(report.uri)),
   });
 
-  const saved = reports.data?.find(({ id }) => id === build.report?.id);
+  // After a build, only its own result leads, so an older PDF is never opened in its place.
+  const hasBuilt = route.params.buildsAtOnce || build.progress || build.report || build.error;
+  const saved = hasBuilt
+    ? reports.data?.find(({ id }) => id === build.report?.id)
+    : reports.data?.[0];
 
   return (
     <Screen title={t('reports.title')} onBack={navigation.goBack}>

@@ -1,27 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, space, type } from '../../data/theme';
-import Icon from '../Icon';
+import IconButton from '../IconButton';
 import PhaseToggle from '../photo/PhaseToggle';
-import Touchable from '../Touchable';
 
 const CameraTopBar = ({ phase, onPhase, isTorchOn, onTorch, counts }) => {
   const { t } = useTranslation();
-  const torchColor = isTorchOn ? colors.ink : colors.onCamera;
   return (
     <View style={styles.bar}>
-      <Touchable
+      <IconButton
         label={t('camera.flashlight')}
+        icon={isTorchOn ? 'flash' : 'flash-off'}
+        color={isTorchOn ? colors.ink : colors.onCamera}
         aria-pressed={isTorchOn}
         accessibilityState={{ selected: isTorchOn }}
         onPress={() => onTorch(!isTorchOn)}
         style={[styles.torch, isTorchOn && styles.torchOn]}
-      >
-        <Icon name={isTorchOn ? 'flashlight' : 'flashlight-outline'} color={torchColor} />
-        <Text allowFontScaling={false} style={[type.small, { color: torchColor }]}>
-          {t(isTorchOn ? 'camera.flashlightOn' : 'camera.flashlightOff')}
-        </Text>
-      </Touchable>
+      />
       <PhaseToggle isDark value={phase} onChange={onPhase} />
       <View
         accessible
@@ -43,10 +38,6 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.small, padding: space.small },
   torch: {
     width: SIDE_WIDTH,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.tight,
     borderRadius: radius.control,
     backgroundColor: colors.cameraControl,
   },

@@ -10,23 +10,28 @@ const ShutterBar = ({ phase, canShoot, onShoot, lastPhoto, onLastPhoto, onDone }
     <View style={styles.bar}>
       <View style={styles.side}>
         {lastPhoto && (
-          <Touchable label={t('camera.lastPhoto')} onPress={onLastPhoto} style={styles.last}>
+          <Touchable
+            label={t('camera.lastPhoto', { number: lastPhoto.number })}
+            onPress={onLastPhoto}
+            style={styles.last}
+          >
             <PhotoThumbnail photo={lastPhoto} />
           </Touchable>
         )}
       </View>
-      <Touchable
-        label={t('camera.takePhoto')}
-        disabled={!canShoot}
-        onPress={onShoot}
-        style={[styles.ring, !canShoot && styles.waiting]}
-      >
-        <View style={[styles.shutter, { backgroundColor: phaseTones[phase].strong }]}>
-          <Text allowFontScaling={false} style={styles.phase}>
-            {t(`common.phase.${phase}`).toUpperCase()}
-          </Text>
-        </View>
-      </Touchable>
+      <View style={styles.centre}>
+        <Touchable
+          label={t('camera.takePhoto')}
+          disabled={!canShoot}
+          onPress={onShoot}
+          style={[styles.ring, !canShoot && styles.waiting]}
+        >
+          <View style={[styles.shutter, { backgroundColor: phaseTones[phase].strong }]} />
+        </Touchable>
+        <Text allowFontScaling={false} style={styles.phase}>
+          {t(`common.phase.${phase}`).toUpperCase()}
+        </Text>
+      </View>
       <View style={[styles.side, styles.end]}>
         <Touchable onPress={onDone} style={styles.done}>
           <Text maxFontSizeMultiplier={1.3} style={styles.doneText}>
@@ -57,8 +62,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   waiting: { opacity: 0.5 },
-  shutter: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
-  phase: { ...type.label, fontWeight: '800', color: colors.ink },
+  shutter: { flex: 1, borderRadius: radius.round },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  phase: {
+    ...type.label,
+    position: 'absolute',
+    pointerEvents: 'none',
+    fontWeight: '800',
+    color: colors.ink,
+  },
   done: {
     height: 56,
     justifyContent: 'center',

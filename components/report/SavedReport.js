@@ -7,7 +7,7 @@ import Icon from '../Icon';
 import Notice from '../Notice';
 import { describeReport } from './reportWords';
 
-const SavedReport = ({ report, onOpen, onShare }) => {
+const SavedReport = ({ report, isFetching, onOpen, onShare }) => {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
@@ -21,9 +21,16 @@ const SavedReport = ({ report, onOpen, onShare }) => {
       <Notice
         tone={tones.waiting}
         icon="information-circle"
-        text={report.draft && t('jobDetail.draftHint')}
+        text={
+          report.outOfDate ? t('reports.outOfDateHint') : report.draft && t('jobDetail.draftHint')
+        }
       />
-      <Button icon="document-text-outline" title={t('reports.open')} onPress={onOpen} />
+      <Button
+        icon="document-text-outline"
+        title={t('reports.open')}
+        busy={isFetching}
+        onPress={onOpen}
+      />
       <Button kind="soft" icon="share-outline" title={t('common.share')} onPress={onShare} />
     </Card>
   );

@@ -21,6 +21,7 @@ export default {
   shareVersion: 'Share version {{version}}',
   draft: 'Draft',
   outOfDate: 'Out of date',
+  outOfDateHint: 'The job has changed since this version was made.',
   pages_one: '1 page',
   pages_other: '{{count}} pages',
   kilobytes: '{{size}} kB',

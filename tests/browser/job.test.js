@@ -106,6 +106,7 @@ test('acceptance 9: an open job’s report has DRAFT on every page, and goes out
   await phone.tap('Save');
   await phone.tap('Saved reports');
   await phone.see('Out of date');
+  await phone.see('The job has changed since this version was made.');
   assert.equal(await phone.page.getByRole('button', { name: /^Version \d/ }).count(), 1);
 });
 
