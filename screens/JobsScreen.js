@@ -8,6 +8,7 @@ import Screen from '../components/Screen';
 import StatusFilter from '../components/StatusFilter';
 import { cardShadow, colors, radius, space } from '../data/theme';
 import { useJobList } from '../stores/jobs';
+import { syncNow } from '../stores/sync';
 import AccountNotices from './AccountNotices';
 
 const JobsScreen = ({ navigation }) => {
@@ -26,6 +27,7 @@ const JobsScreen = ({ navigation }) => {
         key={status}
         query={query}
         items={jobs}
+        onRefresh={syncNow}
         renderItem={(job) => (
           <JobCard job={job} onPress={() => navigation.navigate('JobDetail', { jobId: job.id })} />
         )}
