@@ -10,6 +10,8 @@ import PhotoTile from '../photo/PhotoTile';
 import Section from '../Section';
 
 const COLUMNS = 3;
+// About one row is built ahead; the default's dozen make a long job slow to open.
+const ROW_HEIGHT = 120;
 const MOST_NAMED = 8;
 const FOLLOW_THE_TOP = { disabled: true };
 
@@ -79,6 +81,7 @@ const PhotoGrids = ({ photos, onAdd, onOpen, onRetryUpload, header, footer }) =>
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.tiles ? 'tiles' : 'heading')}
       renderItem={({ item }) => (item.tiles ? renderTiles(item.tiles) : renderHeading(item))}
+      drawDistance={ROW_HEIGHT}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
