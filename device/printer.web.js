@@ -1,5 +1,6 @@
 // In a browser expo-print only opens the print dialog. This lays the same HTML out off screen, in
 // columns of one page each, and draws what it measures into a PDF.
+import { createPacer } from '../utils/pacer';
 import { pdfLibrary } from '../utils/pdfLibrary.cjs';
 import { drawBox } from './columnPrinter/drawBox';
 import { createTextDrawer } from './columnPrinter/drawText';
@@ -13,9 +14,11 @@ const drawImage = async (pdf, image, { page, ...box }) => {
 export const printHtml = async (html, paper) => {
   const pdf = await pdfLibrary().PDFDocument.create();
   const drawText = createTextDrawer(pdf);
+  const pace = createPacer();
 
   await withColumns(html, paper, pdf, async (body, place) => {
     const draw = async (element) => {
+      await pace();
       const style = getComputedStyle(element);
       for (const rect of element.getClientRects()) {
         if (element.tagName === 'IMG') await drawImage(pdf, element, place(rect));
@@ -28,5 +31,5 @@ export const printHtml = async (html, paper) => {
     };
     for (const block of body.children) await draw(block);
   });
-  return pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });
+  return pdf.save({ useObjectStreams: false, objectsPerTick: 200 });
 };

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { z } from 'zod';
-import { line, moment, optional, paragraph, validate } from '../../rules/fields.js';
+import { line, optional, paragraph, validate } from '../../rules/fields.js';
 import {
   captionForm,
   jobForm,
@@ -11,6 +11,12 @@ import {
   signerForm,
 } from '../../rules/forms.js';
 import { LIMITS } from '../../rules/limits.js';
+
+// Databases and other languages write a space for the T, or leave the offset's colon out.
+const moment = z
+  .string()
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true, error: 'Write a time like 2027-03-01T09:00:00+01:00.' }));
 
 const schemaFor = (folder) => {
   const file = z
@@ -36,6 +42,7 @@ const schemaFor = (folder) => {
     business: optional(z.object({ reportName: line(LIMITS.businessName), logo: optional(file) })),
     worker: line(LIMITS.personName),
     job: jobForm.extend({
+      scheduledAt: optional(z.iso.date('Write a date like 2027-03-01.')),
       status: z.enum(['open', 'completed']),
       ackText: paragraph(LIMITS.acknowledgement),
       completedAt: optional(moment),

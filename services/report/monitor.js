@@ -1,4 +1,5 @@
 import { Problem } from '../../rules/problems';
+import { createPacer } from '../../utils/pacer';
 
 /** The part of the whole that each stage covers. */
 const STAGES = {
@@ -7,13 +8,12 @@ const STAGES = {
   photos: [0.4, 0.95],
   saving: [0.95, 1],
 };
-const LONGEST_BUSY_MS = 50;
 
 /** Carries a build's progress to those who watch it, and their cancellation back to the build. */
 export const createMonitor = () => {
   const listeners = new Set();
   let progress = { stage: 'waiting', fraction: 0 };
-  let restedAt = Date.now();
+  const pace = createPacer();
   let isCancelled = false;
   let cancel;
   const cancellation = new Promise((_, reject) => {
@@ -51,11 +51,8 @@ export const createMonitor = () => {
     /** Reports that `done` (0 to 1) of a stage is over, and stops the build if it was cancelled. */
     reach: async (stage, done) => {
       announce(stage, done);
-      // A phone's file calls are synchronous, so only a timer lets a repaint or a tap through.
-      if (Math.abs(Date.now() - restedAt) >= LONGEST_BUSY_MS) {
-        await new Promise((resolve) => setTimeout(resolve));
-        restedAt = Date.now();
-      }
+      // A phone's file calls are synchronous, so awaiting them frees nothing.
+      await pace();
       if (isCancelled) await cancellation;
     },
   };

@@ -26,8 +26,11 @@ export const writeReportFile = async (uri, { workspace, view, report, monitor })
   const placeholders = createPlaceholders(photos, [artwork.logo, ...artwork.signatures.values()]);
   const print = (html) => monitor.unlessCancelled(printHtml(html, paper));
 
+  // The printer works on another thread, so the files are checked meanwhile.
+  const printing = print(template.toHtml(template.blocks, placeholders.srcOf));
+  printing.catch(() => {});
   await requirePhotoFiles(photos, report.format, (done) => monitor.reach('layout', done / 4));
-  const printed = await print(template.toHtml(template.blocks, placeholders.srcOf));
+  const printed = await printing;
   await monitor.reach('layout', 0.75);
   let pdf = await loadPdf(printed);
   await monitor.reach('photos', 0);

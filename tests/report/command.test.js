@@ -28,11 +28,17 @@ const run = (content) =>
   });
 
 test('npm run report turns a job file into a PDF', async () => {
-  const after = { ...photo, id: 'a', phase: 'after', pairedWith: 'b' };
+  const after = {
+    ...photo,
+    id: 'a',
+    phase: 'after',
+    pairedWith: 'b',
+    takenAt: '2027-01-06 10:00:05+0100',
+  };
   const { status, stderr } = run({ worker: 'Sample Worker', job, photos: [photo, after] });
   assert.equal(status, 0, stderr);
   const pdf = await readPdf(readFileSync(inFolder('out.pdf')));
-  assert.match(pdf.text, /Sample Worker.*Paired by the worker.*09:02:11/);
+  assert.match(pdf.text, /Sample Worker.*Paired by the worker.*09:02:11.*10:00:05(?! UTC)/);
   assert.equal(pdf.pictures.length, 2);
 });
 
@@ -47,7 +53,7 @@ test('a bad job file is refused with its field and the cause', () => {
     ['{', /not valid JSON/],
     [{ job: { ...job, customerName: ' ' } }, /job\.customerName: Enter/],
     [{ job, photos: [{ ...photo, file: 'gone.jpg' }] }, /photos\.0\.file: There is no file/],
-    [{ job, photos: [{ ...photo, takenAt: '6/1/2027' }] }, /photos\.0\.takenAt/],
+    [{ job, photos: [{ ...photo, takenAt: '6/1/2027' }] }, /photos\.0\.takenAt: Write a time like/],
     [{ job, photos: [photo, photo] }, /photos\.1\.id/],
     [{ job, photos: [{ ...photo, phase: 'after', pairedWith: 'x' }] }, /No before photo/],
   ];

@@ -129,7 +129,7 @@ test('photos that are missing, cut short or still on the server are named', asyn
   rmSync(new URL(photos[0].uris.print));
   truncateSync(new URL(photos[1].uris.print), 400);
   await write((sql) => sql.update('photos', photos[2].id, { fileState: 'remote' }));
-  printer.intercept = () => Promise.reject(new Error('Nothing should be printed'));
+  printer.intercept = () => Promise.reject(new Error('The missing photos are named first'));
   await assertFailsCleanly({ code: 'photoMissing', message: /B1, A1, A2/ });
 });
 

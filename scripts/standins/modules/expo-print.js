@@ -8,7 +8,7 @@ import { diskStep, phoneFolder, requireRoom } from '../phone.js';
 
 const IDLE_MS = 1500;
 
-let browser = null;
+let profile = null;
 let idleTimer;
 let isPrinting = false;
 
@@ -18,23 +18,24 @@ export const printer = { intercept: null };
 /** Chromium starts at the first print, unless this has started it. */
 export const openPrinter = () => {
   clearTimeout(idleTimer);
-  return (browser ??= launchChromium());
+  profile ??= launchChromium().then((browser) => browser.newContext({ javaScriptEnabled: false }));
+  return profile;
 };
 
 /** Chromium also closes by itself when it has been idle, so that a process can end. */
 export const closePrinter = async () => {
   clearTimeout(idleTimer);
-  const closing = browser;
-  browser = null;
-  await (await closing)?.close();
+  const closing = profile;
+  profile = null;
+  await (await closing)?.browser().close();
 };
 
 const inches = (points) => `${points / 72}in`;
 
 const printInChromium = async ({ html, width = 612, height = 792, margins = {} }) => {
   const source = join(phoneFolder('cache', 'WebView'), `${randomUUID()}.html`);
-  // A page for each print, as expo-print makes a web view for each.
-  const page = await (await openPrinter()).newPage({ javaScriptEnabled: false });
+  // A page for each print, as expo-print makes a web view for each in the app's one profile.
+  const page = await (await openPrinter()).newPage();
   try {
     writeFileSync(source, html);
     await page.goto(pathToFileURL(source).href, { timeout: 0 });

@@ -45,7 +45,7 @@ const createSizer = (layout, paper, flagOf) => {
     const share = (paper.textHeight - SPARE_HEIGHT) / rows - title - trim;
     const usual = Math.min(natural, Math.max(SHORTEST_FRAME, share));
     const room = rooms.find((each) => each - trim >= Math.min(usual, SHORTEST_FRAME_ON_PAGE_ONE));
-    return { width, height: room ? Math.min(usual, room - trim) : usual };
+    return { width, height: room ? Math.min(natural, room - trim) : usual };
   };
 };
 
