@@ -113,9 +113,13 @@ test('cancelling does not wait for the printer, and the next build does', async 
 
 test('a printer that never answers times out', async ({ mock }) => {
   let release;
-  mock.timers.enable({ apis: ['setTimeout', 'Date'] });
   printer.intercept = () => {
-    queueMicrotask(() => mock.timers.runAll());
+    // Only the timer that is set next, the printer's, is run early.
+    mock.timers.enable({ apis: ['setTimeout'] });
+    queueMicrotask(() => {
+      mock.timers.runAll();
+      mock.timers.reset();
+    });
     return new Promise((_, reject) => (release = reject));
   };
   await assertFailsCleanly({ code: 'printTimedOut' });
