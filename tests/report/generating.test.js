@@ -113,9 +113,13 @@ test('cancelling does not wait for the printer, and the next build does', async 
 
 test('a printer that never answers times out', async ({ mock }) => {
   let release;
-  mock.timers.enable({ apis: ['setTimeout', 'Date'] });
   printer.intercept = () => {
-    queueMicrotask(() => mock.timers.runAll());
+    // Only the timer that is set next, the printer's, is run early.
+    mock.timers.enable({ apis: ['setTimeout'] });
+    queueMicrotask(() => {
+      mock.timers.runAll();
+      mock.timers.reset();
+    });
     return new Promise((_, reject) => (release = reject));
   };
   await assertFailsCleanly({ code: 'printTimedOut' });
@@ -129,7 +133,7 @@ test('photos that are missing, cut short or still on the server are named', asyn
   rmSync(new URL(photos[0].uris.print));
   truncateSync(new URL(photos[1].uris.print), 400);
   await write((sql) => sql.update('photos', photos[2].id, { fileState: 'remote' }));
-  printer.intercept = () => Promise.reject(new Error('Nothing should be printed'));
+  printer.intercept = () => Promise.reject(new Error('The missing photos are named first'));
   await assertFailsCleanly({ code: 'photoMissing', message: /B1, A1, A2/ });
 });
 
