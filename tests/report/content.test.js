@@ -86,7 +86,7 @@ withEachPrinter(() => {
     });
   }
 
-  test('page one holds the signature even when every field is at its limit', async () => {
+  test('page one holds the signature under the longest details and acknowledgement', async () => {
     locale.regionCode = 'US';
     const fields = { customerName: 'W'.repeat(100), reference: 'R'.repeat(60) };
     const job = await startJob(workspace, {
