@@ -1,10 +1,11 @@
 import { t } from '../../../data/i18n';
-import { colors } from '../../../data/theme';
+import { colors, tones } from '../../../data/theme';
 import { pdfLibrary } from '../../../utils/pdfLibrary.cjs';
 import { FOOTER } from '../template/styles';
 
 const FOOTER_GAP = 12;
 const WATERMARK = { size: 132, angle: 38, capHeight: 0.72 };
+const MARGIN_MARK = { size: 12, gap: 7 };
 
 const colourOperands = (hex) =>
   [1, 3, 5].map((at) => (parseInt(hex.slice(at, at + 2), 16) / 255).toFixed(3)).join(' ');
@@ -33,6 +34,14 @@ const watermarkOperators = (font, { width, height }) => {
     ${font.encodeText(text)} Tj ET Q`;
 };
 
+// A page full of busy photos can swallow the watermark, so the margin says it too.
+const marginMarkOperators = (font, { width, height, margins }) => {
+  const text = t('pdf.watermark');
+  const x = width - margins.right - font.widthOfTextAtSize(text, MARGIN_MARK.size);
+  return `q ${colourOperands(tones.danger.text)} rg BT /StampBold ${MARGIN_MARK.size} Tf
+    ${x.toFixed(1)} ${height - margins.top + MARGIN_MARK.gap} Td ${font.encodeText(text)} Tj ET Q`;
+};
+
 const footerOperators = (font, { width, margins }, label) => {
   const top = margins.bottom - FOOTER_GAP;
   const labelX = width - margins.right - font.widthOfTextAtSize(label, FOOTER.fontSize);
@@ -59,14 +68,16 @@ export const finishPages = async (pdf, { view, report, paper }) => {
   const footer = await liftFooter(pdf, paper);
   const regular = pdf.embedStandardFont(StandardFonts.Helvetica);
   const bold = report.draft && pdf.embedStandardFont(StandardFonts.HelveticaBold);
-  const watermark = bold ? watermarkOperators(bold, paper) : '';
+  const watermark = bold
+    ? `${watermarkOperators(bold, paper)}\n${marginMarkOperators(bold, paper)}`
+    : '';
 
   pdf.getPages().forEach(({ node }, index, { length: total }) => {
     node.setXObject(PDFName.of('StampFooter'), footer);
     node.setFontDictionary(PDFName.of('StampRegular'), regular.ref);
     if (bold) {
       node.setFontDictionary(PDFName.of('StampBold'), bold.ref);
-      node.setExtGState(PDFName.of('StampFaint'), context.obj({ ca: 0.13, CA: 0.3 }));
+      node.setExtGState(PDFName.of('StampFaint'), context.obj({ ca: 0.13, CA: 0.45 }));
     }
     const label = t('pdf.page', { number: index + 1, total });
     const stamps = `${footerOperators(regular, paper, label)}\n${watermark}`;
