@@ -60,7 +60,7 @@ export const listNames = async (folderUri) => {
   return folder.exists ? folder.list().map((entry) => entry.name) : [];
 };
 
-const CACHE_FOLDERS = ['Camera', 'ImageManipulator', 'Print', 'Shared', 'uploads'];
+const CACHE_FOLDERS = ['Camera', 'ImageManipulator', 'ImagePicker', 'Print', 'Shared', 'uploads'];
 
 /** Clears the copies of evidence that a kill, or the last Share, left in the cache. */
 export const clearPictureCache = async () => {

@@ -66,4 +66,6 @@ export const passwordForm = z.object({
 
 export const companyForm = z.object({ name: line(LIMITS.businessName, 'companyNameRequired') });
 
+export const letterheadForm = z.object({ name: line(LIMITS.businessName) });
+
 export const inviteForm = z.object({ inviteCode: code });

@@ -69,6 +69,8 @@ export const PROBLEM_MESSAGES = {
   ownerOnly: 'Only the owner of the company can do this.',
   ownerStays: 'The owner cannot be removed. Transfer the company first.',
   ownsCompany: 'Transfer or delete your company first.',
+  typeDelete: 'Type the word DELETE.',
+  deletionOffline: 'Deleting your data needs a connection. Nothing has been deleted.',
   memberNotFound: 'This person is not a member of the company.',
   recordNotFound: 'The server does not have this record.',
   recordTaken: 'This id belongs to another record.',

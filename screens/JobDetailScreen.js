@@ -91,6 +91,7 @@ const JobDetailScreen = ({ navigation, view }) => {
           <ButtonRow>{reportButtons}</ButtonRow>
         </Section>
       )}
+      {button('reopen')}
       {button('remove', 'danger')}
     </View>
   );

@@ -4,7 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { colors } from '../data/theme';
+import { useAccount } from '../stores/settings';
+import CompanyScreen from './CompanyScreen';
 import JobsScreen from './JobsScreen';
+import SearchScreen from './SearchScreen';
+import SettingsScreen from './SettingsScreen';
 
 const Tabs = createBottomTabNavigator();
 
@@ -21,6 +25,7 @@ const tabOptions = (title, icon) => ({
 const MainTabs = () => {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { data: account } = useAccount();
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -36,6 +41,23 @@ const MainTabs = () => {
         name="Jobs"
         component={JobsScreen}
         options={tabOptions(t('jobs.title'), 'briefcase')}
+      />
+      <Tabs.Screen
+        name="Search"
+        component={SearchScreen}
+        options={tabOptions(t('search.title'), 'search')}
+      />
+      {account?.isAdmin && (
+        <Tabs.Screen
+          name="Company"
+          component={CompanyScreen}
+          options={tabOptions(t('company.title'), 'business')}
+        />
+      )}
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tabOptions(t('settings.title'), 'settings')}
       />
     </Tabs.Navigator>
   );

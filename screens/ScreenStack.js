@@ -4,10 +4,12 @@ import { t } from '../data/i18n';
 import { colors } from '../data/theme';
 import { useSession } from '../stores/session';
 import CameraScreen from './CameraScreen';
+import DeleteDataScreen from './DeleteDataScreen';
 import JobDetailScreen from './JobDetailScreen';
 import JobFormScreen from './JobFormScreen';
 import MagicLinkScreen from './MagicLinkScreen';
 import MainTabs from './MainTabs';
+import PasswordScreen from './PasswordScreen';
 import PdfScreen from './PdfScreen';
 import PhotoViewerScreen from './PhotoViewerScreen';
 import RefusalScreen from './RefusalScreen';
@@ -57,6 +59,8 @@ const ScreenStack = () => {
         <Stack.Screen name="Refusal" component={RefusalScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Pdf" component={PdfScreen} />
+        <Stack.Screen name="Password" component={PasswordScreen} />
+        <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

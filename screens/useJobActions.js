@@ -3,6 +3,7 @@ import { useDialog } from '../components/dialog/DialogProvider';
 import { useAction } from '../components/hooks/useAction';
 import { missingForCompletion } from '../rules/completion';
 import { LIMITS } from '../rules/limits';
+import { reopenJob } from '../stores/company';
 import { addNote, completeJob, deleteJob, setAcknowledgement } from '../stores/jobs';
 
 /** What the user may do with a job now, by name. Each is a Button's props. */
@@ -65,6 +66,15 @@ export const useJobActions = (navigation, view) => {
     });
   };
 
+  const reopening = useAction(async () => {
+    const isSure = await dialog.confirm({
+      title: t('company.reopenTitle'),
+      message: t('company.reopenMessage'),
+      yes: t('company.reopenYes'),
+    });
+    if (isSure) await dialog.attempt(() => reopenJob(job.id));
+  });
+
   const isOpen = isOwn && job.status === 'open';
   const action = (isOffered, title, icon, onPress, more) =>
     isOffered ? { title: t(title), icon, onPress, ...more } : null;
@@ -94,6 +104,9 @@ export const useJobActions = (navigation, view) => {
     reports: action(reports.length > 0, 'jobDetail.reports', 'folder-open-outline', () =>
       open('Report'),
     ),
+    reopen: action(view.canReopen, 'company.reopen', 'lock-open-outline', reopening.run, {
+      busy: reopening.isBusy,
+    }),
     remove: action(isOwn, 'jobDetail.delete', 'trash-outline', remove, { isDanger: true }),
   };
 };

@@ -36,7 +36,8 @@ export const listJobs = async (workspace, { text = '', status, from, to, cursor 
   const jobs = await workspace.db.read((sql) =>
     sql.all(
       `SELECT jobs.*, createdMs, ${SYNC_STATE_COLUMNS},
-              ${countOf('before')} AS beforeCount, ${countOf('after')} AS afterCount
+              ${countOf('before')} AS beforeCount, ${countOf('after')} AS afterCount,
+              (SELECT max(version) FROM reports WHERE jobId = jobs.id) AS reportVersion
        FROM (SELECT createdMs, jobId FROM jobIndex
              WHERE ${conditions.map(([condition]) => condition).join(' AND ')}
              ORDER BY createdMs DESC, jobId DESC LIMIT ${PAGE_SIZE}) AS page

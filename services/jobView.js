@@ -2,6 +2,8 @@ import { arrangePhotos } from '../rules/photoOrder';
 import { Problem } from '../rules/problems';
 import { arrangeOutcomes } from '../rules/signOff';
 import { readLetterhead } from './business';
+import { readCrewDetails } from './company/crewJobs';
+import { isAdmin, readActiveMembership } from './company/membership';
 import { cameraFilePath, fileUri, jobFolder, photoPath, signaturePath } from './files/paths';
 import { SYNC_STATE_COLUMNS, UPLOAD_STATE_COLUMN } from './outbox';
 
@@ -43,9 +45,12 @@ export const readJob = async (sql, workspace, jobId) => {
   const notes = await rowsOf('notes');
   const outcomes = await rowsOf('outcomes');
   const reports = await rowsOf('reports');
+  const isOwn = job.ownerId === workspace.userId;
+  const isClosedInCompany = Boolean(job.orgId) && job.status === 'completed';
   return {
-    job,
-    isOwn: job.ownerId === workspace.userId,
+    job: isOwn ? job : { ...job, ...(await readCrewDetails(sql, jobId)) },
+    isOwn,
+    canReopen: isClosedInCompany && isAdmin(await readActiveMembership(sql)),
     letterhead: await readLetterhead(sql, workspace, job),
     photos: photos.map(withFiles(workspace, jobId)),
     notes: notes.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),

@@ -1,4 +1,4 @@
-import { documentsUri, joinUri, removePath } from '../device/files';
+import { clearPictureCache, documentsUri, joinUri, removePath } from '../device/files';
 import { deleteSqlite } from '../device/sqlite';
 import { openDatabase } from './database/openDatabase';
 import { removeLeftovers } from './files/removeLeftovers';
@@ -34,5 +34,6 @@ export const closeWorkspace = async (workspace) => {
 export const eraseWorkspace = async (workspace) => {
   await closeWorkspace(workspace);
   await removePath(workspace.folderUri);
+  await clearPictureCache();
   await deleteSqlite(databaseName(workspace.userId));
 };

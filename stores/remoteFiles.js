@@ -1,3 +1,4 @@
+import { refreshIfCrewJob } from '../services/company/crewJobs';
 import { downloadJobFiles, downloadReportFile } from '../services/sync/downloads';
 import { inWorkspace } from './queries';
 
@@ -9,6 +10,7 @@ const withFreshKeys = (download) =>
       await workspace.sync.run();
       const { isOffline, error: syncError } = workspace.sync.status.getState();
       if (isOffline && syncError) throw syncError;
+      await refreshIfCrewJob(workspace, subject.jobId ?? subject);
       return download(workspace, subject);
     }),
   );

@@ -14,6 +14,7 @@ const JobCard = ({ job, onPress }) => {
     <Card onPress={onPress}>
       <JobHeading job={job} lines={1} />
       <DetailRow icon="person-outline" text={job.workerName} numberOfLines={1} />
+      <DetailRow icon="alert-circle-outline" text={job.late && t('company.late')} />
       <View style={styles.foot}>
         <Icon name="camera-outline" size={16} />
         <Text style={styles.counts}>{t('jobs.photoCounts', counts)}</Text>

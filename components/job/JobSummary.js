@@ -10,6 +10,11 @@ const JobSummary = ({ job, isOwn }) => {
   return (
     <Card>
       <JobHeading job={job} />
+      <DetailRow
+        icon="person-outline"
+        text={job.workerName && t('company.readOnly', { name: job.workerName })}
+      />
+      <DetailRow icon="alert-circle-outline" text={job.late && t('company.late')} />
       <DetailRow icon="cube-outline" text={job.itemDescription} />
       <DetailRow icon="call-outline" text={job.customerPhone} selectable />
       <DetailRow icon="mail-outline" text={job.customerEmail} selectable />

@@ -1,4 +1,4 @@
-import { passwordForm } from '../../rules/accounts';
+import { passwordForm, profileForm } from '../../rules/accounts';
 import { validate } from '../../rules/fields';
 import { writeSetting } from '../settings';
 import { saveStanding } from '../sync/standing';
@@ -14,3 +14,6 @@ export const saveAccount = async (workspace, { user, ...standing }) => {
 
 export const setPassword = async (workspace, input) =>
   saveAccount(workspace, await workspace.server.put('/me/password', validate(passwordForm, input)));
+
+export const setDisplayName = async (workspace, input) =>
+  saveAccount(workspace, await workspace.server.patch('/me', validate(profileForm, input)));

@@ -2,6 +2,7 @@
 import { claimStorage } from '../../device/claimStorage';
 import { readSecret, removeSecret, writeSecret } from '../../device/secrets';
 import { createSerialQueue } from '../../utils/serialQueue';
+import { forgetCrewJobs } from '../company/crewJobs';
 import { readSetting, writeSetting } from '../settings';
 import { createSyncEngine } from '../sync/engine';
 import { closeWorkspace, eraseWorkspace, openWorkspace } from '../workspace';
@@ -20,6 +21,8 @@ const recall = () => readSecret(SECRET).then(JSON.parse, () => null);
 const connect = async (userId, tokens) => {
   await claimStorage();
   const workspace = await openWorkspace(userId);
+  // If this fails, the next launch tries again. The user's own jobs must open regardless.
+  await forgetCrewJobs(workspace).catch(() => {});
   workspace.server = createServerClient(tokens, (next) => {
     workspace.sync.status.setState({ isSignInExpired: next === null });
     return remember({ userId, tokens: next });

@@ -6,6 +6,7 @@ import { safeFileName } from '../../rules/text';
 
 export const CAMERA_FOLDER = 'camera';
 export const SCRATCH_FOLDER = 'scratch';
+export const EXPORT_PATH = `${SCRATCH_FOLDER}/company-jobs.zip`;
 
 export const fileUri = (workspace, path) => joinUri(workspace.folderUri, path);
 

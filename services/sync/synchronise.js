@@ -1,3 +1,4 @@
+import { followMembership } from '../company/followMembership';
 import { freeConfirmedDeletions, wipeHandedOver } from './cleanUp';
 import { pullChanges } from './pull';
 import { pushRows } from './push';
@@ -12,6 +13,7 @@ export const synchronise = async (workspace, shouldYield) => {
   await pullChanges(workspace);
   await freeConfirmedDeletions(workspace);
   await wipeHandedOver(workspace);
+  await followMembership(workspace);
   const uploadFailure = await uploadFiles(workspace, shouldYield);
   await wipeHandedOver(workspace);
   return uploadFailure;

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { CODE_INPUT } from '../components/account/inputs';
+import Button from '../components/Button';
+import Field from '../components/Field';
+import { useForm } from '../components/hooks/useForm';
+import LoadState from '../components/LoadState';
+import Notice from '../components/Notice';
+import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
+import { type } from '../data/theme';
+import { deleteMyData, useAccount, useOwnJobCounts } from '../stores/settings';
+import OwnerChoices from './OwnerChoices';
+
+const DeleteDataScreen = ({ navigation }) => {
+  const { t } = useTranslation(undefined, { keyPrefix: 'settings.deletion' });
+  const query = useAccount();
+  const { data: counts } = useOwnJobCounts();
+  const form = useForm({ word: '' }, deleteMyData);
+  const account = query.data;
+
+  return (
+    <Screen title={t('title')} onBack={navigation.goBack}>
+      <ScrollBody>
+        <Text style={type.body}>{t('lead')}</Text>
+        {counts && (
+          <Text style={type.strong}>
+            {t('jobs', { count: counts.jobs })}
+            {counts.companyJobs > 0 &&
+              ` ${t('companyJobs', { count: counts.companyJobs, company: account?.company?.name })}`}
+          </Text>
+        )}
+        {!account && <LoadState query={query} />}
+        {account?.isOwner && <OwnerChoices company={account.company} />}
+        {account?.isOwner === false && (
+          <>
+            <Field label={t('word')} {...CODE_INPUT} {...form.field('word')} />
+            <Notice text={form.failure} />
+            <Button
+              kind="danger"
+              icon="trash-outline"
+              title={t('title')}
+              busy={form.isBusy}
+              onPress={form.submit}
+            />
+          </>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export default DeleteDataScreen;

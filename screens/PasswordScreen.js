@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { CURRENT_PASSWORD_INPUT, newPasswordInput } from '../components/account/inputs';
+import Button from '../components/Button';
+import { useDialog } from '../components/dialog/DialogProvider';
+import Field from '../components/Field';
+import { useScreenForm } from '../components/hooks/useScreenForm';
+import Notice from '../components/Notice';
+import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
+import { setPassword } from '../stores/account';
+
+const PasswordScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const dialog = useDialog();
+  const { hasPassword } = route.params;
+  const onSaved = () => {
+    navigation.goBack();
+    dialog.confirm({
+      title: t('settings.passwordSaved'),
+      message: t('settings.passwordSavedMessage'),
+    });
+  };
+  const form = useScreenForm({ currentPassword: '', password: '' }, { save: setPassword, onSaved });
+
+  return (
+    <Screen
+      title={t(hasPassword ? 'settings.changePassword' : 'account.newPassword.set')}
+      onBack={navigation.goBack}
+    >
+      <ScrollBody>
+        {hasPassword && (
+          <Field
+            label={t('settings.currentPassword')}
+            hint={t('settings.currentPasswordHint')}
+            {...CURRENT_PASSWORD_INPUT}
+            {...form.field('currentPassword')}
+          />
+        )}
+        <Field
+          label={t('account.newPassword.label')}
+          onSubmitEditing={form.submit}
+          {...newPasswordInput()}
+          {...form.field('password')}
+        />
+        <Notice text={form.failure} />
+        <Button title={t('common.save')} busy={form.isBusy} onPress={form.submit} />
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export default PasswordScreen;
