@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import DialogProvider from './components/dialog/DialogProvider';
 import LoadState from './components/LoadState';
+import TapShield from './components/TapShield';
 import { colors, TITLE_FONT } from './data/theme';
 import ScreenStack from './screens/ScreenStack';
 import { queryClient } from './stores/queries';
@@ -38,6 +39,7 @@ const App = () => {
           </DialogProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 };

@@ -32,10 +32,16 @@ export const arrangePhotos = (photos) => {
 
 export const inPhase = (photos, phase) => photos.filter((photo) => photo.phase === phase);
 
-/** The first before photo after `previousId` that is neither matched nor skipped, going round. */
+/**
+ * The first before photo that is neither matched nor skipped, going round from `previousId`. That
+ * one comes first, so it is offered again when its after photo is deleted for a retake.
+ */
 export const nextUnmatched = (arrangedPhotos, { previousId, skippedIds = [] } = {}) => {
   const befores = inPhase(arrangedPhotos, 'before');
-  const start = befores.findIndex((photo) => photo.id === previousId) + 1;
+  const start = Math.max(
+    0,
+    befores.findIndex((photo) => photo.id === previousId),
+  );
   const round = [...befores.slice(start), ...befores.slice(0, start)];
   return round.find((photo) => !photo.partnerId && !skippedIds.includes(photo.id)) ?? null;
 };

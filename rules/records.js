@@ -44,7 +44,11 @@ const snapshot = z.object({
   ackText,
   job: jobForm,
   photos: z
-    .array(photo.pick({ id: true, phase: true, caption: true, takenAt: true, sha256: true }))
+    .array(
+      photo
+        .pick({ id: true, phase: true, caption: true, takenAt: true, sha256: true })
+        .extend({ number: line(4), partnerId: optional(id) }),
+    )
     .max(2 * LIMITS.photosPerJob),
 });
 

@@ -1,6 +1,9 @@
 import { jobForm } from './forms.js';
 
 const JOB_FIELDS = Object.keys(jobForm.shape);
+const PHOTO_FIELDS = ['id', 'number', 'phase', 'caption', 'partnerId', 'takenAt', 'sha256'];
+
+const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
 
 const byRecordedOrder = (a, b) =>
   a.position - b.position ||
@@ -20,14 +23,8 @@ export const arrangeOutcomes = (outcomes) => {
 /** What the customer has in front of them when they sign or refuse. */
 export const takeSnapshot = (job, arrangedPhotos) => ({
   ackText: job.ackText,
-  job: Object.fromEntries(JOB_FIELDS.map((field) => [field, job[field]])),
-  photos: arrangedPhotos.map(({ id, phase, caption, takenAt, sha256 }) => ({
-    id,
-    phase,
-    caption,
-    takenAt,
-    sha256,
-  })),
+  job: pick(job, JOB_FIELDS),
+  photos: arrangedPhotos.map((photo) => pick(photo, PHOTO_FIELDS)),
 });
 
 const differences = (was, now, fields) =>
@@ -35,14 +32,28 @@ const differences = (was, now, fields) =>
     .filter((field) => (was[field] ?? null) !== (now[field] ?? null))
     .map((field) => ({ field, was: was[field], now: now[field] }));
 
+// Told from the after photo's side only, and by the numbers that each list uses.
+const pairChanges = (shown, photo, numberOf) => {
+  const isChanged = shown.number && photo.phase === 'after' && shown.partnerId !== photo.partnerId;
+  return isChanged
+    ? [{ field: 'pair', was: numberOf.was(shown.partnerId), now: numberOf.now(photo.partnerId) }]
+    : [];
+};
+
 /**
  * How the job differs from a snapshot. Each change is one of
- * `{kind: 'job', field, was, now}`, `{kind: 'photoChanged', photo, field, was, now}`,
+ * `{kind: 'job', field, was, now}`, `{kind: 'photoChanged', photo, shownNumber, field, was, now}`,
  * `{kind: 'photoAdded', photo}` and `{kind: 'photoRemoved', photo}`.
  */
 export const changesSince = (snapshot, job, arrangedPhotos) => {
   const shown = new Map(snapshot.photos.map((photo) => [photo.id, photo]));
-  const kept = new Set(arrangedPhotos.map((photo) => photo.id));
+  const kept = new Map(arrangedPhotos.map((photo) => [photo.id, photo]));
+  const numberOf = { was: (id) => shown.get(id)?.number, now: (id) => kept.get(id)?.number };
+  const changesTo = (photo, was) =>
+    [
+      ...differences(was, photo, ['phase', 'caption', 'sha256']),
+      ...pairChanges(was, photo, numberOf),
+    ].map((change) => ({ kind: 'photoChanged', photo, shownNumber: was.number, ...change }));
   const shownJob = { ...snapshot.job, ackText: snapshot.ackText };
   return [
     ...differences(shownJob, job, [...JOB_FIELDS, 'ackText']).map((change) => ({
@@ -50,13 +61,7 @@ export const changesSince = (snapshot, job, arrangedPhotos) => {
       ...change,
     })),
     ...arrangedPhotos.flatMap((photo) =>
-      shown.has(photo.id)
-        ? differences(shown.get(photo.id), photo, ['phase', 'caption', 'sha256']).map((change) => ({
-            kind: 'photoChanged',
-            photo,
-            ...change,
-          }))
-        : [{ kind: 'photoAdded', photo }],
+      shown.has(photo.id) ? changesTo(photo, shown.get(photo.id)) : [{ kind: 'photoAdded', photo }],
     ),
     ...snapshot.photos
       .filter((photo) => !kept.has(photo.id))

@@ -66,10 +66,10 @@ const PhotoViewerScreen = ({ navigation, route, view: { job, photos, outcome, is
     });
     if (!isSure) return;
     await dialog.attempt(async () => {
-      await deletePhoto(photo.id);
       const neighbour = photos[index + 1] ?? photos[index - 1];
       if (neighbour) setPhotoId(neighbour.id);
-      else navigation.goBack();
+      await deletePhoto(photo.id);
+      if (!neighbour) navigation.goBack();
     });
   };
 

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
+import { useDialog } from '../components/dialog/DialogProvider';
+import { discardQuestion } from '../components/dialog/QuestionDialog';
 import Field from '../components/Field';
 import { useScreenForm } from '../components/hooks/useScreenForm';
 import Notice from '../components/Notice';
@@ -10,7 +12,7 @@ import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import AcknowledgedPhotos from '../components/signOff/AcknowledgedPhotos';
 import SigningBox from '../components/signOff/SigningBox';
-import { colors, radius, space, type } from '../data/theme';
+import { colors, radius, space, tones, type } from '../data/theme';
 import { jobDay } from '../rules/completion';
 import { LIMITS } from '../rules/limits';
 import { takeSnapshot } from '../rules/signOff';
@@ -20,6 +22,7 @@ import { withJob } from './withJob';
 
 const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } }) => {
   const { t } = useTranslation();
+  const dialog = useDialog();
   const pad = useRef(null);
   const [hasInk, setHasInk] = useState(false);
   const { replace } = route.params;
@@ -50,7 +53,8 @@ const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } 
     setHasInk(false);
   };
 
-  const refuse = () => {
+  const refuse = async () => {
+    if (hasInk && !(await dialog.confirm(discardQuestion()))) return;
     const { signerName } = form.values;
     clear();
     form.setValue('signerName', job.customerName);
@@ -59,6 +63,8 @@ const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } 
 
   const openPhoto = (photo) =>
     navigation.navigate('PhotoViewer', { jobId: job.id, photoId: photo.id, isForCustomer: true });
+
+  const queued = photos.filter((photo) => photo.fileState === 'captured').length;
 
   const details = [
     [job.reference, t(`common.service.${job.serviceType}`), formatDay(jobDay(job))],
@@ -70,7 +76,12 @@ const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } 
   const footer = (
     <>
       <Notice text={form.failure} />
-      <SigningBox ref={pad} hasInk={hasInk} onInk={startStroke} />
+      <Notice
+        tone={tones.primary}
+        icon="hourglass-outline"
+        text={form.isBusy && queued > 0 && t('signOff.finishing', { count: queued })}
+      />
+      <SigningBox ref={pad} signerName={form.values.signerName} onInk={startStroke} />
       <ButtonRow>
         <Button kind="danger" title={t('signOff.refuse')} onPress={refuse} />
         <Button kind="soft" title={t('signOff.clear')} onPress={clear} />

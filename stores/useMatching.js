@@ -25,7 +25,7 @@ export const useMatching = (photos, phase) => {
     isPossible,
     target,
     befores,
-    choices: inPhase(atHand, 'before'),
+    choices: inPhase(atHand, 'before').sort((a, b) => Boolean(a.partnerId) - Boolean(b.partnerId)),
     matchedCount: befores.filter((photo) => photo.partnerId).length,
     markMatched: (before) => moveOn(before),
     skip: () => moveOn(target, [target.id]),

@@ -10,6 +10,7 @@ const CAMERA_TIMEOUT_MS = 15_000;
 /** Takes one shot at a time, as the phones' cameras need, and saves it. */
 export const useShutter = (viewfinder) => {
   const shotUnderWay = useRef(null);
+  const lastLeave = useRef(null);
   const [isBusy, setBusy] = useState(false);
   const [error, setError] = useState(null);
 
@@ -43,7 +44,9 @@ export const useShutter = (viewfinder) => {
 
   /** Unmounting the camera would cancel a shot under way. If that shot fails, the worker stays to see why. */
   const afterShot = async (leave) => {
-    if (!shotUnderWay.current || (await shotUnderWay.current)) leave();
+    lastLeave.current = leave;
+    const isSafe = !shotUnderWay.current || (await shotUnderWay.current);
+    if (isSafe && lastLeave.current === leave) leave();
   };
 
   return { press, afterShot, isBusy, error };

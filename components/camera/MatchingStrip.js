@@ -8,7 +8,13 @@ const MatchingStrip = ({ onSkip, onChoose, onTurnOff }) => {
   const chip = { isDark: true, style: styles.chip };
   return (
     <View style={styles.strip}>
-      <Chip {...chip} icon="play-skip-forward" text={t('camera.matching.skip')} onPress={onSkip} />
+      <Chip
+        {...chip}
+        icon="play-skip-forward"
+        text={t('camera.matching.skip')}
+        isRepeatable
+        onPress={onSkip}
+      />
       <Chip {...chip} icon="images-outline" text={t('camera.matching.choose')} onPress={onChoose} />
       <Chip
         {...chip}

@@ -15,7 +15,7 @@ const ShutterBar = ({ phase, canShoot, onShoot, lastPhoto, onLastPhoto, onDone }
             onPress={onLastPhoto}
             style={styles.last}
           >
-            <PhotoThumbnail photo={lastPhoto} />
+            <PhotoThumbnail photo={lastPhoto} uri={lastPhoto.uris?.small ?? lastPhoto.cameraUri} />
           </Touchable>
         )}
       </View>
@@ -23,6 +23,7 @@ const ShutterBar = ({ phase, canShoot, onShoot, lastPhoto, onLastPhoto, onDone }
         <Touchable
           label={t('camera.takePhoto')}
           disabled={!canShoot}
+          isRepeatable
           onPress={onShoot}
           style={[styles.ring, !canShoot && styles.waiting]}
         >

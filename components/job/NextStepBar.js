@@ -5,17 +5,17 @@ import { colors, radius, space, type } from '../../data/theme';
 import Button from '../Button';
 import IconButton from '../IconButton';
 
-const DOUBLE_TAP_MS = 600;
+const ARMING_MS = 600;
 
 /**
  * The main button, and the way to all other actions. A step with a `warning` cannot be undone, so
- * it ignores the second half of a double tap meant for the button that stood there before it.
+ * at first it ignores an impatient tap meant for the button that stood there before it.
  */
 const NextStepBar = ({ action, warning, onMore }) => {
   const { t } = useTranslation();
   const [isArmed, setArmed] = useState(!warning);
   useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setArmed(true), ARMING_MS);
     return () => clearTimeout(timer);
   }, []);
 

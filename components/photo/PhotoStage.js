@@ -14,6 +14,7 @@ const PhotoStage = ({ photos, hasPrevious, hasNext, onStep }) => {
       icon={icon}
       label={label}
       color={colors.onCamera}
+      isRepeatable
       onPress={() => onStep(step)}
       style={[styles.arrow, side]}
     />

@@ -4,12 +4,12 @@ import StoredImage from '../StoredImage';
 import PhotoPlaceholder from './PhotoPlaceholder';
 
 /** A square of the small copy, with the photo's number. */
-const PhotoThumbnail = ({ photo, children }) => {
+const PhotoThumbnail = ({ photo, uri = photo.uris?.small, children }) => {
   const tone = phaseTones[photo.phase];
   return (
     <View style={styles.square}>
-      {photo.uris ? (
-        <StoredImage uri={photo.uris.small} style={StyleSheet.absoluteFill} />
+      {uri ? (
+        <StoredImage uri={uri} style={StyleSheet.absoluteFill} />
       ) : (
         <PhotoPlaceholder photo={photo} />
       )}

@@ -10,7 +10,7 @@ import PhotoPlaceholder from './PhotoPlaceholder';
 const ZoomablePhoto = ({ photo, onSwipe }) => {
   const { t } = useTranslation();
   const [zoom] = useState(createZoom);
-  const uri = photo.uris?.original ?? (photo.failure && photo.cameraUri);
+  const uri = photo.uris?.original ?? photo.cameraUri;
   useEffect(() => zoom.setOnSwipe(onSwipe), [zoom, onSwipe]);
   return (
     <GestureDetector gesture={zoom.gesture}>

@@ -12,6 +12,19 @@ const PAGE_STYLE = `
   .m-signature-pad--body canvas { box-shadow: none; touch-action: none; }
   .m-signature-pad--footer { display: none; }`;
 
+// The library's canvas loses its white ground when it is first sized, so one goes under the ink.
+const WEB_VIEW_PROPS = {
+  injectedJavaScript: `signaturePad.toDataURL = function (type) {
+    var context = canvas.getContext('2d');
+    context.save();
+    context.globalCompositeOperation = 'destination-over';
+    context.fillStyle = '${PEN.backgroundColor}';
+    context.fillRect(0, 0, canvas.width, canvas.height);
+    context.restore();
+    return canvas.toDataURL(type);
+  }; true;`,
+};
+
 /** `ref` gets `clear()` and `read()`, which gives `{strokes, pngBase64}`. */
 const SignaturePad = ({ ref, onInk }) => {
   const canvas = useRef(null);
@@ -33,8 +46,6 @@ const SignaturePad = ({ ref, onInk }) => {
     read: async () => {
       const groups = JSON.parse(await ask('data', canvas.current.getData));
       if (groups.length === 0) return { strokes: [] };
-      // The pad loses its white ground when it is first sized. Drawing the ink again restores it.
-      await ask('data', () => canvas.current.fromData(groups));
       const dataUrl = await ask('image', canvas.current.readSignature);
       return { strokes: groups.map((group) => group.points), pngBase64: dataUrl.split(',')[1] };
     },
@@ -45,6 +56,7 @@ const SignaturePad = ({ ref, onInk }) => {
       ref={canvas}
       {...PEN}
       webStyle={PAGE_STYLE}
+      webviewProps={WEB_VIEW_PROPS}
       onBegin={onInk}
       onGetData={(json) => awaited.current.data?.(json)}
       onOK={(dataUrl) => awaited.current.image?.(dataUrl)}

@@ -7,14 +7,16 @@ import SignaturePad from './SignaturePad';
 const SHARE_OF_SCREEN = 0.27;
 
 /** The pad in its frame. It keeps the height that it starts with, since a resize would cut the ink. */
-const SigningBox = ({ ref, hasInk, onInk }) => {
+const SigningBox = ({ ref, signerName, onInk }) => {
   const { t } = useTranslation();
   const [height] = useState(() => Math.round(Dimensions.get('window').height * SHARE_OF_SCREEN));
   return (
     <View role="img" aria-label={t('signOff.pad')} style={[styles.box, { height }]}>
       <SignaturePad ref={ref} onInk={onInk} />
       <View style={styles.line}>
-        <Text style={[type.hint, hasInk && styles.unseen]}>{t('signOff.padHint')}</Text>
+        <Text numberOfLines={1} style={type.hint}>
+          {t('signOff.padHint', { name: signerName })}
+        </Text>
       </View>
     </View>
   );
@@ -39,7 +41,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     pointerEvents: 'none',
   },
-  unseen: { opacity: 0 },
 });
 
 export default SigningBox;

@@ -36,7 +36,7 @@ export default {
     unsignedAcknowledgement: 'Acknowledgement (not signed)',
     shown: 'Photos in the job at that time: {{before}} before, {{after}} after.',
     at: { signed: 'Signed {{time}}', refused: 'Did not sign. Recorded {{time}}' },
-    refusal: 'Refusal to sign',
+    refusal: 'No signature given',
     workersRecord: 'The worker’s record, not the customer’s statement.',
     none: 'No signature or refusal has been recorded.',
     late: 'This sign-off reached the server after the job was completed.',
@@ -71,7 +71,8 @@ export default {
     was: 'Was',
     now: 'Now',
     blank: '(blank)',
-    sha256: 'SHA-256',
+    field: { sha256: 'SHA-256', pair: 'Pair', number: 'Its number then' },
+    renumbered: '{{now}} (then {{was}})',
   },
 
   history: {

@@ -14,7 +14,7 @@ export default {
   format: { full: 'Full', compact: 'Compact' },
   formatHint: {
     full: 'Large, sharp photos, for customers, landlords and insurers.',
-    compact: 'Smaller photos on fewer pages, for the size limits of a card dispute.',
+    compact: 'A smaller file, within the limits of a card dispute.',
   },
   versions: 'Versions',
   version: 'Version {{version}}',

@@ -31,7 +31,15 @@ export const setPhase = (workspace, photoId, phase) =>
 export const setPair = (workspace, afterId, beforeId) =>
   changePhoto(workspace, afterId, async (sql, after) => {
     if (beforeId && !(await claimBefore(sql, after, beforeId))) throw new Problem('badPair');
-    await editRecord(sql, 'photos', await sql.find('photos', afterId), { pairedWith: beforeId });
+    const captionOf = async (id) => (await sql.find('photos', id))?.caption;
+    // A caption that came with the old pair would mislabel the new one.
+    const isInherited =
+      beforeId && [null, await captionOf(after.pairedWith)].includes(after.caption);
+    const caption = isInherited ? await captionOf(beforeId) : after.caption;
+    await editRecord(sql, 'photos', await sql.find('photos', afterId), {
+      pairedWith: beforeId,
+      caption,
+    });
   });
 
 export const deletePhoto = async (workspace, photoId) => {

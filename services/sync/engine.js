@@ -29,12 +29,15 @@ export const createSyncEngine = (workspace) => {
   let isWanted = false;
   let isProfileCurrent = false;
   let failures = 0;
+  let hasWoken = false;
   let watchers = null;
   let wakeTimer;
   let writeTimer = null;
 
   /** Gives how long to rest before the next sync. */
   const syncOnce = async () => {
+    const isTimed = hasWoken;
+    hasWoken = false;
     try {
       const error = await synchronise(workspace, () => isWanted);
       const user = isProfileCurrent ? null : (await server.get('/me')).user;
@@ -48,7 +51,8 @@ export const createSyncEngine = (workspace) => {
       status.setState({ error, isOffline: false });
       return Math.min(Math.max(untilUpload, SHORTEST_DELAY_MS), LONGEST_DELAY_MS);
     } catch (error) {
-      failures += 1;
+      // Only a timed retry lengthens the wait, or a job's hundred writes would make it the longest.
+      if (failures === 0 || isTimed) failures += 1;
       status.setState({ error, isOffline: error.code === 'offline' });
       return delayAfter(failures);
     }
@@ -63,7 +67,7 @@ export const createSyncEngine = (workspace) => {
     }
     running = null;
     status.setState({ isRunning: false });
-    if (watchers) wakeTimer = setTimeout(run, restMs);
+    if (watchers) wakeTimer = setTimeout(wake, restMs);
   };
 
   /** Resolves after a sync that began after this call. */
@@ -73,6 +77,11 @@ export const createSyncEngine = (workspace) => {
     running ??= syncWhileWanted();
     status.setState({ isRunning: true });
     await running;
+  };
+
+  const wake = () => {
+    hasWoken = true;
+    return run();
   };
 
   const runAfter = (task) => db.write(task).then(run, run);

@@ -109,6 +109,28 @@ test('captions stick, and matching pairs, skips, chooses and turns off', async (
   ]);
 });
 
+test('a retake pairs with the same before photo, and a double tap on Done acts once', async (t) => {
+  const phone = await openPhone(t);
+  await createJob(phone);
+  await phone.tap('Add before');
+  await takePhotos(phone, 2);
+  await phone.tap('After');
+  await takePhotos(phone, 1);
+  for (const name of ['Last photo, A1', 'Delete photo', 'Delete', 'Close']) await phone.tap(name);
+  await phone.see('Line up with B1');
+
+  // Job Detail's main button, which opens the camera, comes to stand where Done is.
+  await phone.page.clock.install();
+  await phone.page.clock.pauseAt(Date.now() + 60_000);
+  const { x, y } = await phone.button('Done').boundingBox();
+  await phone.page.mouse.click(x + 20, y + 45);
+  await phone.page.clock.runFor(150);
+  await phone.page.mouse.click(x + 20, y + 45);
+  await phone.page.clock.resume();
+  await phone.tap('Back');
+  await phone.see('B2/A0');
+});
+
 test('the viewer swipes, zooms, shares, captions, pairs, re-phases and deletes', async (t) => {
   const phone = await openPhone(t);
   await createJob(phone);

@@ -57,7 +57,7 @@ withEachPrinter(() => {
     const job = await startJob(workspace);
     await recordRefusal(workspace, job.id, { signerName: 'Pat', refusalReason: 'Customer left' });
     const pdf = await printJob(workspace, job);
-    assert.match(pdf.pages[0].text, /Refusal to sign The worker’s record.* Customer left Pat/);
+    assert.match(pdf.pages[0].text, /No signature given The worker’s record.* Customer left Pat/);
     assert.match(pdf.text, /Acknowledgement \(not signed\)/);
     assertPagesSound(pdf);
   });

@@ -6,7 +6,7 @@ import { phone } from '../../scripts/standins/phone.js';
 import { setAcknowledgement, updateJob } from '../../services/jobs.js';
 import { loadJob } from '../../services/jobView.js';
 import { recordRefusal, recordSignature } from '../../services/outcomes.js';
-import { deletePhoto, setCaption } from '../../services/photos/editPhoto.js';
+import { deletePhoto, setCaption, setPair } from '../../services/photos/editPhoto.js';
 import { drawSignature } from '../support/pictures.js';
 import {
   filesOnPhone,
@@ -79,12 +79,14 @@ test('a signature is refused if the job is no longer what the customer saw', asy
 test('what is added, changed or removed after sign-off can be listed', async () => {
   const kept = await shoot(workspace, job, 'before', { caption: 'Hall' });
   const removed = await shoot(workspace, job, 'before', { caption: 'Scratch' });
+  const after = await shoot(workspace, job, 'after', { caption: 'Mat', pairedWith: removed.id });
   await sign(workspace, job);
   await updateJob(workspace, job.id, { ...job, siteAddress: '1 Example Road' });
   await setAcknowledgement(workspace, job.id, { ackText: 'Other words' });
   await setCaption(workspace, kept.id, { caption: 'Porch' });
   await deletePhoto(workspace, removed.id);
   await shoot(workspace, job, 'after', { caption: 'Porch' });
+  await setPair(workspace, after.id, kept.id);
 
   const now = await view();
   assert.deepEqual(
@@ -97,6 +99,7 @@ test('what is added, changed or removed after sign-off can be listed', async () 
       ['job', 'siteAddress', null],
       ['job', 'ackText', job.ackText],
       ['photoChanged', 'caption', 'Hall'],
+      ['photoChanged', 'pair', 'B2'],
       ['photoAdded', 'Porch', undefined],
       ['photoRemoved', 'Scratch', undefined],
     ],

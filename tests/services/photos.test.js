@@ -171,6 +171,17 @@ test('a before photo has one after; deleting or re-phasing either undoes the pai
   assert.equal(late.pairedWith, null);
 });
 
+test('a new pair replaces a caption that came with the old one, but not the worker’s own', async () => {
+  const front = await shoot(workspace, job, 'before', { caption: 'Front' });
+  const rear = await shoot(workspace, job, 'before', { caption: 'Rear' });
+  const after = await shoot(workspace, job, 'after', { caption: 'Front', pairedWith: front.id });
+  await setPair(workspace, after.id, rear.id);
+  assert.equal((await settledPhotos())[2].caption, 'Rear');
+  await setCaption(workspace, after.id, { caption: 'Polished' });
+  await setPair(workspace, after.id, front.id);
+  assert.equal((await settledPhotos())[2].caption, 'Polished');
+});
+
 test('a caption holds 200 characters, counted as people see most emoji', async () => {
   const photo = await shoot(workspace, job, 'before');
   await setCaption(workspace, photo.id, { caption: '📦'.repeat(200) });

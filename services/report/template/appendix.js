@@ -33,7 +33,7 @@ const VALUE_WRITERS = {
   scheduledAt: formatDay,
 };
 
-const fieldName = (field) => t(field === 'sha256' ? 'pdf.changes.sha256' : `common.field.${field}`);
+const fieldName = (field) => t([`pdf.changes.field.${field}`, `common.field.${field}`]);
 
 const wasAndNow = (change) =>
   ['was', 'now'].map((side) => {
@@ -43,15 +43,19 @@ const wasAndNow = (change) =>
 
 /** A change's title, and its details as `[label, value]`. */
 const describeChange = (change, { clock }) => {
-  const { kind, photo, field } = change;
+  const { kind, photo, field, shownNumber } = change;
   if (field) {
-    const names = { number: photo?.number, field: fieldName(field) };
+    const isRenumbered = shownNumber && shownNumber !== photo.number;
+    const number = isRenumbered
+      ? t('pdf.changes.renumbered', { now: photo.number, was: shownNumber })
+      : photo?.number;
+    const names = { number, field: fieldName(field) };
     return [t(`pdf.changes.${kind}`, names), wasAndNow(change)];
   }
   const taken = [t('pdf.changes.taken'), clock.exactTime(photo.takenAt)];
   if (kind === 'photoAdded')
     return [t('pdf.changes.photoAdded', { number: photo.number }), [taken]];
-  const kept = ['caption', 'sha256'].filter((name) => photo[name]);
+  const kept = ['number', 'caption', 'sha256'].filter((name) => photo[name]);
   return [
     t(`pdf.changes.photoRemoved.${photo.phase}`),
     [taken, ...kept.map((name) => [fieldName(name), photo[name]])],

@@ -13,7 +13,7 @@ const LAYOUTS = {
 // Above this, a compact report needs the dense layout to stay within Mastercard's 19 pages.
 const MOST_PHOTOS_WITH_ROOM = 40;
 const SHORTEST_FRAME = 110;
-const SHORTEST_FRAME_ON_PAGE_ONE = 135;
+const SHORTEST_FRAME_ON_PAGE_ONE = 190;
 
 const percent = (share) => `${(100 * share).toFixed(2)}%`;
 

@@ -9,7 +9,6 @@ const answerTo = (script) => {
   const groups = JSON.stringify(pad.ink?.strokes.map((points) => ({ points })) ?? []);
   const answers = {
     getData: groups,
-    fromData: groups,
     readSignature: pad.ink ? `data:image/png;base64,${pad.ink.pngBase64}` : 'EMPTY',
     clearSignature: 'CLEAR',
   };
