@@ -4,19 +4,34 @@ import { SYNC_STATE_COLUMNS } from './outbox';
 
 const PAGE_SIZE = 30;
 
-/** Brings the list and search entry up to date. Call it whenever a job or its notes change. */
-export const indexJob = async (sql, workspace, jobId) => {
-  await sql.run('DELETE FROM jobIndex WHERE jobId = ?', jobId);
-  const job = await sql.find('jobs', jobId);
-  if (job.deleted || job.isWithheld || job.ownerId !== workspace.userId) return;
-  const notes = await sql.all('SELECT text FROM notes WHERE jobId = ?', jobId);
-  await sql.insert('jobIndex', {
-    createdMs: Date.parse(job.createdAt ?? job.updatedAt),
-    jobId,
-    status: job.status,
-    day: jobDay(job),
-    searchText: jobSearchText(job, notes),
-  });
+/**
+ * Brings the list and search entries up to date. Call it whenever jobs or their notes change.
+ * It takes four statements however many jobs there are, since a first sync brings thousands.
+ */
+export const indexJobs = async (sql, workspace, jobIds) => {
+  const among = 'IN (SELECT value FROM json_each(?))';
+  await sql.run(`DELETE FROM jobIndex WHERE jobId ${among}`, jobIds);
+  const jobs = await sql.all(
+    `SELECT * FROM jobs WHERE id ${among} AND ownerId = ? AND NOT deleted AND NOT isWithheld`,
+    jobIds,
+    workspace.userId,
+  );
+  const notes = await sql.all(`SELECT jobId, text FROM notes WHERE jobId ${among}`, jobIds);
+  const entries = jobs.map((job) => [
+    Date.parse(job.createdAt ?? job.updatedAt),
+    job.id,
+    job.status,
+    jobDay(job),
+    jobSearchText(
+      job,
+      notes.filter((note) => note.jobId === job.id),
+    ),
+  ]);
+  await sql.run(
+    `INSERT INTO jobIndex (createdMs, jobId, status, day, searchText)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
+    entries,
+  );
 };
 
 const countOf = (phase) =>

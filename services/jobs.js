@@ -6,7 +6,7 @@ import { Problem } from '../rules/problems';
 import { localNow, stampAfter, toDay } from '../utils/time';
 import { readDefaultAcknowledgement } from './business';
 import { requireOpenJob, requireOwnJob } from './jobGuards';
-import { indexJob } from './jobIndex';
+import { indexJobs } from './jobIndex';
 import { readJob } from './jobView';
 import { insertNote } from './notes';
 import { addRecord, editRecord } from './outbox';
@@ -53,7 +53,7 @@ export const createJob = (workspace, input) =>
     };
     await addRecord(sql, 'jobs', job);
     if (notes) await insertNote(sql, workspace, job.id, notes);
-    await indexJob(sql, workspace, job.id);
+    await indexJobs(sql, workspace, [job.id]);
     return job;
   });
 
@@ -61,7 +61,7 @@ const changeJob = (workspace, jobId, requireJob, decideChanges) =>
   workspace.db.write(async (sql) => {
     const job = await requireJob(sql, workspace, jobId);
     const edited = await editRecord(sql, 'jobs', job, await decideChanges(sql));
-    await indexJob(sql, workspace, jobId);
+    await indexJobs(sql, workspace, [jobId]);
     return edited;
   });
 

@@ -5,7 +5,7 @@ import { LIMITS } from '../rules/limits';
 import { Problem } from '../rules/problems';
 import { localNow } from '../utils/time';
 import { requireOwnJob } from './jobGuards';
-import { indexJob } from './jobIndex';
+import { indexJobs } from './jobIndex';
 import { addRecord } from './outbox';
 
 export const insertNote = (sql, workspace, jobId, text) =>
@@ -25,5 +25,5 @@ export const addNote = (workspace, jobId, input) =>
     if (count >= LIMITS.notesPerJob)
       throw new Problem('tooManyNotes', { limit: LIMITS.notesPerJob });
     await insertNote(sql, workspace, jobId, text);
-    await indexJob(sql, workspace, jobId);
+    await indexJobs(sql, workspace, [jobId]);
   });

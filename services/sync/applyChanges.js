@@ -1,12 +1,12 @@
 import { mergeJob, mergePhoto } from '../../rules/conflicts';
 import { RECORD_SCHEMAS, SERVER_FIELDS } from '../../rules/records';
-import { indexJob } from '../jobIndex';
+import { indexJobs } from '../jobIndex';
 import { wipeJob } from './cleanUp';
 import { FILE_KINDS } from './fileKinds';
 import { readStanding } from './standing';
 
 // The shutter waits in the same queue as these transactions.
-const CHANGES_PER_TRANSACTION = 20;
+const CHANGES_PER_TRANSACTION = 50;
 
 const MERGES = { jobs: mergeJob, photos: mergePhoto };
 const STARTS_REMOTE = ['photos', 'outcomes'];
@@ -48,7 +48,7 @@ const saveChanges = async (sql, workspace, changes) => {
     await saveRecord(sql, table, record);
     if (table === 'jobs' || table === 'notes') jobsToIndex.add(record.jobId ?? record.id);
   }
-  for (const jobId of jobsToIndex) await indexJob(sql, workspace, jobId);
+  if (jobsToIndex.size > 0) await indexJobs(sql, workspace, [...jobsToIndex]);
 };
 
 /**

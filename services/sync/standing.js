@@ -1,5 +1,5 @@
 // A user's standing is their membership, and the companies that they have been removed from.
-import { indexJob } from '../jobIndex';
+import { indexJobs } from '../jobIndex';
 import { readSetting, writeSetting } from '../settings';
 import { clearFailures } from './retry';
 
@@ -19,7 +19,7 @@ const release = async (sql, workspace, orgId) => {
   for (const { id } of await sql.all('SELECT id FROM jobs WHERE isWithheld AND orgId = ?', orgId)) {
     await sql.update('jobs', id, { isWithheld: false });
     await clearFailures(sql, id);
-    await indexJob(sql, workspace, id);
+    await indexJobs(sql, workspace, [id]);
   }
 };
 
