@@ -1,0 +1,78 @@
+// What each release stored must open whole in every later one. The fixtures never change.
+import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
+import { cpSync, readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { phoneFolder, switchToNewPhone } from '../../scripts/standins/phone.js';
+import { listJobs } from '../../services/jobIndex.js';
+import { loadJob } from '../../services/jobView.js';
+import { addNote } from '../../services/notes.js';
+import { listReports } from '../../services/report/listReports.js';
+import { closeWorkspace, openWorkspace } from '../../services/workspace.js';
+import { readPdf } from '../support/pdf.js';
+import { openNewPhone } from '../support/worker.js';
+
+const bytesAt = (uri) => readFileSync(new URL(uri));
+const hashOf = (uri) => createHash('sha256').update(bytesAt(uri)).digest('hex');
+
+const schemaOf = (workspace) =>
+  workspace.db.read((sql) =>
+    sql.all(`SELECT entry.name, field.name AS field, field.type FROM sqlite_schema AS entry
+             LEFT JOIN pragma_table_info(entry.name) AS field ORDER BY 1, 2`),
+  );
+
+const openRelease = (version) => {
+  switchToNewPhone();
+  const fixture = new URL(`../fixtures/device-${version}`, import.meta.url);
+  cpSync(fixture, phoneFolder('documents'), { recursive: true });
+  return openWorkspace('00000000-0000-4000-8000-000000000001');
+};
+
+test('a phone’s data from 1.0.0 opens whole, with its unsent work', async () => {
+  const workspace = await openRelease('1.0.0');
+  await workspace.photoQueue.idle();
+  const [open, done] = (await listJobs(workspace)).jobs;
+  assert.deepEqual(
+    [open, done].map((job) => [job.reference, job.status, job.syncState]),
+    [
+      ['SAMPLE-2', 'open', 'pending'],
+      ['SAMPLE-1', 'completed', 'pending'],
+    ],
+  );
+  assert.equal((await listJobs(workspace, { text: 'elodie note' })).jobs[0].id, done.id);
+
+  const { photos, notes, outcome, replacedOutcomes } = await loadJob(workspace, done.id);
+  const [before, after] = photos;
+  assert.deepEqual(
+    [
+      before.caption,
+      before.takenAt,
+      before.partnerId,
+      notes[0].text,
+      replacedOutcomes[0].refusalReason,
+    ],
+    ['Kitchen', '2027-01-06T09:02:11.000+01:00', after.id, 'Sample note', 'Customer left'],
+  );
+  assert.equal(hashOf(outcome.signatureUri), outcome.sha256);
+  assert.equal(outcome.snapshot.photos.length, 2);
+  for (const photo of [...photos, (await loadJob(workspace, open.id)).photos[0]]) {
+    assert.equal(hashOf(photo.uris.original), photo.sha256);
+  }
+
+  const [report] = await listReports(workspace, done.id);
+  assert.equal(report.outOfDate, false);
+  assert.match((await readPdf(bytesAt(report.uri))).text, /SAMPLE-1/);
+  await addNote(workspace, done.id, { text: 'Written by this release' });
+});
+
+test('a database from 1.0.0 ends with the tables of a new one', async () => {
+  const migrated = await schemaOf(await openRelease('1.0.0'));
+  assert.deepEqual(migrated, await schemaOf(await openNewPhone()));
+});
+
+test('data from a later release is refused, not altered', async () => {
+  const workspace = await openNewPhone();
+  await workspace.db.write((sql) => sql.run('PRAGMA user_version = 999'));
+  await closeWorkspace(workspace);
+  await assert.rejects(openWorkspace(workspace.userId), { code: 'dataFromNewerApp' });
+});
