@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
+import TabScene from '../components/TabScene';
 import { colors } from '../data/theme';
 import { useAccount } from '../stores/settings';
 import CompanyScreen from './CompanyScreen';
@@ -28,6 +29,7 @@ const MainTabs = () => {
   const { data: account } = useAccount();
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,

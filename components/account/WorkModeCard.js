@@ -2,9 +2,10 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, space, type } from '../../data/theme';
 import Card from '../Card';
 import Icon from '../Icon';
+import Touchable from '../Touchable';
 
 const WorkModeCard = ({ icon, title, hint, onPress }) => (
-  <Card label={title} accessibilityHint={hint} onPress={onPress} style={styles.card}>
+  <Card style={styles.card}>
     <View style={styles.circle}>
       <Icon name={icon} size={28} color={colors.primary} />
     </View>
@@ -12,10 +13,14 @@ const WorkModeCard = ({ icon, title, hint, onPress }) => (
       <Text style={type.title}>{title}</Text>
       <Text style={type.hint}>{hint}</Text>
     </View>
+    {/* Over the words, not around them, so that its name is the title alone. */}
+    <Touchable label={title} onPress={onPress} style={styles.cover} pressedStyle={styles.pressed} />
   </Card>
 );
 
 const styles = StyleSheet.create({
+  cover: { ...StyleSheet.absoluteFill, borderRadius: radius.card },
+  pressed: { backgroundColor: colors.primary, opacity: 0.12 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import Touchable from '../Touchable';
 
 /** A setting and its value, which a tap changes. `children` stand before the arrow. */
 const SettingRow = ({ icon, title, value, onPress, children }) => (
-  <Touchable label={title} accessibilityHint={value} onPress={onPress} style={styles.row}>
+  <Touchable onPress={onPress} style={styles.row}>
     <Icon name={icon} size={22} color={colors.primary} />
     <View style={styles.words}>
       <Text style={type.strong}>{title}</Text>

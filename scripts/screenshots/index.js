@@ -48,6 +48,12 @@ const doSampleJob = async (phone) => {
     await phone.page.waitForTimeout(SETTLE_MS);
   };
 
+  await phone.tap(phone.tab('Settings'));
+  await phone.tap(phone.button(/^Business name/));
+  await phone.field('Business name').fill('Sample Cleaning');
+  await phone.tap('Save');
+  await phone.tap(phone.tab('Jobs'));
+
   await phone.tap('New job');
   await phone.field('Customer name').fill('Sample Customer');
   await choose('Cleaning');
@@ -84,7 +90,7 @@ buildWebIfStale();
 const server = await startTestServer({ webRoot: WEB_ROOT });
 const phone = await openBrowserPhone(server.url, { scale: 1.5, initScript: makeCameraShowCanvas });
 try {
-  await signUp(phone);
+  await signUp(phone, 'Sample Worker');
   const { screens, pdf } = await doSampleJob(phone);
   await saveSideBySide(screens, 'docs/images/screens.webp');
   const pages = ['1', '2'].map((page) =>

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
 import { TOUCH_SIZE } from '../../data/theme.js';
-import { serveApp } from '../support/browserApp.js';
+import { register, signUp } from '../support/account.js';
 import { createJob, drawOnPad, takePhotos } from '../support/browserJob.js';
+import { serveNewPhones } from '../support/servedPhones.js';
 
-const openPhone = serveApp();
+const { openPhone } = serveNewPhones();
 
 const SETTLE_MS = 400;
 const LONG_NAME = 'Sample Customer With A Very Long Double-Barrelled-Name-That-Has-No-Spaces-In-It';
@@ -48,6 +49,7 @@ const checker = (t, phone) => {
 test('the core screens have nothing serious for axe, and no small target, at 320 px', async (t) => {
   const phone = await openPhone(t, { width: 320, height: 640 });
   const check = checker(t, phone);
+  await signUp(phone);
   await check('Jobs, empty', 'New job', 'Save');
   await check('Job form', 'Back');
   await createJob(phone, LONG_NAME, { 'Job notes': 'A note' });
@@ -69,4 +71,31 @@ test('the core screens have nothing serious for axe, and no small target, at 320
   await phone.button('Open PDF').waitFor();
   await check('Report', 'Back', 'Back');
   await check('Jobs');
+});
+
+test('the other screens have nothing serious for axe, and no small target, at 320 px', async (t) => {
+  const phone = await openPhone(t, { width: 320, height: 640 });
+  const check = checker(t, phone);
+  await phone.button('Sign up').waitFor();
+  await check('Sign in', 'Email me a sign-in link');
+  await check('Magic link', 'Back', 'Sign up');
+  await check('Sign up', 'Sign in');
+  await register(phone);
+  await check('Work mode', 'Create company');
+  await phone.field('Company name').fill(LONG_NAME);
+  await phone.tap('Create company');
+  await createJob(phone, LONG_NAME);
+  await phone.see('Synced');
+  await phone.tap('Back');
+  await phone.tap(phone.tab('Search'));
+  await phone.field('Search').fill('sample');
+  await phone.tap('Dates: Any date');
+  await check('Search', phone.tab('Company'));
+  await phone.button('Export').waitFor();
+  await check('Evidence', 'Crew', 'Invite');
+  await phone.button('Copy code').waitFor();
+  await check('Crew', phone.tab('Settings'));
+  await check('Settings', 'Change password');
+  await check('Password', 'Back', 'Delete my data');
+  await check('Delete my data');
 });

@@ -140,7 +140,8 @@ test('the viewer swipes, zooms, shares, captions, pairs, re-phases and deletes',
   await drag(
     phone,
     picture('B1'),
-    [0.8, 0.7, 0.5, 0.3].map((across) => [across, 0.5]),
+    // The finger comes to rest before it lifts, or Chrome would spend the next tap stopping a fling.
+    [0.8, 0.7, 0.5, ...Array(10).fill(0.3)].map((across) => [across, 0.5]),
   );
   await phone.see('B2 · 2 of 3');
 
@@ -168,7 +169,7 @@ test('the viewer swipes, zooms, shares, captions, pairs, re-phases and deletes',
   await phone.see('A1 · 2 of 2');
   await phone.tap('Close');
   await phone.see('Before (1)');
-  assert.deepEqual(await tileNames(phone), ['Photo A1', 'Photo B1, No after']);
+  assert.deepEqual(await tileNames(phone), ['Photo A1, <b>5 < 6 & "so"</b>', 'Photo B1, No after']);
 });
 
 test('the camera counts down from 90 photos, and refuses the 101st', async (t) => {

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { apiClient, emailOf, PASSWORD } from './serverClient.js';
 
-const submitCredentials = async (phone, email, button) => {
+export const submitCredentials = async (phone, email, button) => {
   await phone.field('Email').fill(email);
   await phone.field('Password').fill(PASSWORD);
   await phone.tap(button);
@@ -22,6 +22,16 @@ export const register = async (phone, name = `Sample Worker ${randomUUID().slice
 export const signUp = async (phone, name) => {
   const account = await register(phone, name);
   await phone.tap('Working alone');
+  await phone.see('No jobs yet');
+  return account;
+};
+
+/** From Sign in, through sign-up and Create company, to Jobs. */
+export const startCompany = async (phone, companyName = 'Sample Company') => {
+  const account = await register(phone);
+  await phone.tap('Create company');
+  await phone.field('Company name').fill(companyName);
+  await phone.tap('Create company');
   await phone.see('No jobs yet');
   return account;
 };

@@ -48,6 +48,7 @@ export const openBrowserPhone = async (url, options = {}) => {
     faults,
     taps: 0,
     button,
+    tab: (name) => page.getByRole('tab', { name, exact: true }),
     field: (name) => page.getByRole('textbox', { name, exact: true }),
     text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first(),
     see: (text) => phone.text(text).waitFor(),

@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { before, test } from 'node:test';
+import { listJobs } from '../../services/jobIndex.js';
+import { updateJob } from '../../services/jobs.js';
+import { addNote } from '../../services/notes.js';
+import { openNewPhone, startJob } from '../support/worker.js';
+
+let workspace;
+before(async () => {
+  workspace = await openNewPhone();
+  await startJob(workspace, { reference: 'E', customerName: 'Élodie', scheduledAt: '2026-03-01' });
+  await startJob(workspace, { reference: 'O', customerName: 'O’Neil', scheduledAt: '2026-03-31' });
+  await startJob(workspace, { reference: 'P', notes: '100% cotton', scheduledAt: '2026-04-01' });
+  await startJob(workspace, { reference: 'U_1', siteAddress: '100 Example Road\nSampletown' });
+});
+
+const found = async (filters) =>
+  (await listJobs(workspace, filters)).jobs.map((job) => job.reference).sort();
+
+test('search ignores case, accents and kinds of apostrophe; % and _ are plain characters', async () => {
+  for (const [text, references] of [
+    ['elodie', ['E']],
+    ['ÉLO', ['E']],
+    ["o'neil", ['O']],
+    ['100%', ['P']],
+    ['100', ['P', 'U_1']],
+    ['_', ['U_1']],
+    ['  sampletown  EXAMPLE ', ['U_1']],
+    ["'; DROP TABLE jobs; --", []],
+  ]) {
+    assert.deepEqual(await found({ text }), references, text);
+  }
+});
+
+test('a date range takes in both its days, and combines with text and status', async () => {
+  const march = { from: '2026-03-01', to: '2026-03-31' };
+  assert.deepEqual(await found(march), ['E', 'O']);
+  assert.deepEqual(await found({ ...march, text: 'neil', status: 'open' }), ['O']);
+  assert.deepEqual(await found({ ...march, status: 'completed' }), []);
+});
+
+test('an edit or a new note is searchable at once, and the old words are not', async () => {
+  const job = await startJob(workspace, { reference: 'N', customerName: 'Misspelt' });
+  await updateJob(workspace, job.id, { ...job, customerName: 'Corrected' });
+  await addNote(workspace, job.id, { text: 'Gate code 4471' });
+  assert.deepEqual(
+    [await found({ text: 'corrected 4471' }), await found({ text: 'misspelt' })],
+    [['N'], []],
+  );
+});
