@@ -4,7 +4,6 @@
  */
 export const PROBLEM_MESSAGES = {
   invalid: '{{summary}}',
-  required: 'This is needed.',
   nameRequired: 'Enter a name.',
   customerNameRequired: 'Enter the customer’s name.',
   referenceRequired: 'Enter a reference.',
