@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderColor: colors.onCamera,
     borderRadius: radius.round,
   },
-  waiting: { opacity: 0.5 },
+  waiting: { borderColor: colors.cameraControl, padding: space.small },
   shutter: { flex: 1, borderRadius: radius.round },
   centre: { alignItems: 'center', justifyContent: 'center' },
   phase: {
