@@ -13,14 +13,15 @@ import { addRecord, editRecord } from './outbox';
 import { requireProcessed, retryPhotos } from './photos/processed';
 import { readSetting } from './settings';
 
-const nextReference = async (sql) => {
+const nextReference = async (sql, ownerId) => {
   const prefix = `JOB-${toDay(new Date()).replaceAll('-', '')}-`;
   const { highest } = await sql.first(
     `SELECT max(CAST(substr(reference, ?) AS INTEGER)) AS highest
-     FROM jobs WHERE reference >= ? AND reference < ?`,
+     FROM jobs WHERE reference >= ? AND reference < ? AND ownerId = ?`,
     prefix.length + 1,
     `${prefix}0`,
     `${prefix}:`,
+    ownerId,
   );
   return prefix + String((highest ?? 0) + 1).padStart(3, '0');
 };
@@ -32,7 +33,7 @@ export const suggestJob = (workspace) =>
       'SELECT serviceType FROM jobIndex JOIN jobs ON id = jobId ORDER BY createdMs DESC LIMIT 1',
     );
     return {
-      reference: await nextReference(sql),
+      reference: await nextReference(sql, workspace.userId),
       serviceType: latest?.serviceType ?? SERVICE_TYPES[0],
     };
   });

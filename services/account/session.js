@@ -18,11 +18,13 @@ const forget = () => inOrder(() => removeSecret(SECRET));
 // Android's keystore can lose its key. The jobs are still there after signing in again.
 const recall = () => readSecret(SECRET).then(JSON.parse, () => null);
 
+// If this fails, the next launch tries again. The user's own jobs must open and close regardless.
+const forgetCopies = (workspace) => forgetCrewJobs(workspace).catch(() => {});
+
 const connect = async (userId, tokens) => {
   await claimStorage();
   const workspace = await openWorkspace(userId);
-  // If this fails, the next launch tries again. The user's own jobs must open regardless.
-  await forgetCrewJobs(workspace).catch(() => {});
+  await forgetCopies(workspace);
   workspace.server = createServerClient(tokens, (next) => {
     workspace.sync.status.setState({ isSignInExpired: next === null });
     return remember({ userId, tokens: next });
@@ -41,6 +43,7 @@ const disconnect = async (workspace) => {
 /** Signs out. The user's jobs, unsent ones too, stay for their next sign-in. */
 export const closeSession = async (workspace) => {
   await Promise.all([disconnect(workspace), forget()]);
+  await forgetCopies(workspace);
   await closeWorkspace(workspace);
 };
 

@@ -1,4 +1,4 @@
-// An admin reads another worker's job from a copy on the device, kept until the next launch.
+// An admin reads another worker's job from a copy on the device, kept until a launch or sign-out.
 // The setting `crewJobs` lists the copies by id, with what only the server knows about each.
 import { removePath } from '../../device/files';
 import { EXPORT_PATH, fileUri } from '../files/paths';

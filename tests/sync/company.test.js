@@ -21,7 +21,7 @@ const hire = async (crew) => {
   return admin;
 };
 
-test('an admin’s copy of a crew job cannot be changed, is not listed, and goes at the next launch', async () => {
+test('an admin’s copy of a crew job cannot be changed, is not listed, and goes at a launch or sign-out', async () => {
   const crew = await newWorker();
   const admin = await hire(crew);
   const job = await crew.act(startSignedJob);
@@ -35,6 +35,12 @@ test('an admin’s copy of a crew job cannot be changed, is not listed, and goes
 
   await admin.relaunch();
   assert.deepEqual([admin.files(), await admin.rows('SELECT * FROM jobs')], [[], []]);
+
+  await admin.act(fetchCompanyJob, job.id);
+  await admin.act(downloadJobFiles, job.id);
+  assert.equal((await admin.act(startJob)).reference, job.reference);
+  await admin.signOut();
+  assert.deepEqual(admin.files(), []);
 });
 
 test('company jobs carry the company’s name and logo, and personal ones the worker’s own', async () => {
