@@ -135,6 +135,8 @@ test('the viewer swipes, zooms, shares, captions, pairs, re-phases and deletes',
   const phone = await openPhone(t);
   await createJob(phone);
   await photographJob(phone, { before: 2, after: 1 });
+  // The viewer swaps the camera's file for the original once the queue is done.
+  await tile(phone, 'B2').locator('img').waitFor();
   await phone.tap(tile(phone, 'B1'));
   const picture = (name) => phone.page.getByRole('img', { name: `Photo ${name}` });
   await drag(
@@ -145,9 +147,12 @@ test('the viewer swipes, zooms, shares, captions, pairs, re-phases and deletes',
   );
   await phone.see('B2 · 2 of 3');
 
-  const { width } = await picture('B2').boundingBox();
+  await picture('B2').waitFor();
   await phone.page.mouse.dblclick(200, 300, { delay: 30 });
-  assert.equal(Math.round((await picture('B2').boundingBox()).width / width), 3);
+  await phone.page.waitForFunction(
+    (image) => Math.round(image.getBoundingClientRect().width / window.innerWidth) === 3,
+    await picture('B2').elementHandle(),
+  );
   assert.match((await download(phone)).name, /^JOB-\d+-001 B2\.jpg$/);
 
   await phone.tap('Edit caption');

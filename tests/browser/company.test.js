@@ -40,6 +40,8 @@ test('acceptance 10: an admin sees crew jobs read-only, and crew do not see the 
   await crew.tap('Generate report');
   await crew.button('Open PDF').waitFor();
   await crew.tap('Back');
+  await crew.button('Saved reports').waitFor();
+  await crew.see('Synced');
   await crew.tap('Back');
   await syncNow(crew);
   await card(crew, 'Crew’s Customer').waitFor();

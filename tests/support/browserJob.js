@@ -25,6 +25,7 @@ export const photographJob = async (phone, { before = 1, after = 1 } = {}) => {
 
 /** Draws with a finger through points given as fractions of the target's width and height. */
 export const drag = async (phone, target, points) => {
+  await target.waitFor();
   const box = await target.boundingBox();
   const session = await phone.context.newCDPSession(phone.page);
   for (const [index, [x, y]] of points.entries()) {
