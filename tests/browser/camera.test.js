@@ -111,6 +111,8 @@ test('captions stick, and matching pairs, skips, chooses and turns off', async (
 
 test('a retake pairs with the same before photo, and a double tap on Done acts once', async (t) => {
   const phone = await openPhone(t);
+  // Before any tap, since a timer from the real clock could be neither paused nor cleared.
+  await phone.page.clock.install();
   await createJob(phone);
   await phone.tap('Add before');
   await takePhotos(phone, 2);
@@ -120,7 +122,6 @@ test('a retake pairs with the same before photo, and a double tap on Done acts o
   await phone.see('Line up with B1');
 
   // Job Detail's main button, which opens the camera, comes to stand where Done is.
-  await phone.page.clock.install();
   await phone.page.clock.pauseAt(Date.now() + 60_000);
   const { x, y } = await phone.button('Done').boundingBox();
   await phone.page.mouse.click(x + 20, y + 45);
