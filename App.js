@@ -11,9 +11,9 @@ import DialogProvider from './components/dialog/DialogProvider';
 import LoadState from './components/LoadState';
 import TapShield from './components/TapShield';
 import { colors, TITLE_FONT } from './data/theme';
-import ScreenStack from './screens/ScreenStack';
-import { queryClient } from './stores/queries';
-import { startSession, useSession } from './stores/session';
+import { queryClient } from './hooks/queries';
+import { startSession, useSession } from './hooks/session';
+import ScreenStack from './navigation/ScreenStack';
 
 const App = () => {
   const [areFontsLoaded, fontError] = useFonts({ [TITLE_FONT]: Raleway_700Bold, ...Ionicons.font });

@@ -7,7 +7,7 @@ export const missingForCompletion = ({ photos, outcome }) => [
 ];
 
 /** What the worker does next: 'before', 'after', 'outcome', 'complete', 'report', and at last 'reports'. */
-export const nextStep = ({ job, photos, outcome, reports }) => {
+export const mainActionOf = ({ job, photos, outcome, reports }) => {
   if (job.status === 'completed') return reports[0]?.draft === false ? 'reports' : 'report';
   return missingForCompletion({ photos, outcome })[0] ?? 'complete';
 };

@@ -17,11 +17,11 @@ import { describeFailedPhotos, photoName, photoOptions } from '../components/pho
 import { describeError } from '../data/i18n';
 import { colors } from '../data/theme';
 import Viewfinder from '../device/Viewfinder';
+import { useCameraAccess } from '../hooks/useCameraAccess';
+import { useMatching } from '../hooks/useMatching';
+import { useShutter } from '../hooks/useShutter';
 import { LIMITS } from '../rules/limits';
-import { useCameraAccess } from '../stores/useCameraAccess';
-import { useMatching } from '../stores/useMatching';
-import { useShutter } from '../stores/useShutter';
-import { withJob } from './withJob';
+import { withJob } from './parts/withJob';
 
 const COUNTDOWN_FROM = 10;
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import Screen from '../components/Screen';
 import Segmented from '../components/Segmented';
 import { space } from '../data/theme';
-import { useAccount } from '../stores/settings';
-import CrewList from './CrewList';
-import EvidenceList from './EvidenceList';
+import { useAccount } from '../hooks/settings';
+import CrewList from './parts/CrewList';
+import EvidenceList from './parts/EvidenceList';
 
 const PARTS = ['evidence', 'crew'];
 

@@ -3,14 +3,14 @@ import { Text } from 'react-native';
 import { CODE_INPUT } from '../components/account/inputs';
 import Button from '../components/Button';
 import Field from '../components/Field';
-import { useForm } from '../components/hooks/useForm';
+import { useForm } from '../components/form/useForm';
 import LoadState from '../components/LoadState';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import { type } from '../data/theme';
-import { deleteMyData, useAccount, useOwnJobCounts } from '../stores/settings';
-import OwnerChoices from './OwnerChoices';
+import { deleteMyData, useAccount, useOwnJobCounts } from '../hooks/settings';
+import OwnerChoices from './parts/OwnerChoices';
 
 const DeleteDataScreen = ({ navigation }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.deletion' });

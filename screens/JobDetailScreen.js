@@ -6,7 +6,7 @@ import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
 import { useDialog } from '../components/dialog/DialogProvider';
 import JobSummary from '../components/job/JobSummary';
-import NextStepBar from '../components/job/NextStepBar';
+import MainActionBar from '../components/job/MainActionBar';
 import NoteList from '../components/job/NoteList';
 import PhotoGrids from '../components/job/PhotoGrids';
 import Notice from '../components/Notice';
@@ -16,12 +16,12 @@ import Section from '../components/Section';
 import OutcomeSection from '../components/signOff/OutcomeSection';
 import { describeError } from '../data/i18n';
 import { space, tones } from '../data/theme';
-import { nextStep } from '../rules/completion';
-import { retryPhotos } from '../stores/photos';
-import { useJobFiles } from '../stores/useJobFiles';
-import { retrySync } from '../stores/sync';
-import { useJobActions } from './useJobActions';
-import { withJob } from './withJob';
+import { retryPhotos } from '../hooks/photos';
+import { retrySync } from '../hooks/sync';
+import { useJobFiles } from '../hooks/useJobFiles';
+import { mainActionOf } from '../rules/completion';
+import { useJobActions } from './parts/useJobActions';
+import { withJob } from './parts/withJob';
 
 const JobDetailScreen = ({ navigation, view }) => {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ const JobDetailScreen = ({ navigation, view }) => {
   const actions = useJobActions(navigation, view);
   const { job, photos, notes, isOwn } = view;
   const jobId = job.id;
-  const step = isOwn ? nextStep(view) : null;
+  const step = isOwn ? mainActionOf(view) : null;
 
   const files = useJobFiles(view);
   const retryUploads = useCallback(() => retrySync(jobId), [jobId]);
@@ -109,7 +109,7 @@ const JobDetailScreen = ({ navigation, view }) => {
       }
       footer={
         step && (
-          <NextStepBar
+          <MainActionBar
             key={step}
             action={{ ...actions[step], title: t(`jobDetail.step.${step}`, actions[step].title) }}
             warning={step === 'complete' && t('jobDetail.completeHint')}

@@ -1,8 +1,101 @@
 import { useTranslation } from 'react-i18next';
-import JobForm from '../components/job/JobForm';
+import Button from '../components/Button';
+import ChipGroup from '../components/ChipGroup';
+import DateField from '../components/DateField';
+import Field from '../components/Field';
 import LoadState from '../components/LoadState';
+import Notice from '../components/Notice';
 import Screen from '../components/Screen';
-import { createJob, updateJob, useJobDraft } from '../stores/jobs';
+import ScrollBody from '../components/ScrollBody';
+import Section from '../components/Section';
+import { createJob, updateJob, useJobDraft } from '../hooks/jobs';
+import { SERVICE_TYPES } from '../rules/forms';
+import { LIMITS } from '../rules/limits';
+import { useScreenForm } from './parts/useScreenForm';
+
+// In the order of the screen, so the first wrong field is the one that gets the focus.
+const FIELDS = [
+  'customerName',
+  'serviceType',
+  'siteAddress',
+  'itemDescription',
+  'reference',
+  'scheduledAt',
+  'customerPhone',
+  'customerEmail',
+  'notes',
+];
+
+const JobForm = ({ draft, isNew, save, onSaved, ...header }) => {
+  const { t } = useTranslation();
+  const startingValues = Object.fromEntries(FIELDS.map((name) => [name, draft[name] ?? '']));
+  const form = useScreenForm(startingValues, { save, onSaved });
+  const field = (name) => ({ label: t(`common.field.${name}`), ...form.field(name) });
+
+  return (
+    <Screen
+      {...header}
+      footer={
+        <>
+          <Notice text={form.failure} />
+          <Button title={t('common.save')} busy={form.isBusy} onPress={form.submit} />
+        </>
+      }
+    >
+      <ScrollBody>
+        <Field
+          {...field('customerName')}
+          hint={isNew ? t('jobs.form.customerHint') : null}
+          limit={LIMITS.customerName}
+          autoFocus={isNew}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={isNew ? form.submit : undefined}
+        />
+        <Section title={t('jobs.form.job')}>
+          <ChipGroup
+            {...field('serviceType')}
+            options={SERVICE_TYPES.map((value) => ({ value, text: t(`common.service.${value}`) }))}
+          />
+          <Field
+            {...field('siteAddress')}
+            limit={LIMITS.address}
+            multiline
+            autoCapitalize="words"
+          />
+          <Field {...field('itemDescription')} limit={LIMITS.itemDescription} multiline />
+          <Field
+            {...field('reference')}
+            limit={LIMITS.reference}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <DateField {...field('scheduledAt')} />
+        </Section>
+        <Section title={t('jobs.form.contact')}>
+          <Field {...field('customerPhone')} inputMode="tel" />
+          <Field
+            {...field('customerEmail')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </Section>
+        {isNew && (
+          <Field
+            {...form.field('notes')}
+            label={t('jobs.form.notes')}
+            hint={t('jobs.form.notesHint')}
+            limit={LIMITS.note}
+            lines={4}
+            multiline
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+};
 
 const JobFormScreen = ({ navigation, route }) => {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import StatusFilter from '../components/StatusFilter';
 import { cardShadow, colors, radius, space } from '../data/theme';
-import { useJobList } from '../stores/jobs';
-import { syncNow } from '../stores/sync';
-import AccountNotices from './AccountNotices';
+import { useJobList } from '../hooks/jobs';
+import { syncNow } from '../hooks/sync';
+import AccountNotices from './parts/AccountNotices';
 
 const JobsScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import { CURRENT_PASSWORD_INPUT, newPasswordInput } from '../components/account/
 import Button from '../components/Button';
 import { useDialog } from '../components/dialog/DialogProvider';
 import Field from '../components/Field';
-import { useScreenForm } from '../components/hooks/useScreenForm';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
-import { setPassword } from '../stores/account';
+import { setPassword } from '../hooks/account';
+import { useScreenForm } from './parts/useScreenForm';
 
 const PasswordScreen = ({ navigation, route }) => {
   const { t } = useTranslation();

@@ -7,10 +7,10 @@ import PhotoStage from '../components/photo/PhotoStage';
 import { photoOptions } from '../components/photo/photoWords';
 import Screen from '../components/Screen';
 import { shareFile } from '../device/viewer';
+import { deletePhoto, setCaption, setPair, setPhase } from '../hooks/photos';
 import { LIMITS } from '../rules/limits';
 import { safeFileName } from '../rules/text';
-import { deletePhoto, setCaption, setPair, setPhase } from '../stores/photos';
-import { withJob } from './withJob';
+import { withJob } from './parts/withJob';
 
 const PhotoViewerScreen = ({ navigation, route, view: { job, photos, outcome, isOwn } }) => {
   const { t } = useTranslation();

@@ -3,14 +3,14 @@ import { Text } from 'react-native';
 import Button from '../components/Button';
 import ChipGroup from '../components/ChipGroup';
 import Field from '../components/Field';
-import { useScreenForm } from '../components/hooks/useScreenForm';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import { type } from '../data/theme';
+import { recordRefusal } from '../hooks/jobs';
 import { LIMITS } from '../rules/limits';
-import { recordRefusal } from '../stores/jobs';
-import { withJob } from './withJob';
+import { useScreenForm } from './parts/useScreenForm';
+import { withJob } from './parts/withJob';
 
 const RefusalScreen = ({ navigation, route, view: { job } }) => {
   const { t } = useTranslation();

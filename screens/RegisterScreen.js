@@ -5,10 +5,10 @@ import { newPasswordInput } from '../components/account/inputs';
 import OtherWayIn from '../components/account/OtherWayIn';
 import Button from '../components/Button';
 import Field from '../components/Field';
-import { useForm } from '../components/hooks/useForm';
+import { useForm } from '../components/form/useForm';
 import Notice from '../components/Notice';
+import { signUp } from '../hooks/session';
 import { LIMITS } from '../rules/limits';
-import { signUp } from '../stores/session';
 
 const RegisterScreen = ({ navigation, route }) => {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import Button from '../components/Button';
 import { useDialog } from '../components/dialog/DialogProvider';
-import { useAction } from '../components/hooks/useAction';
+import { useAction } from '../components/form/useAction';
 import LoadState from '../components/LoadState';
 import Notice from '../components/Notice';
 import BuildProgress from '../components/report/BuildProgress';
@@ -16,9 +16,8 @@ import Segmented from '../components/Segmented';
 import { describeError } from '../data/i18n';
 import { type } from '../data/theme';
 import { openPdf, shareFile } from '../device/viewer';
-import { fetchReportFile } from '../stores/remoteFiles';
-import { useReportBuild, useReports } from '../stores/reports';
-import { withJob } from './withJob';
+import { fetchReportFile, useReportBuild, useReports } from '../hooks/reports';
+import { withJob } from './parts/withJob';
 
 const FORMATS = ['full', 'compact'];
 

@@ -10,8 +10,8 @@ import SearchBar from '../components/search/SearchBar';
 import StatusFilter from '../components/StatusFilter';
 import { describeError } from '../data/i18n';
 import { tones } from '../data/theme';
-import { useAccount } from '../stores/settings';
-import { useSearch } from '../stores/useSearch';
+import { useAccount } from '../hooks/settings';
+import { useSearch } from '../hooks/useSearch';
 
 const SearchScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -9,11 +9,11 @@ import Section from '../components/Section';
 import ProfileHeading from '../components/settings/ProfileHeading';
 import SettingRow from '../components/settings/SettingRow';
 import SyncCard from '../components/settings/SyncCard';
+import { signOut } from '../hooks/session';
+import { setDisplayName, useAccount } from '../hooks/settings';
+import { syncNow, useSyncStatus } from '../hooks/sync';
 import { LIMITS } from '../rules/limits';
-import { signOut } from '../stores/session';
-import { setDisplayName, useAccount } from '../stores/settings';
-import { syncNow, useSyncStatus } from '../stores/sync';
-import ReportSettings from './ReportSettings';
+import ReportSettings from './parts/ReportSettings';
 
 const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();

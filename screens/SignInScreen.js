@@ -7,10 +7,10 @@ import { CURRENT_PASSWORD_INPUT } from '../components/account/inputs';
 import OtherWayIn from '../components/account/OtherWayIn';
 import Button from '../components/Button';
 import Field from '../components/Field';
-import { useForm } from '../components/hooks/useForm';
+import { useForm } from '../components/form/useForm';
 import Notice from '../components/Notice';
 import { watchSignInLinks } from '../device/signInLinks';
-import { signIn, useSession } from '../stores/session';
+import { signIn, useSession } from '../hooks/session';
 
 const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation();

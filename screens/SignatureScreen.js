@@ -6,19 +6,19 @@ import ButtonRow from '../components/ButtonRow';
 import { useDialog } from '../components/dialog/DialogProvider';
 import { discardQuestion } from '../components/dialog/QuestionDialog';
 import Field from '../components/Field';
-import { useScreenForm } from '../components/hooks/useScreenForm';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import AcknowledgedPhotos from '../components/signOff/AcknowledgedPhotos';
 import SigningBox from '../components/signOff/SigningBox';
 import { colors, radius, space, tones, type } from '../data/theme';
+import { recordSignature } from '../hooks/jobs';
 import { jobDay } from '../rules/completion';
 import { LIMITS } from '../rules/limits';
 import { takeSnapshot } from '../rules/signOff';
-import { recordSignature } from '../stores/jobs';
 import { formatDay } from '../utils/time';
-import { withJob } from './withJob';
+import { useScreenForm } from './parts/useScreenForm';
+import { withJob } from './parts/withJob';
 
 const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } }) => {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import AccountPage from '../components/account/AccountPage';
 import { CODE_INPUT } from '../components/account/inputs';
 import WorkModeCard from '../components/account/WorkModeCard';
 import { useDialog } from '../components/dialog/DialogProvider';
+import { createCompany, joinCompany, workAlone } from '../hooks/account';
 import { LIMITS } from '../rules/limits';
-import { createCompany, joinCompany, workAlone } from '../stores/account';
 
 /** Onboarding, and later the way into a company. */
 const WorkModeScreen = ({ navigation }) => {

@@ -4,9 +4,9 @@
 import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { writeProfile } from '../services/account/profile.js';
-import { completeJob } from '../services/jobs.js';
-import { recordRefusal } from '../services/outcomes.js';
 import { generateReport } from '../services/report/generateReport.js';
+import { completeJob } from '../services/signOff/completion.js';
+import { recordRefusal } from '../services/signOff/outcomes.js';
 import { closeWorkspace } from '../services/workspace.js';
 import { holdPhotoQueue, openNewPhone, shoot, sign, startJob } from '../tests/support/worker.js';
 import { phone } from './standins/phone.js';

@@ -9,7 +9,8 @@ const STAMP_PATH = join(PROJECT_ROOT, 'dist', 'web.sha256');
 
 const SOURCES = [
   ...['App.js', 'index.js', 'app.json', 'metro.config.cjs', 'package-lock.json'],
-  ...['assets', 'components', 'data', 'device', 'rules', 'screens', 'services', 'stores', 'utils'],
+  ...['assets', 'components', 'data', 'device', 'hooks', 'navigation'],
+  ...['rules', 'screens', 'services', 'utils'],
 ];
 
 const filesUnder = (path) =>

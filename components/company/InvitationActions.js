@@ -4,8 +4,8 @@ import { canShareText, copyText, shareText } from '../../device/shareText';
 import { formatDay, toDay } from '../../utils/time';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
-import DetailRow from '../DetailRow';
 import { useDialog } from '../dialog/DialogProvider';
+import IconLine from '../IconLine';
 import { nameOf } from './memberWords';
 
 const InvitationActions = ({ invitation, company }) => {
@@ -17,7 +17,7 @@ const InvitationActions = ({ invitation, company }) => {
   const message = t('company.invitation', { company: company.name, code, day });
   return (
     <>
-      <DetailRow icon="time-outline" text={t('company.expires', { day })} />
+      <IconLine icon="time-outline" text={t('company.expires', { day })} />
       <ButtonRow>
         <Button
           kind="outline"

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { space, tones, type } from '../../data/theme';
 import Button from '../Button';
 import Card from '../Card';
-import DetailRow from '../DetailRow';
+import IconLine from '../IconLine';
 import Pill from '../Pill';
 import InvitationActions from './InvitationActions';
 import { nameOf } from './memberWords';
@@ -20,7 +20,7 @@ const MemberCard = ({ member, company, onRemove }) => {
       <Text selectable style={type.title}>
         {nameOf(member)}
       </Text>
-      <DetailRow icon="mail-outline" text={member.email} numberOfLines={1} />
+      <IconLine icon="mail-outline" text={member.email} numberOfLines={1} />
       <View style={styles.row}>
         <View style={styles.pills}>
           <Pill tone={tones.primary} text={t(`company.role.${role}`)} />

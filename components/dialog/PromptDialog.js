@@ -5,7 +5,7 @@ import { type } from '../../data/theme';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Field from '../Field';
-import { useForm } from '../hooks/useForm';
+import { useForm } from '../form/useForm';
 import Notice from '../Notice';
 import DialogSheet from './DialogSheet';
 import QuestionDialog, { discardQuestion } from './QuestionDialog';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { space, type } from '../../data/theme';
 import Card from '../Card';
-import DetailRow from '../DetailRow';
 import Icon from '../Icon';
+import IconLine from '../IconLine';
 import JobHeading from './JobHeading';
 import SyncMark from './SyncMark';
 
@@ -13,8 +13,8 @@ const JobCard = ({ job, onPress }) => {
   return (
     <Card onPress={onPress}>
       <JobHeading job={job} lines={1} />
-      <DetailRow icon="person-outline" text={job.workerName} numberOfLines={1} />
-      <DetailRow icon="alert-circle-outline" text={job.late && t('company.late')} />
+      <IconLine icon="person-outline" text={job.workerName} numberOfLines={1} />
+      <IconLine icon="alert-circle-outline" text={job.late && t('company.late')} />
       <View style={styles.foot}>
         <Icon name="camera-outline" size={16} />
         <Text style={styles.counts}>{t('jobs.photoCounts', counts)}</Text>

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { space, type } from '../../data/theme';
 import { jobDay } from '../../rules/completion';
 import { formatDay } from '../../utils/time';
-import DetailRow from '../DetailRow';
+import IconLine from '../IconLine';
 import StatusPill from './StatusPill';
 
 /** The top of a job's card. `lines` cuts long text short, for lists. */
@@ -22,11 +22,11 @@ const JobHeading = ({ job, lines }) => {
           {job.customerName}
         </Text>
       </View>
-      <DetailRow
+      <IconLine
         icon="calendar-outline"
         text={`${formatDay(jobDay(job))} · ${t(`common.service.${job.serviceType}`)}`}
       />
-      <DetailRow
+      <IconLine
         icon="location-outline"
         text={lines ? job.siteAddress?.replaceAll('\n', ', ') : job.siteAddress}
         numberOfLines={lines}

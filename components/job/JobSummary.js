@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatMoment } from '../../utils/time';
 import Card from '../Card';
-import DetailRow from '../DetailRow';
+import IconLine from '../IconLine';
 import JobHeading from './JobHeading';
 import SyncMark from './SyncMark';
 
@@ -10,15 +10,15 @@ const JobSummary = ({ job, isOwn }) => {
   return (
     <Card>
       <JobHeading job={job} />
-      <DetailRow
+      <IconLine
         icon="person-outline"
         text={job.workerName && t('company.readOnly', { name: job.workerName })}
       />
-      <DetailRow icon="alert-circle-outline" text={job.late && t('company.late')} />
-      <DetailRow icon="cube-outline" text={job.itemDescription} />
-      <DetailRow icon="call-outline" text={job.customerPhone} selectable />
-      <DetailRow icon="mail-outline" text={job.customerEmail} selectable />
-      <DetailRow
+      <IconLine icon="alert-circle-outline" text={job.late && t('company.late')} />
+      <IconLine icon="cube-outline" text={job.itemDescription} />
+      <IconLine icon="call-outline" text={job.customerPhone} selectable />
+      <IconLine icon="mail-outline" text={job.customerEmail} selectable />
+      <IconLine
         icon="lock-closed-outline"
         text={
           job.completedAt && t('jobDetail.completedAt', { time: formatMoment(job.completedAt) })

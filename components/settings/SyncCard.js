@@ -4,7 +4,7 @@ import { type } from '../../data/theme';
 import { formatMoment } from '../../utils/time';
 import Button from '../Button';
 import Card from '../Card';
-import DetailRow from '../DetailRow';
+import IconLine from '../IconLine';
 import Notice from '../Notice';
 
 const stateOf = ({ isRunning, isOffline, isSignInExpired, waitingJobs, lastError }) => {
@@ -24,11 +24,11 @@ const SyncCard = ({ status, onSync, onSignIn }) => {
       <Text role="status" aria-live="polite" style={type.strong}>
         {t(stateOf(status), { count: waitingJobs })}
       </Text>
-      <DetailRow
+      <IconLine
         icon="cloud-offline-outline"
         text={isOffline && waitingJobs > 0 && t('settings.sync.offline')}
       />
-      <DetailRow
+      <IconLine
         icon="time-outline"
         text={t(time ? 'settings.sync.last' : 'settings.sync.never', { time })}
       />

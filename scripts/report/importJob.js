@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { writeBase64 } from '../../device/files.js';
-import { readDefaultAcknowledgement } from '../../services/business.js';
+import { addRecord } from '../../services/database/outbox.js';
+import { writeSetting } from '../../services/database/settings.js';
 import { cameraFilePath, fileUri, signaturePath } from '../../services/files/paths.js';
-import { loadJob } from '../../services/jobView.js';
-import { addRecord } from '../../services/outbox.js';
-import { writeSetting } from '../../services/settings.js';
+import { loadJob } from '../../services/jobs/jobView.js';
+import { readDefaultAcknowledgement } from '../../services/letterhead/business.js';
 import { stampAfter } from '../../utils/time.js';
 
 const LOGO_PATH = 'logo.png';

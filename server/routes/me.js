@@ -2,7 +2,7 @@ import { passwordForm, profileForm } from '../../rules/accounts.js';
 import { validate } from '../../rules/fields.js';
 import { deleteAccount, readUser, rename, setPassword } from '../services/accounts.js';
 import { startRemovingFiles } from '../services/media/discards.js';
-import { readStanding } from '../services/orgs.js';
+import { readMemberships } from '../services/orgs.js';
 import { withinLimits } from '../services/rateLimits.js';
 
 export const meRoutes = async (app, { context }) => {
@@ -10,7 +10,7 @@ export const meRoutes = async (app, { context }) => {
 
   const readMe = async (request) => ({
     user: await readUser(db.system, request.session.userId),
-    ...(await request.asUser(readStanding)),
+    ...(await request.asUser(readMemberships)),
   });
 
   app.get('/me', readMe);

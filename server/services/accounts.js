@@ -14,7 +14,7 @@ export const readUser = async (sql, userId) => {
   return user;
 };
 
-export const admit = async (sql, userId, options) => ({
+export const startSignedIn = async (sql, userId, options) => ({
   user: await readUser(sql, userId),
   ...(await startSession(sql, userId, options)),
 });
@@ -32,7 +32,7 @@ export const signUp = async (db, { email, password, displayName }) => {
       passwordHash,
     );
     if (!created) throw new Problem('emailTaken');
-    return admit(sql, created.id);
+    return startSignedIn(sql, created.id);
   });
 };
 
@@ -48,7 +48,7 @@ export const signIn = async (db, { email, password }) => {
       user.password_hash,
     );
     if (!unchanged) throw new Problem('wrongCredentials');
-    return admit(sql, user.id);
+    return startSignedIn(sql, user.id);
   });
 };
 

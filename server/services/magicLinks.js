@@ -1,6 +1,6 @@
 import { formatCode } from '../../rules/accounts.js';
 import { Problem } from '../../rules/problems.js';
-import { admit } from './accounts.js';
+import { startSignedIn } from './accounts.js';
 import { digest, newCode } from './secrets.js';
 
 const hashCode = (email, code) => digest(`${email} ${code}`);
@@ -53,5 +53,5 @@ export const redeemMagicLink = (db, { email, code }) =>
       );
       await sql.run('DELETE FROM sessions WHERE user_id = $1', user.id);
     }
-    return admit(sql, user.id, { byLink: true });
+    return startSignedIn(sql, user.id, { byLink: true });
   });

@@ -15,7 +15,7 @@ export const readOrg = (sql, orgId) =>
   );
 
 /** The caller's active membership, or else the latest one; and every company that they have left. */
-export const readStanding = async (sql) => {
+export const readMemberships = async (sql) => {
   const memberships = await sql.all(
     `SELECT ${MEMBERSHIP_COLUMNS} FROM memberships WHERE user_id = me()
      ORDER BY removed_at DESC NULLS FIRST`,
@@ -70,7 +70,7 @@ export const createInvite = async (sql, orgId) => {
 
 export const acceptInvite = async (sql, inviteCode) => {
   await sql.run('SELECT accept_invite($1)', inviteCode);
-  return (await readStanding(sql)).membership;
+  return (await readMemberships(sql)).membership;
 };
 
 export const listMembers = async (sql, orgId) => {

@@ -1,7 +1,7 @@
 // Each way in gives the server's `{user, accessToken, refreshToken}`.
 import { magicLinkForm, redeemLinkForm, signInForm, signUpForm } from '../../rules/accounts';
 import { validate } from '../../rules/fields';
-import { postAsGuest } from './serverClient';
+import { postAsGuest } from '../http/serverClient';
 
 const submit = (path, form) => async (input) => postAsGuest(path, validate(form, input));
 

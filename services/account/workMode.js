@@ -1,15 +1,20 @@
 import { companyForm, inviteForm } from '../../rules/accounts';
 import { validate } from '../../rules/fields';
-import { writeSetting } from '../settings';
-import { saveAccount } from './profile';
+import { readSetting, writeSetting } from '../database/settings';
+import { refreshAccount } from './profile';
+
+export const isOnboarding = (sql) => readSetting(sql, 'isOnboarding');
+
+export const startOnboarding = (sql) => writeSetting(sql, 'isOnboarding', true);
 
 export const finishOnboarding = (workspace) =>
   workspace.db.write((sql) => writeSetting(sql, 'isOnboarding', false));
 
 // The very next job must belong to the company, so this does not wait for a sync.
 const enterCompany = async (workspace) => {
-  await saveAccount(workspace, await workspace.server.get('/me'));
+  await refreshAccount(workspace);
   await finishOnboarding(workspace);
+  workspace.sync.run();
 };
 
 export const createCompany = async (workspace, input) => {

@@ -1,4 +1,5 @@
-import { companyPath, refreshAccount } from './membership';
+import { companyPath } from '../account/membership';
+import { refreshAccount } from '../account/profile';
 
 /** Members, former members and open invitations. */
 export const listMembers = async (workspace) =>

@@ -1,6 +1,6 @@
 import { moveFile } from '../../device/files';
 import { EXPORT_PATH, fileUri } from '../files/paths';
-import { blameStorage, withScratchFile } from '../files/storage';
+import { explainFullDisk, withScratchFile } from '../files/storage';
 
 const withoutBlanks = (filters) =>
   Object.fromEntries(Object.entries(filters).filter(([, value]) => value));
@@ -32,7 +32,7 @@ export const exportCompanyJobs = async (workspace, filters) => {
     await workspace.server.download(path, uri);
     await moveFile(uri, zipUri);
   }).catch(async (error) => {
-    throw await blameStorage(error);
+    throw await explainFullDisk(error);
   });
   return zipUri;
 };

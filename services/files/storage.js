@@ -9,7 +9,7 @@ const NEARLY_FULL_BYTES = 25 * 1024 * 1024;
  * The error to show for a failed save. No library here has a code for a full disk: the camera
  * returns nothing, an encoder half a file. So the cause is read from the space that is left.
  */
-export const blameStorage = async (error, problemCode = 'noRoom') => {
+export const explainFullDisk = async (error, problemCode = 'noRoom') => {
   const isRefusal =
     error instanceof Problem && !['badShot', 'photoUnreadable'].includes(error.code);
   if (isRefusal || (await freeBytes()) >= NEARLY_FULL_BYTES) return error;

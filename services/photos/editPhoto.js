@@ -1,10 +1,10 @@
 import { validate } from '../../rules/fields';
 import { captionForm } from '../../rules/forms';
 import { Problem } from '../../rules/problems';
+import { editRecord } from '../database/outbox';
 import { allPhotoPaths } from '../files/paths';
 import { discard, removeDiscarded } from '../files/storage';
-import { requireOpenJob } from '../jobGuards';
-import { editRecord } from '../outbox';
+import { requireOpenJob } from '../jobs/guards';
 import { claimBefore, releaseBefore } from './pairs';
 
 const changePhoto = (workspace, photoId, change) =>

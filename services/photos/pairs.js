@@ -1,4 +1,4 @@
-import { editRecord } from '../outbox';
+import { editRecord } from '../database/outbox';
 
 /** Unpairs every after photo that names this one. */
 export const releaseBefore = async (sql, before) => {

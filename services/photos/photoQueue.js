@@ -3,9 +3,9 @@ import { readBytes, removePath } from '../../device/files';
 import { PHOTO_COPIES } from '../../rules/limits';
 import { Problem } from '../../rules/problems';
 import { createSerialQueue } from '../../utils/serialQueue';
+import { queueUpload } from '../database/outbox';
 import { cameraFilePath, fileUri, photoPath } from '../files/paths';
-import { blameStorage } from '../files/storage';
-import { queueUpload } from '../outbox';
+import { explainFullDisk } from '../files/storage';
 import { writeCopies } from './copies';
 
 const isWaiting = async (sql, photo) => {
@@ -43,7 +43,7 @@ export const createPhotoQueue = (workspace) => {
         await processPhoto(workspace, photo);
       } catch (error) {
         const cause = new Problem('photoUnreadable', {}, { cause: error });
-        failures.set(photo.id, (await blameStorage(cause, 'storageFull')).code);
+        failures.set(photo.id, (await explainFullDisk(cause, 'storageFull')).code);
         workspace.db.announceChange();
       }
     });

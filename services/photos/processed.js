@@ -1,5 +1,5 @@
 import { Problem } from '../../rules/problems';
-import { loadJob } from '../jobView';
+import { loadJob } from '../jobs/jobView';
 
 const isUnprocessed = (photo) => photo.fileState === 'captured';
 

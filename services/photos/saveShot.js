@@ -5,10 +5,10 @@ import { captionForm } from '../../rules/forms';
 import { LIMITS } from '../../rules/limits';
 import { Problem } from '../../rules/problems';
 import { stampAfter } from '../../utils/time';
+import { addRecord } from '../database/outbox';
 import { cameraFilePath, fileUri } from '../files/paths';
-import { blameStorage } from '../files/storage';
-import { requireOpenJob } from '../jobGuards';
-import { addRecord } from '../outbox';
+import { explainFullDisk } from '../files/storage';
+import { requireOpenJob } from '../jobs/guards';
 import { claimBefore } from './pairs';
 import { isWholeJpeg } from './wholeJpeg';
 
@@ -49,7 +49,7 @@ export const saveShot = async (workspace, { uri, jobId, phase, takenAt, caption,
     workspace.photoQueue.add(photo);
     return photo;
   } catch (error) {
-    const explained = await blameStorage(error, 'storageFull');
+    const explained = await explainFullDisk(error, 'storageFull');
     if (uri) await removePath(uri);
     await removePath(keptUri);
     throw explained;

@@ -1,5 +1,5 @@
 import { createSerialQueue } from '../../utils/serialQueue';
-import { blameStorage } from '../files/storage';
+import { explainFullDisk } from '../files/storage';
 import { buildReport } from './buildReport';
 import { createMonitor } from './monitor';
 
@@ -21,7 +21,7 @@ const startBuild = (workspace, jobId, format) => {
     .unlessCancelled(turn)
     .then(({ report }) => report)
     .catch(async (error) => {
-      throw await blameStorage(error);
+      throw await explainFullDisk(error);
     });
   return { monitor, result };
 };

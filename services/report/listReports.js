@@ -1,5 +1,5 @@
 import { fileUri, reportPath } from '../files/paths';
-import { loadJob } from '../jobView';
+import { loadJob } from '../jobs/jobView';
 import { contentKeyOf } from './contentKey';
 
 /** The job's reports, newest first, each with its `uri` and whether it is `outOfDate`. */

@@ -1,9 +1,8 @@
 import { mergeJob, mergePhoto } from '../../rules/conflicts';
 import { RECORD_SCHEMAS, SERVER_FIELDS } from '../../rules/records';
-import { indexJobs } from '../jobIndex';
+import { indexJobs } from '../jobs/jobIndex';
 import { wipeJob } from './cleanUp';
 import { FILE_KINDS } from './fileKinds';
-import { readStanding } from './standing';
 
 // The shutter waits in the same queue as these transactions.
 const CHANGES_PER_TRANSACTION = 50;
@@ -23,8 +22,6 @@ const isUnsent = (sql, table, id) =>
 
 const insertRow = async (sql, table, row) => {
   if (STARTS_REMOTE.includes(table)) row.fileState = 'remote';
-  // The answer may have been on its way when the device learnt of a removal.
-  if (row.orgId) row.isWithheld = (await readStanding(sql)).removedOrgIds.includes(row.orgId);
   await sql.insert(table, row);
 };
 

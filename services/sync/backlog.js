@@ -1,4 +1,5 @@
-import { readSetting } from '../settings';
+import { localNow } from '../../utils/time';
+import { readSetting, writeSetting } from '../database/settings';
 
 const BACKLOG = `
   WITH waiting AS (SELECT jobId, rejected, lastError FROM outbox
@@ -16,3 +17,5 @@ export const readBacklog = (workspace) =>
     ...(await sql.first(BACKLOG)),
     lastSyncedAt: await readSetting(sql, 'lastSyncedAt'),
   }));
+
+export const noteSynced = (sql) => writeSetting(sql, 'lastSyncedAt', localNow());

@@ -2,7 +2,7 @@ import { sha256Hex } from '../../device/crypto';
 import { fileSize, freeBytes, moveFile, readBytes } from '../../device/files';
 import { Problem } from '../../rules/problems';
 import { fileUri } from '../files/paths';
-import { blameStorage, withScratchFile } from '../files/storage';
+import { explainFullDisk, withScratchFile } from '../files/storage';
 import { writeCopies } from '../photos/copies';
 import { FILE_KINDS } from './fileKinds';
 
@@ -57,7 +57,7 @@ const download = async (workspace, kind, id) => {
     if (!(await isIntact(uri, record))) throw new Problem('downloadDamaged');
     await workspace.photoQueue.run(() => keep(workspace, kind, record, uri));
   }).catch(async (error) => {
-    throw error.status === 404 ? new Problem('fileNotFound') : await blameStorage(error);
+    throw error.status === 404 ? new Problem('fileNotFound') : await explainFullDisk(error);
   });
 };
 

@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { watchConnection, watchReturnToApp } from '../../device/network';
-import { localNow } from '../../utils/time';
 import { writeProfile } from '../account/profile';
-import { writeSetting } from '../settings';
+import { noteSynced } from './backlog';
 import { delayAfter, LONGEST_DELAY_MS, SHORTEST_DELAY_MS } from './backoff';
 import { freeUploadedDeletions } from './cleanUp';
 import { hasNewRows } from './push';
@@ -43,7 +42,7 @@ export const createSyncEngine = (workspace) => {
       const user = isProfileCurrent ? null : (await server.get('/me')).user;
       const untilUpload = await db.write(async (sql) => {
         if (user) await writeProfile(sql, user);
-        if (!error) await writeSetting(sql, 'lastSyncedAt', localNow());
+        if (!error) await noteSynced(sql);
         return (await msUntilNextUpload(sql)) ?? LONGEST_DELAY_MS;
       });
       isProfileCurrent = true;

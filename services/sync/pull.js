@@ -1,17 +1,17 @@
 import { Problem } from '../../rules/problems';
-import { readSetting, writeSetting } from '../settings';
+import { readMemberships, saveMemberships } from '../account/membership';
+import { readSetting, writeSetting } from '../database/settings';
 import { applyChanges } from './applyChanges';
 import { SYNC_REQUEST } from './push';
-import { readStanding, saveStanding } from './standing';
 
 const pullPage = async (workspace) => {
   const since = await workspace.db.read((sql) => readSetting(sql, 'pulledUpTo'));
-  const standingBefore = await workspace.db.read(readStanding);
+  const membershipsBefore = await workspace.db.read(readMemberships);
   const page = await workspace.server.get('/sync/pull', { since }, SYNC_REQUEST);
   if (!Array.isArray(page.changes)) throw new Problem('badAnswer', { status: 200 });
 
   await applyChanges(workspace, page.changes);
-  await saveStanding(workspace, page, standingBefore);
+  await saveMemberships(workspace, page, membershipsBefore);
   // Last, so that a kill only makes the same page come again.
   if (page.since !== since) {
     await workspace.db.write((sql) => writeSetting(sql, 'pulledUpTo', page.since));

@@ -1,6 +1,6 @@
 import { Problem } from '../../rules/problems';
 import { RECORD_SCHEMAS } from '../../rules/records';
-import { isRefusal } from '../account/answers';
+import { isRefusal } from '../http/answers';
 
 // Well under the server's limit: a batch must get through a weak signal, and be settled in one
 // short transaction.

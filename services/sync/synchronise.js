@@ -1,5 +1,5 @@
-import { followMembership } from '../company/followMembership';
 import { freeConfirmedDeletions, wipeHandedOver } from './cleanUp';
+import { followMembership, hideFormerCompanies } from './followMembership';
 import { pullChanges } from './pull';
 import { pushRows } from './push';
 import { uploadFiles } from './uploads';
@@ -11,6 +11,7 @@ import { uploadFiles } from './uploads';
 export const synchronise = async (workspace, shouldYield) => {
   await pushRows(workspace);
   await pullChanges(workspace);
+  await hideFormerCompanies(workspace);
   await freeConfirmedDeletions(workspace);
   await wipeHandedOver(workspace);
   await followMembership(workspace);

@@ -1,7 +1,7 @@
 import { fileSize } from '../../device/files';
 import { Problem } from '../../rules/problems';
-import { isRefusal } from '../account/answers';
 import { fileUri } from '../files/paths';
+import { isRefusal } from '../http/answers';
 import { delayAfter, LONGEST_DELAY_MS } from './backoff';
 import { FILE_KINDS } from './fileKinds';
 

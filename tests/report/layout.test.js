@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { locale } from '../../scripts/standins/modules/expo-localization.js';
-import { addNote } from '../../services/notes.js';
+import { addNote } from '../../services/jobs/notes.js';
 import { openNewPhone, sign, startJob } from '../support/worker.js';
 import { setUpPrinters, withEachPrinter } from './support/printers.js';
 import * as reports from './support/reports.js';

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { setAcknowledgement, updateJob } from '../../services/jobs.js';
-import { loadJob } from '../../services/jobView.js';
-import { addNote } from '../../services/notes.js';
-import { recordRefusal } from '../../services/outcomes.js';
+import { setAcknowledgement, updateJob } from '../../services/jobs/editJob.js';
+import { loadJob } from '../../services/jobs/jobView.js';
+import { addNote } from '../../services/jobs/notes.js';
 import { deletePhoto, setCaption } from '../../services/photos/editPhoto.js';
+import { recordRefusal } from '../../services/signOff/outcomes.js';
 import { openNewPhone, shoot, startJob, startSignedJob } from '../support/worker.js';
 import { setUpPrinters } from './support/printers.js';
 import { printJob } from './support/reports.js';

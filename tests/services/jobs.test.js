@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { phone } from '../../scripts/standins/phone.js';
-import { listJobs } from '../../services/jobIndex.js';
-import { completeJob, deleteJob, setAcknowledgement, updateJob } from '../../services/jobs.js';
-import { loadJob } from '../../services/jobView.js';
-import { addNote } from '../../services/notes.js';
-import { recordRefusal } from '../../services/outcomes.js';
+import { deleteJob, setAcknowledgement, updateJob } from '../../services/jobs/editJob.js';
+import { listJobs } from '../../services/jobs/jobIndex.js';
+import { loadJob } from '../../services/jobs/jobView.js';
+import { addNote } from '../../services/jobs/notes.js';
 import { deletePhoto, setCaption, setPair, setPhase } from '../../services/photos/editPhoto.js';
+import { completeJob } from '../../services/signOff/completion.js';
+import { recordRefusal } from '../../services/signOff/outcomes.js';
 import { openNewPhone, shoot, sign, startJob, startSignedJob } from '../support/worker.js';
 
 let workspace;

@@ -7,7 +7,7 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { phone, switchToNewPhone } from '../../scripts/standins/phone.js';
-import { loadJob } from '../../services/jobView.js';
+import { loadJob } from '../../services/jobs/jobView.js';
 import { retryPhotos } from '../../services/photos/processed.js';
 import { closeWorkspace, openWorkspace } from '../../services/workspace.js';
 import { filesOnPhone, openNewPhone, shoot, startJob, startSignedJob } from '../support/worker.js';

@@ -3,10 +3,10 @@ import { existsSync } from 'node:fs';
 import { beforeEach, test } from 'node:test';
 import { changesSince, takeSnapshot } from '../../rules/signOff.js';
 import { phone } from '../../scripts/standins/phone.js';
-import { setAcknowledgement, updateJob } from '../../services/jobs.js';
-import { loadJob } from '../../services/jobView.js';
-import { recordRefusal, recordSignature } from '../../services/outcomes.js';
+import { setAcknowledgement, updateJob } from '../../services/jobs/editJob.js';
+import { loadJob } from '../../services/jobs/jobView.js';
 import { deletePhoto, setCaption, setPair } from '../../services/photos/editPhoto.js';
+import { recordRefusal, recordSignature } from '../../services/signOff/outcomes.js';
 import { drawSignature } from '../support/pictures.js';
 import {
   filesOnPhone,

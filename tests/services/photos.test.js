@@ -3,10 +3,10 @@ import { beforeEach, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { phone } from '../../scripts/standins/phone.js';
-import { completeJob } from '../../services/jobs.js';
-import { loadJob } from '../../services/jobView.js';
+import { loadJob } from '../../services/jobs/jobView.js';
 import { deletePhoto, setCaption, setPair, setPhase } from '../../services/photos/editPhoto.js';
 import { saveShot } from '../../services/photos/saveShot.js';
+import { completeJob } from '../../services/signOff/completion.js';
 import { localNow } from '../../utils/time.js';
 import { drawJpeg, drawPicture } from '../support/pictures.js';
 import {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
-import { listJobs } from '../../services/jobIndex.js';
-import { updateJob } from '../../services/jobs.js';
-import { addNote } from '../../services/notes.js';
+import { updateJob } from '../../services/jobs/editJob.js';
+import { listJobs } from '../../services/jobs/jobIndex.js';
+import { addNote } from '../../services/jobs/notes.js';
 import { openNewPhone, startJob } from '../support/worker.js';
 
 let workspace;

@@ -7,9 +7,9 @@ import { join } from 'node:path';
 import { after, afterEach, before } from 'node:test';
 import { phone, switchToNewPhone } from '../../scripts/standins/phone.js';
 import { checkPassword, register } from '../../services/account/credentials.js';
-import { closeSession, openSession, resumeSession } from '../../services/account/session.js';
-import { listJobs } from '../../services/jobIndex.js';
-import { loadJob } from '../../services/jobView.js';
+import { listJobs } from '../../services/jobs/jobIndex.js';
+import { loadJob } from '../../services/jobs/jobView.js';
+import { closeSession, openSession, resumeSession } from '../../services/session/session.js';
 import { closeWorkspace } from '../../services/workspace.js';
 import { startNetwork } from './network.js';
 import { emailOf, PASSWORD, startTestServer } from './server.js';
@@ -55,10 +55,10 @@ export const createHandset = () => {
   /** Calls a service on this phone, with its workspace first. */
   const act = async (service, ...input) => turn.run(handset, service, handset.workspace, ...input);
 
-  const enter = async (admit, email, options) => {
+  const enter = async (authenticate, email, options) => {
     const account = { email, password: PASSWORD };
     handset.workspace = await act((current) =>
-      openSession(() => admit(account), { current, ...options }),
+      openSession(() => authenticate(account), { current, ...options }),
     );
     return Object.assign(handset, { email });
   };

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { startServer } from '../../server/start.js';
+import { startSignedIn } from '../../server/services/accounts.js';
 import { keepHouse } from '../../server/services/housekeeping.js';
-import { admit } from '../../server/services/accounts.js';
 import { hashPassword } from '../../server/services/secrets.js';
+import { startServer } from '../../server/start.js';
 import { apiClient, emailOf, PASSWORD, signedInClient, signUpAt } from './serverClient.js';
 import { prepareDatabase } from './serverDatabase.js';
 
@@ -22,7 +22,7 @@ const addUser = async (db) => {
     name,
     await (passwordHash ??= hashPassword(PASSWORD)),
   );
-  return db.system.transaction((sql) => admit(sql, id));
+  return db.system.transaction((sql) => startSignedIn(sql, id));
 };
 
 /**

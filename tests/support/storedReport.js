@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { writeBase64 } from '../../device/files.js';
+import { addRecord, queueUpload } from '../../services/database/outbox.js';
 import { fileUri, reportPath } from '../../services/files/paths.js';
-import { addRecord, queueUpload } from '../../services/outbox.js';
 import { localNow } from '../../utils/time.js';
 
 /** Saves a report as a build does, without the printer. Gives its record and its `bytes`. */

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { deleteAccount } from '../../services/account/deletion.js';
-import { eraseSession } from '../../services/account/session.js';
 import { createCompany, joinCompany } from '../../services/account/workMode.js';
-import { setBusinessName, setLogo } from '../../services/business.js';
 import { invite, transferCompany } from '../../services/company/crew.js';
-import { fetchCompanyJob } from '../../services/company/crewJobs.js';
-import { addNote } from '../../services/notes.js';
+import { addNote } from '../../services/jobs/notes.js';
+import { setBusinessName, setLogo } from '../../services/letterhead/business.js';
+import { deleteAccount } from '../../services/session/deletion.js';
+import { eraseSession } from '../../services/session/session.js';
+import { fetchCompanyJob } from '../../services/sync/crewJobs.js';
 import { downloadJobFiles } from '../../services/sync/downloads.js';
 import { newWorker, serveHandsets } from '../support/handset.js';
 import { drawJpeg, putInCameraCache } from '../support/pictures.js';

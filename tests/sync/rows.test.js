@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { phone } from '../../scripts/standins/phone.js';
-import { completeJob, deleteJob, updateJob } from '../../services/jobs.js';
-import { addNote } from '../../services/notes.js';
+import { deleteJob, updateJob } from '../../services/jobs/editJob.js';
+import { addNote } from '../../services/jobs/notes.js';
 import { deletePhoto } from '../../services/photos/editPhoto.js';
+import { completeJob } from '../../services/signOff/completion.js';
 import { freeUploadedDeletions } from '../../services/sync/cleanUp.js';
 import { downloadJobFiles } from '../../services/sync/downloads.js';
 import { newWorker, secondPhone, serveHandsets } from '../support/handset.js';

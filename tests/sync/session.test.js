@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { serverAddress } from '../../device/serverAddress.js';
 import { systemEvents } from '../../scripts/standins/phone.js';
-import { eraseSession } from '../../services/account/session.js';
+import { eraseSession } from '../../services/session/session.js';
 import { readBacklog } from '../../services/sync/backlog.js';
 import { createHandset, newWorker, serveHandsets } from '../support/handset.js';
 import { loseAnswer, loseRequest, SERVER_FAULT } from '../support/network.js';

@@ -1,4 +1,4 @@
-import { readStanding } from '../orgs.js';
+import { readMemberships } from '../orgs.js';
 import { CHILD_TABLES, wireRecord } from '../records.js';
 
 export const PAGE_SIZE = 500;
@@ -52,6 +52,6 @@ export const pull = async (sql, userId, since = BEGINNING) => {
     since: page.at(-1)?.changedAt ?? since,
     hasMore: rows.length > PAGE_SIZE,
     // Read last: an out-of-date "removed" would make a returning member wipe the rows above.
-    ...(await readStanding(sql)),
+    ...(await readMemberships(sql)),
   };
 };

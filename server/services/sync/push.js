@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, validate } from '../../../rules/fields.js';
 import { Problem } from '../../../rules/problems.js';
 import { RECORD_SCHEMAS } from '../../../rules/records.js';
-import { readStanding } from '../orgs.js';
+import { readMemberships } from '../orgs.js';
 import { saveChild } from './saveChild.js';
 import { saveJob } from './saveJob.js';
 
@@ -40,7 +40,7 @@ const turn = (item) => {
 /** Saves what it can. An item is refused before it writes anything, so the rest go on. */
 export const push = async (sql, userId, items) => {
   await sql.run('SELECT begin_device_write()');
-  const { membership } = await readStanding(sql);
+  const { membership } = await readMemberships(sql);
   const batch = {
     sql,
     userId,

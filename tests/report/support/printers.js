@@ -1,10 +1,10 @@
 import { after, afterEach, beforeEach, describe } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import { launchChromium } from '../../../scripts/chromium.js';
 import { locale } from '../../../scripts/standins/modules/expo-localization.js';
 import { closePrinter, printer } from '../../../scripts/standins/modules/expo-print.js';
 import { phone } from '../../../scripts/standins/phone.js';
-import { launchChromium } from '../../../scripts/chromium.js';
 
 let twin = null;
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { fileUri, reportPath } from '../../../services/files/paths.js';
-import { loadJob } from '../../../services/jobView.js';
+import { loadJob } from '../../../services/jobs/jobView.js';
 import { generateReport } from '../../../services/report/generateReport.js';
 import { isNear, readPdf } from '../../support/pdf.js';
 import { drawJpeg } from '../../support/pictures.js';

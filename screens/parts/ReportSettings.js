@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import Card from '../../components/Card';
+import { useDialog } from '../../components/dialog/DialogProvider';
+import { useAction } from '../../components/form/useAction';
+import Section from '../../components/Section';
+import SettingRow from '../../components/settings/SettingRow';
+import StoredImage from '../../components/StoredImage';
+import { colors } from '../../data/theme';
+import { pickPicture } from '../../device/pickPicture';
+import {
+  removeLogo,
+  setBusinessName,
+  setDefaultAcknowledgement,
+  setLogo,
+} from '../../hooks/settings';
+import { LIMITS } from '../../rules/limits';
+
+/** The part of Settings that shows on reports. */
+const ReportSettings = ({ account: { business, defaultAckText, company, isAdmin } }) => {
+  const { t } = useTranslation();
+  const dialog = useDialog();
+  const workMode = (isAdmin && 'admin') || (company ? 'crew' : 'alone');
+
+  const editName = () =>
+    dialog.prompt({
+      title: t('settings.businessName'),
+      label: t('settings.businessName'),
+      name: 'name',
+      value: business.businessName ?? '',
+      limit: LIMITS.businessName,
+      save: setBusinessName,
+    });
+
+  const saving = useAction((task) => dialog.attempt(task));
+  const pick = () =>
+    dialog.attempt(async () => {
+      const uri = await pickPicture();
+      if (uri) await saving.run(() => setLogo(uri));
+    });
+
+  const editLogo = async () => {
+    if (!business.canRemoveLogo) return pick();
+    const remove = () => saving.run(removeLogo);
+    const options = [
+      { title: t('settings.chooseLogo'), icon: 'image-outline', onPress: pick },
+      { title: t('settings.removeLogo'), icon: 'trash-outline', isDanger: true, onPress: remove },
+    ];
+    return (await dialog.choose({ title: t('settings.logo'), options }))?.onPress();
+  };
+
+  const editAcknowledgement = () =>
+    dialog.prompt({
+      title: t('settings.defaultAcknowledgement'),
+      message: t('settings.defaultAcknowledgementHint'),
+      label: t('common.field.ackText'),
+      name: 'ackText',
+      value: defaultAckText,
+      limit: LIMITS.acknowledgement,
+      multiline: true,
+      save: setDefaultAcknowledgement,
+    });
+
+  return (
+    <Section title={t('settings.reports')} hint={t(`settings.reportsHint.${workMode}`)}>
+      <Card>
+        <SettingRow
+          icon="business-outline"
+          title={t('settings.businessName')}
+          value={business.businessName ?? t('settings.notSet')}
+          onPress={editName}
+        />
+        <SettingRow
+          icon="image-outline"
+          title={t('settings.logo')}
+          value={business.logoUri ? undefined : t('settings.notSet')}
+          onPress={saving.isBusy ? undefined : editLogo}
+        >
+          {saving.isBusy && (
+            <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+          )}
+          {business.logoUri && (
+            <StoredImage uri={business.logoUri} fit="contain" style={styles.logo} />
+          )}
+        </SettingRow>
+        <SettingRow
+          icon="document-text-outline"
+          title={t('settings.defaultAcknowledgement')}
+          value={defaultAckText}
+          onPress={editAcknowledgement}
+        />
+      </Card>
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({ logo: { width: 80, height: 44 } });
+
+export default ReportSettings;

@@ -1,0 +1,71 @@
+// The name, logo and acknowledgement that a user's jobs start from.
+import { t } from '../../data/i18n';
+import { removePath } from '../../device/files';
+import { companyForm, letterheadForm } from '../../rules/accounts';
+import { validate } from '../../rules/fields';
+import { acknowledgementForm } from '../../rules/forms';
+import { companyPath, isAdmin, readActiveMembership } from '../account/membership';
+import { readProfile, refreshAccount } from '../account/profile';
+import { readSetting, writeSetting } from '../database/settings';
+import { fileUri } from '../files/paths';
+import { readCompanyLogoPath, setCompanyLogo } from './companyLogo';
+import { replaceLogo, withLogoFrom } from './logos';
+
+// What crew choose for the company's jobs is kept apart from what heads their personal ones.
+const settingFor = (membership) => (membership ? `business:${membership.orgId}` : 'business');
+
+const amend = (workspace, name, changes) =>
+  workspace.db.write(async (sql) =>
+    writeSetting(sql, name, { ...(await readSetting(sql, name)), ...changes }),
+  );
+
+export const readDefaultAcknowledgement = async (sql) =>
+  (await readSetting(sql, 'business'))?.defaultAckText ?? t('signOff.defaultAcknowledgement');
+
+export const setDefaultAcknowledgement = async (workspace, input) =>
+  amend(workspace, 'business', { defaultAckText: validate(acknowledgementForm, input).ackText });
+
+/** What heads the jobs of a membership, or with null the personal ones. */
+export const readBusiness = async (sql, workspace, membership) => {
+  const own = isAdmin(membership) ? null : await readSetting(sql, settingFor(membership));
+  const logoPath = own?.logoPath ?? (membership && (await readCompanyLogoPath(sql, membership)));
+  return {
+    businessName: own?.reportName ?? membership?.org.name ?? null,
+    logoUri: logoPath ? fileUri(workspace, logoPath) : null,
+    canRemoveLogo: Boolean(isAdmin(membership) ? logoPath : own?.logoPath),
+  };
+};
+
+/** Whose name and logo stand on the sign-off screen and on the report. */
+export const readLetterhead = async (sql, workspace, job) => {
+  const membership = job.orgId ? await readActiveMembership(sql) : null;
+  const { businessName, logoUri } = await readBusiness(sql, workspace, membership);
+  const profile = await readProfile(sql);
+  return { businessName, logoUri, workerName: profile?.displayName ?? null };
+};
+
+/** An admin renames the company. For anyone else, a blank name goes back to the default. */
+export const setBusinessName = async (workspace, input) => {
+  const membership = await workspace.db.read(readActiveMembership);
+  if (isAdmin(membership)) {
+    await workspace.server.patch(await companyPath(workspace), validate(companyForm, input));
+    await refreshAccount(workspace);
+  } else {
+    const reportName = validate(letterheadForm, input).name;
+    await amend(workspace, settingFor(membership), { reportName });
+  }
+};
+
+const saveLogo = async (workspace, uri) => {
+  const membership = await workspace.db.read(readActiveMembership);
+  if (isAdmin(membership)) await setCompanyLogo(workspace, uri);
+  else await replaceLogo(workspace, settingFor(membership), uri);
+};
+
+/** Takes the picker's copy of a picture, and removes it. */
+export const setLogo = (workspace, pictureUri) =>
+  withLogoFrom(workspace, pictureUri, (uri) => saveLogo(workspace, uri)).finally(() =>
+    removePath(pictureUri),
+  );
+
+export const removeLogo = (workspace) => saveLogo(workspace, null);
