@@ -21,7 +21,7 @@ const TapShield = () => {
     return () => clearTimeout(timer);
   }, [place]);
 
-  return place && <View collapsable={false} style={[styles.shield, place]} />;
+  return place && <View testID="tap shield" collapsable={false} style={[styles.shield, place]} />;
 };
 
 const styles = StyleSheet.create({ shield: { position: 'absolute', width: SIZE, height: SIZE } });

@@ -25,7 +25,9 @@ export const photographJob = async (phone, { before = 1, after = 1 } = {}) => {
 
 /** Draws with a finger through points given as fractions of the target's width and height. */
 export const drag = async (phone, target, points) => {
+  // Raw touches wait for nothing, so first wait until the tap before no longer shields its spot.
   await target.waitFor();
+  await phone.page.getByTestId('tap shield').waitFor({ state: 'detached' });
   const box = await target.boundingBox();
   const session = await phone.context.newCDPSession(phone.page);
   for (const [index, [x, y]] of points.entries()) {
