@@ -61,5 +61,10 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
     rules: { 'no-console': 'off' },
   },
+  // The installed command has only `dependencies`, so the server may load nothing else.
+  {
+    files: ['server/**', 'rules/**'],
+    rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+  },
   { files: ['tests/phone/**'], languageOptions: { globals: globals.jest } },
 ]);
