@@ -5,8 +5,11 @@ import { createSerialQueue } from '../utils/serialQueue';
 import { withTimeout } from '../utils/withTimeout';
 import { readBytes, removePath } from './files';
 
-// expo-print has no timeout, and hangs on two calls at once.
-const TIMEOUT_MS = 90_000;
+// expo-print has no timeout. It never answers if Android collects its web view, which nothing
+// holds, or if iOS ends the web view's process. Each call makes a new web view.
+const FIRST_TRY_MS = 20_000;
+const SECOND_TRY_MS = 60_000;
+// Two prints at once can hang too.
 const enqueue = createSerialQueue();
 
 const withMargins = (html, margins) => {
@@ -27,6 +30,19 @@ const print = async (html, { width, height, margins }) => {
   }
 };
 
+const within = (milliseconds, printing) =>
+  withTimeout(printing, milliseconds, () => new Problem('printTimedOut'));
+
+const printOrTryAgain = async (html, paper) => {
+  const first = print(html, paper);
+  try {
+    return await within(FIRST_TRY_MS, first);
+  } catch (error) {
+    if (error.code !== 'printTimedOut') throw error;
+    // The first may only be slow, so its answer still counts.
+    return within(SECOND_TRY_MS, Promise.race([first, print(html, paper)]));
+  }
+};
+
 /** The bytes of a PDF of `html` on `paper`, which is `{width, height, margins}` in points. */
-export const printHtml = (html, paper) =>
-  enqueue(() => withTimeout(print(html, paper), TIMEOUT_MS, () => new Problem('printTimedOut')));
+export const printHtml = (html, paper) => enqueue(() => printOrTryAgain(html, paper));

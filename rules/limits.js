@@ -26,6 +26,9 @@ export const UPLOAD_BYTE_LIMITS = {
   report: 100 * MEGABYTE,
 };
 
+/** The most evidence that a card dispute takes: Stripe's size, and Mastercard's pages. */
+export const DISPUTE_LIMITS = { byteSize: 4_500_000, pageCount: 19 };
+
 export const PHOTO_COPIES = {
   original: { longSide: 2560, quality: 0.8 },
   print: { longSide: 1280, quality: 0.75 },

@@ -85,6 +85,7 @@ export const PROBLEM_MESSAGES = {
   serverFault: 'The server could not do this. Try again later.',
 
   reportCancelled: 'The report was cancelled. Nothing was saved.',
+  reportIncomplete: 'The device left part of the report out, so none was saved. Try again.',
   printTimedOut: 'The device took too long to lay out the report. Try again.',
   photoMissing: 'The file of photo {{numbers}} is missing or damaged, so no report was made.',
   signatureMissing: 'The signature of {{name}} is missing or damaged, so no report was made.',

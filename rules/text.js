@@ -38,11 +38,17 @@ export const jobSearchText = (job, notes) =>
     [job.reference, job.customerName, job.siteAddress, ...notes.map((note) => note.text)].join(' '),
   );
 
+/** As much of the start of `text` as fits in `limit` bytes of UTF-8. */
+export const cutToBytes = (text, limit) => {
+  const characters = [...text];
+  while (new TextEncoder().encode(characters.join('')).length > limit) characters.pop();
+  return characters.join('');
+};
+
 const FILE_NAME_BYTES = 150;
 
 /** A name, without its extension, that every file system and mail program takes. */
 export const safeFileName = (text) => {
-  const characters = [...cleanLine(text).replace(/[^\p{L}\p{M}\p{N} ()_.-]+/gu, '-')];
-  while (new TextEncoder().encode(characters.join('')).length > FILE_NAME_BYTES) characters.pop();
-  return characters.join('').replace(/^[ .-]+|[ .-]+$/g, '') || 'file';
+  const allowed = cleanLine(text).replace(/[^\p{L}\p{M}\p{N} ()_.-]+/gu, '-');
+  return cutToBytes(allowed, FILE_NAME_BYTES).replace(/^[ .-]+|[ .-]+$/g, '') || 'file';
 };

@@ -1,22 +1,21 @@
 import { fileSize, readBase64, readRange } from '../../device/files';
 import { Problem } from '../../rules/problems';
+import { pngSize } from './pngSize';
 
 const HEADER_BYTES = 24;
 const TAIL_BYTES = 64;
 
 const holds = (bytes, text) => String.fromCharCode(...bytes).includes(text);
 
-/** `{src, height}`, or null if the file is missing or cut short. */
+/** `{src, width, height}`, or null if the file is missing or cut short. */
 const readPng = async (uri) => {
   const size = uri ? await fileSize(uri) : null;
   if (!size || size < TAIL_BYTES) return null;
   const header = await readRange(uri, 0, HEADER_BYTES);
   const tail = await readRange(uri, size - TAIL_BYTES, TAIL_BYTES);
   if (!holds(header, 'IHDR') || !holds(tail, 'IEND')) return null;
-  return {
-    src: `data:image/png;base64,${await readBase64(uri)}`,
-    height: new DataView(header.buffer, header.byteOffset).getUint32(HEADER_BYTES - 4),
-  };
+  const base64 = await readBase64(uri);
+  return { src: `data:image/png;base64,${base64}`, ...pngSize(base64) };
 };
 
 /** The logo, and each signature by its outcome's id. A lost logo is no reason to stop a report. */

@@ -1,6 +1,6 @@
 import { t } from '../../data/i18n';
 import { newId } from '../../device/crypto';
-import { safeFileName } from '../../rules/text';
+import { cutToBytes, safeFileName } from '../../rules/text';
 import { localNow } from '../../utils/time';
 import { addRecord, queueUpload } from '../database/outbox';
 import { reportFolder, reportPath } from '../files/paths';
@@ -11,13 +11,11 @@ import { requireProcessed, retryPhotos } from '../photos/processed';
 import { contentKeyOf } from './contentKey';
 import { writeReportFile } from './writeReportFile';
 
-// Leaves room for the version within a file name's limit, whatever the script.
-const REFERENCE_IN_NAME = 30;
+// A file name's limit is in bytes. Cutting the reference to this many leaves room for the version.
+const REFERENCE_BYTES = 120;
 
 const fileNameOf = (job, version) => {
-  const letters = [...job.reference];
-  const isShort = letters.every((letter) => letter < '\u0800');
-  const reference = isShort ? job.reference : letters.slice(0, REFERENCE_IN_NAME).join('');
+  const reference = cutToBytes(job.reference, REFERENCE_BYTES);
   const draft = job.status === 'open' ? t('pdf.fileNameDraft') : '';
   return `${safeFileName(`${t('pdf.fileName', { reference, version })} ${draft}`)}.pdf`;
 };

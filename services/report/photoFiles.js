@@ -1,13 +1,11 @@
 import { fileSize, readBytes, removePath } from '../../device/files';
 import { saveCopies } from '../../device/images';
-import { PHOTO_COPIES } from '../../rules/limits';
+import { DISPUTE_LIMITS, PHOTO_COPIES } from '../../rules/limits';
 import { Problem } from '../../rules/problems';
 import { isWholeJpeg } from '../photos/wholeJpeg';
 
 const COPY_BY_FORMAT = { full: 'print', compact: 'small' };
 
-// Stripe's limit on the evidence for a card dispute.
-const COMPACT_BYTES = 4_500_000;
 const SHORTEST_LONG_SIDE = 160;
 
 const uriOf = (photo, format) => photo.uris?.[COPY_BY_FORMAT[format]];
@@ -58,11 +56,11 @@ const readWithin = async (workspace, uri, share) => {
 
 /**
  * Returns `readPhoto(photo)`, which gives the JPEG to print. In a compact report, photos too
- * detailed to fit beside `otherBytes` of text and artwork are scaled down further.
+ * detailed to fit beside `otherBytes()` of text and artwork are scaled down further.
  */
 export const createPhotoReader = async (workspace, photos, format, otherBytes) => {
   if (format === 'full') return (photo) => readBytes(uriOf(photo, format));
   const sizes = await Promise.all(photos.map((photo) => fileSize(uriOf(photo, format))));
-  const share = fairShare(sizes, COMPACT_BYTES - otherBytes);
+  const share = fairShare(sizes, DISPUTE_LIMITS.byteSize - (await otherBytes()));
   return (photo) => readWithin(workspace, uriOf(photo, format), share);
 };

@@ -2,7 +2,7 @@ import { printHtml } from '../../device/printer';
 import { regionCode } from '../../device/region';
 import { readArtwork } from './artwork';
 import { paperFor } from './paper';
-import { finishPages } from './pdf/finishPages';
+import { createFinisher } from './pdf/finishPages';
 import { loadPdf } from './pdf/loadPdf';
 import { createPlaceholders } from './pdf/placeholders';
 import { writePdf } from './pdf/writePdf';
@@ -14,44 +14,61 @@ import { composeReport } from './template/composeReport';
 const finishedSize = (printedBytes) => printedBytes * 1.1 + 80_000;
 
 /**
- * Prints the report with a tiny placeholder for each photo, then writes it to `uri` with the
- * photos in their place, one in memory at a time. Returns `{pageCount, byteSize}`.
+ * Prints the report with a tiny placeholder for each picture, and writes it to `uri` with the
+ * pictures in their place, one in memory at a time. Returns `{pageCount, byteSize}`.
  */
 export const writeReportFile = async (uri, { workspace, view, report, monitor }) => {
-  const { photos } = view;
   await monitor.reach('layout', 0);
   const paper = paperFor(regionCode());
   const artwork = await readArtwork(view);
   const template = composeReport({ view, report, paper, artwork });
-  const placeholders = createPlaceholders(photos, [artwork.logo, ...artwork.signatures.values()]);
+  const { footer, blocks } = template;
+  const pictures = blocks.flatMap((block) => block.pictures);
+  const placeholders = createPlaceholders(blocks, [artwork.logo, ...artwork.signatures.values()]);
   const print = (html) => monitor.unlessCancelled(printHtml(html, paper));
 
-  // The printer works on another thread, so the files are checked meanwhile.
-  const printing = print(template.toHtml(template.blocks, placeholders.srcOf));
+  // The printer works on another thread, so all that does not need its pages is done meanwhile.
+  const html = template.toHtml([footer, ...blocks], placeholders.srcOf);
+  const printing = print(html);
   printing.catch(() => {});
-  await requirePhotoFiles(photos, report.format, (done) => monitor.reach('layout', done / 4));
-  const printed = await printing;
-  await monitor.reach('layout', 0.75);
-  let pdf = await loadPdf(printed);
+  await requirePhotoFiles(view.photos, report.format, (done) => monitor.reach('layout', done));
   await monitor.reach('photos', 0);
-
-  const read = await createPhotoReader(
-    workspace,
-    photos,
-    report.format,
-    finishedSize(printed.length),
-  );
-  let photosRead = 0;
-  const readPhoto = async (photo) => {
-    await monitor.reach('photos', photosRead++ / photos.length);
-    return read(photo);
+  const otherBytes = async () => finishedSize((await printing).length);
+  const read = await createPhotoReader(workspace, pictures, report.format, otherBytes);
+  const readPicture = async (picture) => {
+    await monitor.reach('photos', pictures.indexOf(picture) / pictures.length);
+    return read(picture);
   };
 
-  const photosByRef = placeholders.findIn(pdf);
-  if (!photosByRef) pdf = await printInline(template, readPhoto, print);
-  await finishPages(pdf, { view, report, paper });
-  const byteSize = await writePdf(uri, pdf, (ref) =>
-    photosByRef?.has(ref) ? readPhoto(photosByRef.get(ref)) : null,
-  );
-  return { pageCount: pdf.getPageCount(), byteSize };
+  const finishPages = createFinisher({ view, report, paper });
+  const save = async (file, pdf, written) => {
+    placeholders.eraseMarkers(pdf);
+    await finishPages(pdf);
+    return { pageCount: pdf.getPageCount(), byteSize: await file.addDocument(pdf, written) };
+  };
+
+  /** Null if the printer's file is not whole, or its placeholders cannot be told apart. */
+  const writeInPlaceholders = async (file) => {
+    const numbers = new Map();
+    for (const picture of pictures) {
+      numbers.set(picture, await file.addJpeg(await readPicture(picture)));
+    }
+    const pdf = await loadPdf(await printing);
+    if (!placeholders.areAllIn(pdf, html)) return null;
+    const written = placeholders
+      .findPictures(pdf)
+      .map(([ref, picture]) => [ref, numbers.get(picture)]);
+    return save(file, pdf, written);
+  };
+
+  const writeInline = async (file) => {
+    const pdf = await printInline(template, {
+      readPicture,
+      markerSrcOf: placeholders.srcOf,
+      print,
+    });
+    return save(file, pdf);
+  };
+
+  return (await writePdf(uri, writeInPlaceholders)) ?? writePdf(uri, writeInline);
 };

@@ -7,13 +7,14 @@ import { phone } from '../../scripts/standins/phone.js';
 import { writeSetting } from '../../services/database/settings.js';
 import { fileUri } from '../../services/files/paths.js';
 import { loadJob } from '../../services/jobs/jobView.js';
-import { blankPng } from '../../services/report/pdf/blankPng.js';
 import { loadPdf } from '../../services/report/pdf/loadPdf.js';
 import { isNear } from '../support/pdf.js';
 import { drawPicture } from '../support/pictures.js';
 import { openNewPhone, shoot, startJob, startSignedJob } from '../support/worker.js';
+import { resamplingAPlaceholder } from './support/faults.js';
 import { setUpPrinters } from './support/printers.js';
 import * as reports from './support/reports.js';
+import { testFaultyPrinters } from './support/wholeReport.js';
 
 const { assertPagesSound, assertPhotosPlaced, pairedShots, printJob, shootTagged } = reports;
 
@@ -23,17 +24,15 @@ beforeEach(async () => {
   workspace = await openNewPhone();
 });
 
-/** Gives the options of each print, whose HTML first goes through `alter`. */
-const watchPrints = (alter = (html) => html) => {
+/** Gives the options of each print, by a printer that may have a `fault`. */
+const watchPrints = (fault = (print) => print) => {
   const prints = [];
   printer.intercept = (options, print) => {
     prints.push(options);
-    return print({ ...options, html: alter(options.html) });
+    return fault(print)(options);
   };
   return prints;
 };
-
-const resampleFirstPlaceholder = (html) => html.replace(blankPng(101, 37), blankPng(50, 18));
 
 test('a report is printed once, from HTML with no photo, and holds the print copies', async () => {
   const job = await startJob(workspace);
@@ -100,7 +99,7 @@ test('if a placeholder is lost, the photos are printed inline in batches under 6
     const comments = Array(12).fill(comment);
     writeFileSync(file, Buffer.concat([jpeg.subarray(0, 2), ...comments, jpeg.subarray(2)]));
   }
-  const prints = watchPrints(resampleFirstPlaceholder);
+  const prints = watchPrints(resamplingAPlaceholder);
   const pdf = await printJob(workspace, job);
 
   assert.ok(prints.length >= 4);
@@ -109,6 +108,8 @@ test('if a placeholder is lost, the photos are printed inline in batches under 6
   assertPagesSound(pdf);
   assertPhotosPlaced(pdf, photos);
 });
+
+testFaultyPrinters();
 
 test('a stream whose length is indirect keeps a last byte of 0x0D', async () => {
   const file = `%PDF-1.4

@@ -1,6 +1,7 @@
 // Chromium in expo-print's place. Android's WebView prints with the same engine.
 import { randomUUID } from 'node:crypto';
 import { rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { launchChromium } from '../../chromium.js';
@@ -33,7 +34,7 @@ export const closePrinter = async () => {
 const inches = (points) => `${points / 72}in`;
 
 const printInChromium = async ({ html, width = 612, height = 792, margins = {} }) => {
-  const source = join(phoneFolder('cache', 'WebView'), `${randomUUID()}.html`);
+  const source = join(tmpdir(), `job-photo-print-${randomUUID()}.html`);
   // A page for each print, as expo-print makes a web view for each in the app's one profile.
   const page = await (await openPrinter()).newPage();
   try {
@@ -52,18 +53,22 @@ const printInChromium = async ({ html, width = 612, height = 792, margins = {} }
   }
 };
 
-export const printToFileAsync = async (options) => {
+const printAlone = async (options) => {
   if (isPrinting) throw new Error('Two prints at once, on which expo-print would hang');
   isPrinting = true;
   try {
-    const bytes = await (printer.intercept?.(options, printInChromium) ?? printInChromium(options));
-    const path = join(phoneFolder('cache', 'Print'), `${randomUUID()}.pdf`);
-    diskStep('print', () => {
-      requireRoom();
-      writeFileSync(path, bytes);
-    });
-    return { uri: pathToFileURL(path).href };
+    return await printInChromium(options);
   } finally {
     isPrinting = false;
   }
+};
+
+export const printToFileAsync = async (options) => {
+  const bytes = await (printer.intercept?.(options, printAlone) ?? printAlone(options));
+  const path = join(phoneFolder('cache', 'Print'), `${randomUUID()}.pdf`);
+  diskStep('print', () => {
+    requireRoom();
+    writeFileSync(path, bytes);
+  });
+  return { uri: pathToFileURL(path).href };
 };

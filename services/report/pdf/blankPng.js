@@ -1,7 +1,7 @@
 import { pdfLibrary } from '../../../utils/pdfLibrary.cjs';
 
 const SIGNATURE = '\x89PNG\r\n\x1a\n';
-const ONE_BIT_GREY = '\x01\0\0\0\0';
+const ONE_BIT_PALETTE = '\x01\x03\0\0\0';
 
 const uint32 = (value) =>
   String.fromCharCode(value >>> 24, (value >>> 16) & 255, (value >>> 8) & 255, value & 255);
@@ -17,6 +17,8 @@ const crc32 = (text) => {
 
 const chunk = (type, data) => uint32(data.length) + type + data + uint32(crc32(type + data));
 
+const WHITE_PALETTE = chunk('PLTE', '\xff\xff\xff');
+
 const dataChunks = new Map();
 
 const zeros = (count) => {
@@ -27,9 +29,9 @@ const zeros = (count) => {
   return dataChunks.get(count);
 };
 
-/** The data URI of an opaque black PNG, about a hundred characters long. */
+/** The data URI of an opaque white PNG, about a hundred characters long. */
 export const blankPng = (width, height) => {
-  const header = chunk('IHDR', uint32(width) + uint32(height) + ONE_BIT_GREY);
+  const header = chunk('IHDR', uint32(width) + uint32(height) + ONE_BIT_PALETTE);
   const rowBytes = 1 + Math.ceil(width / 8);
-  return `data:image/png;base64,${btoa(SIGNATURE + header + zeros(rowBytes * height))}`;
+  return `data:image/png;base64,${btoa(SIGNATURE + header + WHITE_PALETTE + zeros(rowBytes * height))}`;
 };

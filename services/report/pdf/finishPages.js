@@ -4,7 +4,7 @@ import { pdfLibrary } from '../../../utils/pdfLibrary.cjs';
 import { FOOTER } from '../template/styles';
 
 const FOOTER_GAP = 12;
-const WATERMARK = { size: 132, angle: 38, capHeight: 0.72 };
+const WATERMARK = { size: 150, angle: 42, capHeight: 0.72, line: 1.8, halo: 4.6, opacity: 0.7 };
 const MARGIN_MARK = { size: 12, gap: 7 };
 
 const colourOperands = (hex) =>
@@ -23,18 +23,21 @@ const liftFooter = async (pdf, { width, height, margins }) => {
   return footer.ref;
 };
 
-// Faint enough to see a photo through; the outline keeps it visible on a mid-grey one.
+// Hollow letters hide almost nothing. Their red line shows on a light photo, and the white line
+// around it on a dark, red or busy one.
 const watermarkOperators = (font, { width, height }) => {
   const text = t('pdf.watermark');
-  const { size, angle, capHeight } = WATERMARK;
+  const { size, angle, capHeight, line, halo } = WATERMARK;
   const [cos, sin] = [Math.cos, Math.sin].map((of) => of((angle * Math.PI) / 180).toFixed(4));
-  return `q /StampFaint gs ${cos} ${sin} ${-sin} ${cos} ${width / 2} ${height / 2} cm
-    0.5 g 0.35 G 1 w BT /StampBold ${size} Tf 2 Tr
+  const outline = `BT /StampBold ${size} Tf 1 Tr
     ${(-font.widthOfTextAtSize(text, size) / 2).toFixed(1)} ${(-size * capHeight) / 2} Td
-    ${font.encodeText(text)} Tj ET Q`;
+    ${font.encodeText(text)} Tj ET`;
+  return `q /StampSheer gs ${cos} ${sin} ${-sin} ${cos} ${width / 2} ${height / 2} cm 1 j
+    1 G ${halo} w ${outline}
+    ${colourOperands(tones.danger.text)} RG ${line} w ${outline} Q`;
 };
 
-// A page full of busy photos can swallow the watermark, so the margin says it too.
+// The margin says it too, for a reader who has zoomed in on the top of a page.
 const marginMarkOperators = (font, { width, height, margins }) => {
   const text = t('pdf.watermark');
   const x = width - margins.right - font.widthOfTextAtSize(text, MARGIN_MARK.size);
@@ -61,27 +64,35 @@ const describe = (pdf, { job, letterhead }, report) => {
   pdf.setModificationDate(new Date(report.generatedAt));
 };
 
-/** Adds what CSS cannot repeat in every engine, the footer and DRAFT, and the document's title. */
-export const finishPages = async (pdf, { view, report, paper }) => {
-  const { PDFName, StandardFonts } = pdfLibrary();
-  const { context } = pdf;
-  const footer = await liftFooter(pdf, paper);
-  const regular = pdf.embedStandardFont(StandardFonts.Helvetica);
-  const bold = report.draft && pdf.embedStandardFont(StandardFonts.HelveticaBold);
+/**
+ * Returns `finishPages(pdf)`, which adds what CSS cannot repeat in every engine, the footer and
+ * DRAFT, and the document's title. Unpacking the fonts is slow and needs no page, so it comes first.
+ */
+export const createFinisher = ({ view, report, paper }) => {
+  const { PDFName, StandardFontEmbedder, StandardFonts } = pdfLibrary();
+  const regular = StandardFontEmbedder.for(StandardFonts.Helvetica);
+  const bold = report.draft && StandardFontEmbedder.for(StandardFonts.HelveticaBold);
   const watermark = bold
     ? `${watermarkOperators(bold, paper)}\n${marginMarkOperators(bold, paper)}`
     : '';
 
-  pdf.getPages().forEach(({ node }, index, { length: total }) => {
-    node.setXObject(PDFName.of('StampFooter'), footer);
-    node.setFontDictionary(PDFName.of('StampRegular'), regular.ref);
-    if (bold) {
-      node.setFontDictionary(PDFName.of('StampBold'), bold.ref);
-      node.setExtGState(PDFName.of('StampFaint'), context.obj({ ca: 0.13, CA: 0.45 }));
-    }
-    const label = t('pdf.page', { number: index + 1, total });
-    const stamps = `${footerOperators(regular, paper, label)}\n${watermark}`;
-    node.addContentStream(context.register(context.stream(stamps)));
-  });
-  describe(pdf, view, report);
+  return async (pdf) => {
+    const { context } = pdf;
+    const footer = await liftFooter(pdf, paper);
+    const [regularRef, boldRef] = [regular, bold].map(
+      (font) => font && font.embedIntoContext(context),
+    );
+    pdf.getPages().forEach(({ node }, index, { length: total }) => {
+      node.setXObject(PDFName.of('StampFooter'), footer);
+      node.setFontDictionary(PDFName.of('StampRegular'), regularRef);
+      if (bold) {
+        node.setFontDictionary(PDFName.of('StampBold'), boldRef);
+        node.setExtGState(PDFName.of('StampSheer'), context.obj({ CA: WATERMARK.opacity }));
+      }
+      const label = t('pdf.page', { number: index + 1, total });
+      const stamps = `${footerOperators(regular, paper, label)}\n${watermark}`;
+      node.addContentStream(context.register(context.stream(stamps)));
+    });
+    describe(pdf, view, report);
+  };
 };

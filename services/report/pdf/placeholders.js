@@ -1,37 +1,63 @@
-import { pdfLibrary } from '../../../utils/pdfLibrary.cjs';
+import { pngSize } from '../pngSize';
 import { blankPng } from './blankPng';
+import { listPictures } from './printedPictures';
 
 // Some PDF writers put much smaller pictures inside the page's content, where they cannot be swapped.
 const FIRST_WIDTH = 101;
 const USUAL_HEIGHT = 37;
+const PNG_SOURCE = /src="data:image\/png;base64,([^"]+)"/g;
+
+const sizeKey = ({ width, height }) => `${width}x${height}`;
+
+/** Whether each different PNG in `html` has a picture of its size among `printed`. */
+const holdsEveryPng = (html, printed) => {
+  const unmatched = printed.map(sizeKey);
+  const pngs = new Set(Array.from(html.matchAll(PNG_SOURCE), ([, base64]) => base64));
+  return [...pngs].every((base64) => {
+    const index = unmatched.indexOf(sizeKey(pngSize(base64)));
+    if (index >= 0) unmatched.splice(index, 1);
+    return index >= 0;
+  });
+};
 
 /**
- * A tiny picture for each photo, whose width in pixels says which photo it stands for. Their
- * height is one that none of `otherPictures` (the logo and signatures) has.
+ * A tiny PNG for each picture and page marker of `blocks`, whose width in pixels says which one it
+ * stands for. Their height is one that none of `artwork` (the logo and signatures) has.
  */
-export const createPlaceholders = (photos, otherPictures) => {
+export const createPlaceholders = (blocks, artwork) => {
+  const markers = new Set(blocks.flatMap((block) => block.markers ?? []));
+  const subjects = [...blocks.flatMap((block) => block.pictures), ...markers];
   let height = USUAL_HEIGHT;
-  while (otherPictures.some((picture) => picture?.height === height)) height += 1;
+  while (artwork.some((picture) => picture?.height === height)) height += 1;
+
+  const subjectOf = (printed) => printed.height === height && subjects[printed.width - FIRST_WIDTH];
 
   return {
-    srcOf: (photo) => blankPng(FIRST_WIDTH + photos.indexOf(photo), height),
+    srcOf: (subject) => blankPng(FIRST_WIDTH + subjects.indexOf(subject), height),
 
-    /** Each photo by its placeholder's object, or null unless every one is there exactly once. */
-    findIn: (pdf) => {
-      const { PDFName, PDFRawStream } = pdfLibrary();
-      const [widthKey, heightKey] = ['Width', 'Height'].map(PDFName.of);
-      const photosByRef = new Map();
-      for (const [ref, object] of pdf.context.enumerateIndirectObjects()) {
-        if (
-          object instanceof PDFRawStream &&
-          object.dict.lookup(heightKey)?.asNumber() === height
-        ) {
-          const photo = photos[object.dict.lookup(widthKey).asNumber() - FIRST_WIDTH];
-          if (photo) photosByRef.set(ref, photo);
+    /** Whether the footer has the first sheet to itself, and the rest hold all that `html` shows. */
+    areAllIn: (pdf, html) => {
+      const pages = pdf.getPages();
+      return (
+        !listPictures(pages.slice(0, 1)).some(subjectOf) &&
+        holdsEveryPng(html, listPictures(pages.slice(1)))
+      );
+    },
+
+    /** Each placeholder's reference, with the picture that it stands for. */
+    findPictures: (pdf) =>
+      listPictures(pdf.getPages())
+        .map((printed) => [printed.ref, subjectOf(printed)])
+        .filter(([, subject]) => subject && !markers.has(subject)),
+
+    /** Makes the markers draw nothing, so that the report holds no picture but its own. */
+    eraseMarkers: (pdf) => {
+      const nothing = { Type: 'XObject', Subtype: 'Form', BBox: [0, 0, 1, 1] };
+      for (const printed of listPictures(pdf.getPages())) {
+        if (markers.has(subjectOf(printed))) {
+          pdf.context.assign(printed.ref, pdf.context.stream('', nothing));
         }
       }
-      const counts = [photosByRef.size, new Set(photosByRef.values()).size];
-      return counts.every((count) => count === photos.length) ? photosByRef : null;
     },
   };
 };

@@ -9,6 +9,7 @@ import { photoBlocks } from './photos';
 import { signOff } from './signOff';
 import { HEADING_HEIGHT, STYLES } from './styles';
 import { identity, summary } from './summary';
+import { textBlock } from './textBlock';
 
 const HEAD = `<meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
@@ -26,11 +27,9 @@ const sinceOutcome = ({ job, photos, outcome }) => {
   return { isAfterOutcome, changes, event: outcome && t(`pdf.signOff.event.${outcome.type}`) };
 };
 
-const textBlock = (markup) => ({ photos: [], toHtml: () => html`${markup}`.text });
-
 /**
- * The report's one template, a pure function of the job. It gives `blocks`, each with the `photos`
- * that it shows, and `toHtml(blocks, srcOf)`, the document for all of them or for a run of them.
+ * The report's one template, a pure function of the job. It gives `blocks`, each with the
+ * `pictures` that it shows, and `toHtml(blocks, srcOf)`, the document for any run of them.
  */
 export const composeReport = ({ view, report, paper, artwork }) => {
   const clock = createClock(
@@ -45,11 +44,12 @@ export const composeReport = ({ view, report, paper, artwork }) => {
   const roomsFor = (rowCount) => (rowCount === 1 ? [room - SLACK * closing.height, room] : [room]);
 
   return {
+    // A sheet of its own, which finishing lifts off and repeats at the foot of every page.
+    footer: { toHtml: () => html`<div class="footer">${identity(context)}</div>`.text },
     blocks: [
-      // A sheet of its own, which finishing lifts off and repeats at the foot of every page.
-      textBlock([html`<div class="footer">${identity(context)}</div>`, opening.markup]),
+      textBlock(opening, paper),
       ...photoBlocks(context, roomsFor),
-      textBlock(closing.markup),
+      textBlock(closing, paper),
     ],
     toHtml: (blocks, srcOf) => {
       const body = blocks.map((block) => block.toHtml(srcOf)).join('');

@@ -92,6 +92,6 @@ export const photoBlocks = (context, roomsFor) => {
         <div class="photos row spaced ${layout.name}">${cards}</div>
       </div>`;
     };
-    return { photos: row.cards.flat(), toHtml: (srcOf) => toMarkup(srcOf).text };
+    return { pictures: row.cards.flat(), toHtml: (srcOf) => toMarkup(srcOf).text };
   });
 };

@@ -21,12 +21,15 @@ const hairline = '0.75pt solid #D1D5DB';
 
 // The browser's printer draws background colours, solid borders, pictures and text, and no more.
 // Grids, wrapping flex and table rows are avoided: engines split them across pages.
+// Every block is positioned, as the markers need of some, so that all are printed in reading order.
 export const STYLES = `
 *{box-sizing:border-box;margin:0}
 html{-webkit-text-size-adjust:100%;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 body{font-family:Helvetica,Arial,sans-serif;${font(TYPE.body)};color:${colors.text};overflow-wrap:anywhere}
 img{display:block}
 .typed{white-space:pre-wrap;text-align:left}
+body>*{position:relative}
+.marker{position:absolute;left:0;width:1.5pt;height:1.5pt}
 .keep{break-inside:avoid}
 .row{display:flex;break-inside:avoid}
 .row>*{flex:1 1 0;min-width:0}

@@ -47,10 +47,10 @@ const choosePrinter = ({ os, intercept }) => {
   locale.regionCode = 'GB';
 };
 
-/** Call once in a test file. Its tests start with Chromium in expo-print's place, on A4. */
-export const setUpPrinters = () => {
-  choosePrinter(PRINTERS['expo-print']);
-  afterEach(() => choosePrinter(PRINTERS['expo-print']));
+/** Call once in a test file. Its tests start on A4, with `usual` or Chromium as expo-print. */
+export const setUpPrinters = (usual = PRINTERS['expo-print']) => {
+  choosePrinter(usual);
+  afterEach(() => choosePrinter(usual));
   after(closePrinters);
 };
 
