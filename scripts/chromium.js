@@ -39,9 +39,19 @@ export const ensureChromium = () => {
   return path;
 };
 
+const DISABLED_FEATURES = [
+  // Each window would load an address bar that nobody sees, at a second of CPU time.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'],
+  // This list replaces Playwright's own, so it repeats those that keep Chromium quiet and steady.
+  ...['AimEnabled', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
+  ...['MediaRouter', 'LensOverlay', 'HttpsUpgrades', 'HttpsFirstBalancedModeAutoEnable'],
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose', 'PaintHolding'],
+  ...['AvoidCorsURLLoaderRestartOnRedirect', 'ThirdPartyStoragePartitioning'],
+];
+
 export const chromiumOptions = (args = []) => ({
   executablePath: ensureChromium(),
-  args: ['--disable-gpu', '--disable-quic', ...args],
+  args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES}`, ...args],
 });
 
 export const launchChromium = (args) => chromium.launch(chromiumOptions(args));

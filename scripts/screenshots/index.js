@@ -3,7 +3,13 @@ import { execFileSync } from 'node:child_process';
 import sharp from 'sharp';
 import { signUp } from '../../tests/support/account.js';
 import { openBrowserPhone } from '../../tests/support/browser.js';
-import { download, drawOnPad } from '../../tests/support/browserJob.js';
+import {
+  acceptSignature,
+  completeJob,
+  download,
+  drawOnPad,
+  generateReport,
+} from '../../tests/support/browserJob.js';
 import { startTestServer } from '../../tests/support/server.js';
 import { buildWebIfStale, WEB_ROOT } from '../webBuild.js';
 import { drawRoom, ROOM_NAMES } from './scenes.js';
@@ -78,11 +84,9 @@ const doSampleJob = async (phone) => {
   await phone.tap('Get signature');
   await drawOnPad(phone);
   await capture();
-  await phone.tap('Accept');
-  await phone.see('Signed');
-  await phone.tap('Complete job');
-  await phone.see('Completed');
-  await phone.tap('Generate report');
+  await acceptSignature(phone);
+  await completeJob(phone);
+  await generateReport(phone);
   return { screens, pdf: (await download(phone)).bytes };
 };
 

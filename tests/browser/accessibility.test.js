@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
 import { TOUCH_SIZE } from '../../data/theme.js';
-import { register, signUp } from '../support/account.js';
-import { createJob, drawOnPad, takePhotos } from '../support/browserJob.js';
+import { register, signInNewWorker } from '../support/account.js';
+import { acceptSignature, createJob, drawOnPad, takePhotos } from '../support/browserJob.js';
 import { serveNewPhones } from '../support/servedPhones.js';
 
-const { openPhone } = serveNewPhones();
+const { world, openPhone } = serveNewPhones();
 
 const SETTLE_MS = 400;
 const LONG_NAME = 'Sample Customer With A Very Long Double-Barrelled-Name-That-Has-No-Spaces-In-It';
@@ -49,7 +49,7 @@ const checker = (t, phone) => {
 test('the core screens have nothing serious for axe, and no small target, at 320 px', async (t) => {
   const phone = await openPhone(t, { width: 320, height: 640 });
   const check = checker(t, phone);
-  await signUp(phone);
+  await signInNewWorker(phone, world.server);
   await check('Jobs, empty', 'New job', 'Save');
   await check('Job form', 'Back');
   await createJob(phone, LONG_NAME, { 'Job notes': 'A note' });
@@ -65,8 +65,7 @@ test('the core screens have nothing serious for axe, and no small target, at 320
   await check('Signature', 'Refuse', 'Save');
   await check('Refusal', 'Back');
   await drawOnPad(phone);
-  await phone.tap('Accept');
-  await phone.see('Signed');
+  await acceptSignature(phone);
   await check('Job Detail', 'Generate report');
   await phone.button('Open PDF').waitFor();
   await check('Report', 'Back', 'Back');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatCode } from '../../rules/accounts.js';
-import { callerFor, register, signIn, signUp } from '../support/account.js';
+import { callerFor, register, signIn, signInNewWorker } from '../support/account.js';
 import { serveNewPhones } from '../support/servedPhones.js';
 
 const { world, openPhone } = serveNewPhones();
@@ -102,7 +102,7 @@ test('one user creates a company, and another joins it with a code', async (cont
 
 test('a second tab says so, and opens once the first has closed', async (context) => {
   const phone = await openPhone(context);
-  await signUp(phone);
+  await signInNewWorker(phone, world.server);
   const second = await phone.context.newPage();
   await second.goto(world.server.url);
   await second.getByText('The app is open in another tab.').waitFor();

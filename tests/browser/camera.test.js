@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { serveApp } from '../support/browserApp.js';
+import { signIn } from '../support/account.js';
 import { createJob, download, drag, photographJob, takePhotos } from '../support/browserJob.js';
 import { drawJpeg } from '../support/pictures.js';
+import { serveNewPhones } from '../support/servedPhones.js';
+import { aJob, aPhoto } from '../support/serverRecords.js';
 
-const openPhone = serveApp();
+const { world, openPhone, openSignedInPhone } = serveNewPhones();
 
 const tile = (phone, name) =>
   phone.page.getByRole('button', { name: new RegExp(`^Photo ${name}`) });
@@ -22,7 +24,7 @@ const addTorchAndFocus = () => {
 };
 
 test('acceptance 3: two before shots and one after show as 2 and 1, and B2/A1', async (t) => {
-  const phone = await openPhone(t);
+  const phone = await openSignedInPhone(t);
   await createJob(phone);
   await photographJob(phone, { before: 2, after: 1 });
   await phone.see('Before (2)');
@@ -41,7 +43,7 @@ test('acceptance 3: two before shots and one after show as 2 and 1, and B2/A1', 
 });
 
 test('acceptance 4: the flashlight turns on and shows it; a tap focuses where it lands', async (t) => {
-  const phone = await openPhone(t, { initScript: addTorchAndFocus });
+  const phone = await openSignedInPhone(t, { initScript: addTorchAndFocus });
   await createJob(phone);
   await phone.tap('Add before');
   const iconWhenOff = await phone.button('Flashlight').innerText();
@@ -57,7 +59,7 @@ test('acceptance 4: the flashlight turns on and shows it; a tap focuses where it
 });
 
 test('twenty quick shots and Done at once give twenty photos, each in its phase', async (t) => {
-  const phone = await openPhone(t, { height: 1600 });
+  const phone = await openSignedInPhone(t, { height: 1600 });
   await createJob(phone);
   await photographJob(phone, { before: 11, after: 9 });
   await phone.see('After (9)');
@@ -73,7 +75,7 @@ test('twenty quick shots and Done at once give twenty photos, each in its phase'
 });
 
 test('captions stick, and matching pairs, skips, chooses and turns off', async (t) => {
-  const phone = await openPhone(t, { height: 1200 });
+  const phone = await openSignedInPhone(t, { height: 1200 });
   await createJob(phone);
   await phone.tap('Add before');
   await phone.tap(phone.page.getByRole('radio', { name: 'Package' }));
@@ -110,7 +112,7 @@ test('captions stick, and matching pairs, skips, chooses and turns off', async (
 });
 
 test('a retake pairs with the same before photo, and a double tap on Done acts once', async (t) => {
-  const phone = await openPhone(t);
+  const phone = await openSignedInPhone(t);
   // Before any tap, since a timer from the real clock could be neither paused nor cleared.
   await phone.page.clock.install();
   await createJob(phone);
@@ -133,7 +135,7 @@ test('a retake pairs with the same before photo, and a double tap on Done acts o
 });
 
 test('the viewer swipes, zooms, shares, captions, pairs, re-phases and deletes', async (t) => {
-  const phone = await openPhone(t);
+  const phone = await openSignedInPhone(t);
   await createJob(phone);
   await photographJob(phone, { before: 2, after: 1 });
   // The viewer swaps the camera's file for the original once the queue is done.
@@ -179,10 +181,15 @@ test('the viewer swipes, zooms, shares, captions, pairs, re-phases and deletes',
 });
 
 test('the camera counts down from 90 photos, and refuses the 101st', async (t) => {
+  const worker = await world.server.signUp();
+  const job = aJob();
+  const photos = Array.from({ length: 88 }, (_, index) => aPhoto(job, { position: index + 1 }));
+  await worker.push(['jobs', job], ...photos.map((photo) => ['photos', photo]));
   const phone = await openPhone(t, { cameraJpeg: await drawJpeg({ width: 60, height: 80 }) });
-  await createJob(phone);
+  await signIn(phone, worker.email);
+  await phone.tap(phone.text('B88/A0'));
   await phone.tap('Add before');
-  await takePhotos(phone, 89);
+  await takePhotos(phone, 1);
   await phone.see('B89/A0');
   assert.equal(await phone.page.getByText(/photos left/).count(), 0);
   await takePhotos(phone, 1);
@@ -193,7 +200,7 @@ test('the camera counts down from 90 photos, and refuses the 101st', async (t) =
 });
 
 test('a denied camera explains why, and works once it is allowed', async (t) => {
-  const phone = await openPhone(t, { allowsCamera: false });
+  const phone = await openSignedInPhone(t, { allowsCamera: false });
   await createJob(phone);
   await phone.tap('Add before');
   await phone.see('The camera is switched off for this app');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { register, startCompany } from '../support/account.js';
-import { createJob, download, photographJob, signJob } from '../support/browserJob.js';
+import { createJob, doWholeJob, download, generateReport } from '../support/browserJob.js';
 import { readPdf } from '../support/pdf.js';
 import { serveNewPhones } from '../support/servedPhones.js';
 
@@ -32,13 +32,8 @@ test('acceptance 10: an admin sees crew jobs read-only, and crew do not see the 
   await crew.field('Invite code').fill(` ${code.toLowerCase().replace('-', ' - ')} `);
   await crew.tap('Join company');
   await createJob(crew, 'Crew’s Customer');
-  await photographJob(crew);
-  await signJob(crew);
-  await crew.see('Signed');
-  await crew.tap('Complete job');
-  await crew.see('Completed');
-  await crew.tap('Generate report');
-  await crew.button('Open PDF').waitFor();
+  await doWholeJob(crew);
+  await generateReport(crew);
   await crew.tap('Back');
   await crew.button('Saved reports').waitFor();
   await crew.see('Synced');

@@ -1,17 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serveApp } from '../support/browserApp.js';
-import { createJob, download, drawOnPad, photographJob, signJob } from '../support/browserJob.js';
+import {
+  createJob,
+  doWholeJob,
+  download,
+  drawOnPad,
+  generateAndRead,
+  generateReport,
+  photographJob,
+} from '../support/browserJob.js';
 import { isNear, readPdf } from '../support/pdf.js';
 
 const openPhone = serveApp();
 
 const CAMERA_COLOUR = [0x33, 0x66, 0x99];
-
-const generateAndRead = async (phone) => {
-  await phone.tap('Generate report');
-  return readPdf((await download(phone)).bytes);
-};
 
 test('acceptance 2: an empty customer name shows an inline error and saves nothing', async (t) => {
   const phone = await openPhone(t);
@@ -55,12 +58,8 @@ test('acceptance 8: twelve taps, offline, open a completed job’s PDF with no D
   await phone.context.setOffline(true);
   phone.taps = 0;
   await createJob(phone);
-  await photographJob(phone);
-  await signJob(phone);
-  await phone.see('Signed');
-  await phone.tap('Complete job');
-  await phone.see('Completed');
-  await phone.tap('Generate report');
+  await doWholeJob(phone);
+  await generateReport(phone);
   const [tab] = await Promise.all([phone.context.waitForEvent('page'), phone.tap('Open PDF')]);
   assert.ok(phone.taps <= 12, `${phone.taps} taps`);
 
@@ -143,11 +142,7 @@ test('the pad does not scroll the page, refuses a dot, and is replaced only on a
 test('a completed job is locked, lists under Completed, and can be deleted', async (t) => {
   const phone = await openPhone(t);
   await createJob(phone);
-  await photographJob(phone);
-  await signJob(phone);
-  await phone.see('Signed');
-  await phone.tap('Complete job');
-  await phone.see('Completed');
+  await doWholeJob(phone);
   assert.equal(await phone.button('Add before').count(), 0);
   await phone.tap(phone.page.getByRole('button', { name: /^Photo B1/ }));
   await phone.button('Side by side').waitFor();

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { signUp, startCompany, submitCredentials } from '../support/account.js';
-import { createJob, download, photographJob } from '../support/browserJob.js';
-import { isNear, readPdf } from '../support/pdf.js';
+import { signInNewWorker, startCompany, submitCredentials } from '../support/account.js';
+import { createJob, generateAndRead, photographJob } from '../support/browserJob.js';
+import { isNear } from '../support/pdf.js';
 import { drawPicture } from '../support/pictures.js';
 import { serveNewPhones } from '../support/servedPhones.js';
 
-const { openPhone } = serveNewPhones();
+const { world, openPhone } = serveNewPhones();
 
 const WORD_FIELD = 'Type DELETE to confirm';
 
@@ -20,7 +20,7 @@ const userFolders = (phone) =>
 
 test('acceptance 11: a search for part of a name lists only the matching job', async (t) => {
   const phone = await openPhone(t);
-  await signUp(phone);
+  await signInNewWorker(phone, world.server);
   for (const name of ['Élodie Sample', 'Pat O’Neil Sample', 'Sam Sample']) {
     await createJob(phone, name);
     await phone.tap('Back');
@@ -36,7 +36,7 @@ test('acceptance 11: a search for part of a name lists only the matching job', a
 
 test('acceptance 12: Delete my data signs out, and signing in again fails', async (t) => {
   const phone = await openPhone(t);
-  const { email } = await signUp(phone);
+  const { email } = await signInNewWorker(phone, world.server);
   await createJob(phone);
   await photographJob(phone);
   await phone.see('Synced');
@@ -78,7 +78,7 @@ test('an owner deletes the company before their own data', async (t) => {
 
 test('the business name, logo and default acknowledgement reach the report', async (t) => {
   const phone = await openPhone(t);
-  await signUp(phone);
+  await signInNewWorker(phone, world.server);
   await phone.tap(phone.tab('Settings'));
   for (const [row, text] of [
     [/^Business name/, 'Sample & Sons'],
@@ -99,8 +99,7 @@ test('the business name, logo and default acknowledgement reach the report', asy
 
   await phone.tap(phone.tab('Jobs'));
   await createJob(phone);
-  await phone.tap('Generate report');
-  const [page] = (await readPdf((await download(phone)).bytes)).pages;
+  const [page] = (await generateAndRead(phone)).pages;
   assert.match(page.text, /Sample & Sons.*Goods received in good order\./);
   assert.ok(isNear(page.pictures[0].colour, [0xcc, 0x22, 0]));
 });

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { callerFor, register, signIn, signUp } from '../support/account.js';
-import { createJob, download, photographJob, signJob, takePhotos } from '../support/browserJob.js';
+import { callerFor, register, signIn, signInNewWorker } from '../support/account.js';
+import {
+  createJob,
+  download,
+  generateReport,
+  photographJob,
+  signJob,
+  takePhotos,
+} from '../support/browserJob.js';
 import { serveNewPhones } from '../support/servedPhones.js';
 
 const { world, openPhone } = serveNewPhones();
@@ -13,7 +20,7 @@ const photosOnServer = async (caller) =>
 
 test('acceptance 5: a job made in airplane mode is pending, then synced with its photo', async (context) => {
   const phone = await openPhone(context);
-  const caller = await callerFor(world.server, (await signUp(phone)).email);
+  const caller = await signInNewWorker(phone, world.server);
   await phone.context.setOffline(true);
   await createJob(phone);
   await photographJob(phone, { before: 1, after: 0 });
@@ -30,7 +37,7 @@ test('acceptance 5: a job made in airplane mode is pending, then synced with its
 
 test('a new phone gets the job, and builds a report from its files', async (context) => {
   const [first, second] = await Promise.all([openPhone(context), openPhone(context)]);
-  const { email } = await signUp(first);
+  const { email } = await signInNewWorker(first, world.server);
   await createJob(first);
   await photographJob(first);
   await signJob(first);
@@ -41,17 +48,16 @@ test('a new phone gets the job, and builds a report from its files', async (cont
 
   await signIn(second, email);
   await second.tap(second.text('Sample Customer'));
-  await second.tap('Generate report');
-  await second.button('Open PDF').waitFor();
+  await generateReport(second);
   assert.equal((await download(second)).bytes.toString('latin1').match(/DCTDecode/g).length, 2);
 });
 
 test('an expired sign-in leaves the camera alone, and its photos upload after the next', async (context) => {
   const phone = await openPhone(context);
-  const { email } = await signUp(phone);
+  const { id, email } = await signInNewWorker(phone, world.server);
   await createJob(phone);
   await phone.tap('Add before');
-  await world.server.expireTokens((await callerFor(world.server, email)).id, 'refresh');
+  await world.server.expireTokens(id, 'refresh');
   await Promise.all([phone.page.waitForResponse('**/auth/refresh'), takePhotos(phone, 1)]);
   await takePhotos(phone, 1);
   await phone.tap('Done');

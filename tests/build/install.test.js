@@ -11,8 +11,7 @@ import { pathToFileURL } from 'node:url';
 import { PROJECT_ROOT } from '../../scripts/expo.js';
 import { signUp } from '../support/account.js';
 import { openBrowserPhone } from '../support/browser.js';
-import { createJob, download, photographJob, signJob } from '../support/browserJob.js';
-import { readPdf } from '../support/pdf.js';
+import { createJob, doWholeJob, generateAndRead } from '../support/browserJob.js';
 
 const npm = (cwd, ...args) =>
   execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
@@ -49,13 +48,8 @@ test('the tarball’s command serves an app in which the core job can be done', 
   t.after(phone.close);
   await signUp(phone);
   await createJob(phone);
-  await photographJob(phone);
-  await signJob(phone);
-  await phone.see('Signed');
-  await phone.tap('Complete job');
-  await phone.see('Completed');
-  await phone.tap('Generate report');
-  assert.equal((await readPdf((await download(phone)).bytes)).pictures.length, 3);
+  await doWholeJob(phone);
+  assert.equal((await generateAndRead(phone)).pictures.length, 3);
   await phone.tap('Back');
   await phone.see('Synced');
   assert.deepEqual(phone.faults, []);

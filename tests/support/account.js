@@ -42,6 +42,13 @@ export const signIn = async (phone, email) => {
   await phone.button('New job').waitFor();
 };
 
+/** From Sign in to Jobs, as a new user whom the server already has. Gives them as a caller of the API. */
+export const signInNewWorker = async (phone, server) => {
+  const worker = await server.signUp();
+  await signIn(phone, worker.email);
+  return worker;
+};
+
 /** The same user as a caller of the API, to see what the server has. */
 export const callerFor = async (server, email) => {
   const signedIn = await server.nobody.ok('POST', '/auth/signin', { email, password: PASSWORD });

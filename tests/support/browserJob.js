@@ -1,5 +1,6 @@
 // A worker's usual moves, through the browser build's screens.
 import { readFileSync } from 'node:fs';
+import { readPdf } from './pdf.js';
 
 export const createJob = async (phone, customerName = 'Sample Customer', fields = {}) => {
   await phone.tap('New job');
@@ -49,14 +50,45 @@ const LOOPS = Array.from({ length: 30 }, (_, step) => [
 export const drawOnPad = (phone, points = LOOPS) =>
   drag(phone, phone.page.getByLabel('Signature pad'), points);
 
+const ZIGZAG = [0.2, 0.35, 0.5, 0.65, 0.8].map((across, step) => [across, step % 2 ? 0.2 : 0.7]);
+
+/** From Signature, once it is drawn on, back to Job Detail. */
+export const acceptSignature = async (phone) => {
+  await phone.tap('Accept');
+  await phone.see('Signed');
+};
+
 export const signJob = async (phone) => {
   await phone.tap('Get signature');
-  await drawOnPad(phone);
-  await phone.tap('Accept');
+  await drawOnPad(phone, ZIGZAG);
+  await acceptSignature(phone);
+};
+
+export const completeJob = async (phone) => {
+  await phone.tap('Complete job');
+  await phone.see('Completed');
+};
+
+/** From the Job Detail of a new job: photos, signature and completion. */
+export const doWholeJob = async (phone) => {
+  await photographJob(phone);
+  await signJob(phone);
+  await completeJob(phone);
+};
+
+export const generateReport = async (phone) => {
+  await phone.tap('Generate report');
+  await phone.button('Open PDF').waitFor();
 };
 
 /** In a browser, Share downloads the file. */
 export const download = async (phone, target = 'Share') => {
   const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(target)]);
   return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
+};
+
+/** Generates a report, and reads the PDF that Share gives. */
+export const generateAndRead = async (phone) => {
+  await generateReport(phone);
+  return readPdf((await download(phone)).bytes);
 };
