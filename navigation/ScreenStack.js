@@ -17,6 +17,7 @@ import ReportScreen from '../screens/ReportScreen';
 import SignatureScreen from '../screens/SignatureScreen';
 import SignInScreen from '../screens/SignInScreen';
 import WorkModeScreen from '../screens/WorkModeScreen';
+import { useLinking } from './linking';
 import MainTabs from './MainTabs';
 
 const Stack = createStackNavigator();
@@ -36,9 +37,11 @@ const NO_SWIPE_BACK = { gestureEnabled: false };
 
 const ScreenStack = () => {
   const { navigationKey, firstScreen } = useSession();
+  const linking = useLinking();
   return (
     <NavigationContainer
       key={navigationKey}
+      {...linking}
       theme={THEME}
       documentTitle={{ formatter: () => t('common.appName') }}
     >

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AccountPage from '../components/account/AccountPage';
@@ -9,7 +8,6 @@ import Button from '../components/Button';
 import Field from '../components/Field';
 import { useForm } from '../components/form/useForm';
 import Notice from '../components/Notice';
-import { watchSignInLinks } from '../device/signInLinks';
 import { signIn, useSession } from '../hooks/session';
 
 const SignInScreen = ({ navigation }) => {
@@ -18,8 +16,6 @@ const SignInScreen = ({ navigation }) => {
   const { workspace, email } = useSession();
   const form = useForm({ email, password: '' }, signIn);
   const open = (screen) => () => navigation.navigate(screen, { email: form.values.email });
-
-  useEffect(() => watchSignInLinks((link) => navigation.navigate('MagicLink', link)), [navigation]);
 
   return (
     <AccountPage

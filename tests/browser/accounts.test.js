@@ -63,8 +63,10 @@ test('a mailed code or link signs in, and Jobs offers a new password', async (co
 
   await phone.page.goto(world.server.magicLinkFor(email).link);
   await phone.tap(phone.page.getByRole('link', { name: 'Continue in this browser' }));
+  assert.equal(await phone.field('Email').inputValue(), email);
   await phone.field('Code').waitFor();
-  assert.equal(new URL(phone.page.url()).search, '');
+  assert.equal(phone.page.url(), `${world.server.url}/`);
+  const historyLength = await phone.page.evaluate(() => history.length);
   await phone.tap('Sign in');
 
   await phone.tap('Set password');
@@ -72,6 +74,14 @@ test('a mailed code or link signs in, and Jobs offers a new password', async (co
   await phone.tap('Save');
   await phone.field('New password').waitFor({ state: 'detached' });
   await world.server.nobody.ok('POST', '/auth/signin', { email, password: 'another sample' });
+  await phone.tap('New job');
+  await phone.field('Customer name').waitFor();
+  assert.equal(await phone.page.evaluate(() => history.length), historyLength);
+
+  // Someone who is signed in is not asked again, and the address keeps no code then either.
+  await phone.page.goto(`${world.server.url}/?email=a%40example.com&code=AAAAAAAA`);
+  await phone.see('No jobs yet');
+  assert.equal(phone.page.url(), `${world.server.url}/`);
 });
 
 test('one user creates a company, and another joins it with a code', async (context) => {
