@@ -14,8 +14,9 @@ export default {
   format: { full: 'Full', compact: 'Compact' },
   formatHint: {
     full: 'Large, sharp photos, for customers, landlords and insurers.',
-    compact: 'A smaller file, within the limits of a card dispute.',
+    compact: 'Smaller photos, for card disputes, which take up to 4.5 MB and 19 pages.',
   },
+  overLimits: 'Too large for a card dispute',
   versions: 'Versions',
   version: 'Version {{version}}',
   shareVersion: 'Share version {{version}}',

@@ -10,3 +10,5 @@ export const toColour = (computed) => {
   const [red, green, blue, alpha] = computed.match(/[\d.]+/g).map(Number);
   return alpha === 0 ? undefined : pdfLibrary().rgb(red / 255, green / 255, blue / 255);
 };
+
+export const cssFont = (style) => `${style.fontWeight} ${style.fontSize} ${style.fontFamily}`;

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { before, test } from 'node:test';
+import * as fc from 'fast-check';
 import sharp from 'sharp';
+import { describeReport } from '../../components/report/reportWords.js';
 import { locale } from '../../scripts/standins/modules/expo-localization.js';
 import { loadJob } from '../../services/jobs/jobView.js';
 import { addNote } from '../../services/jobs/notes.js';
 import { filesOnPhone, openNewPhone, shoot, sign, startJob } from '../support/worker.js';
-import { setUpPrinters, withEachPrinter } from './support/printers.js';
+import { setUpPrinters, switchToBrowserPrinter } from './support/printers.js';
 import { assertPagesSound, printJob, words } from './support/reports.js';
 
 const BYTE_LIMIT = 4_500_000;
@@ -35,17 +37,40 @@ before(async () => {
   await sign(workspace, job);
 });
 
-withEachPrinter(() => {
-  test('100 grainy portrait photos fit a card dispute’s size and page limits', async () => {
-    locale.regionCode = 'US';
-    const { photos } = await loadJob(workspace, job.id);
-    assert.ok(100 * statSync(new URL(photos[0].uris.small)).size > 2 * BYTE_LIMIT);
+const assertFitsADispute = async () => {
+  locale.regionCode = 'US';
+  const { photos } = await loadJob(workspace, job.id);
+  assert.ok(100 * statSync(new URL(photos[0].uris.small)).size > 2 * BYTE_LIMIT);
 
-    const pdf = await printJob(workspace, job, { format: 'compact' });
-    assert.ok(pdf.bytes.length <= BYTE_LIMIT, `${pdf.bytes.length} bytes`);
-    assert.ok(pdf.pages.length <= PAGE_LIMIT, `${pdf.pages.length} pages`);
-    assert.equal(pdf.pictures.filter((picture) => picture.pixelHeight >= 320).length, 100);
-    assertPagesSound(pdf);
-    assert.ok(!filesOnPhone().some((path) => path.startsWith('cache')));
+  const pdf = await printJob(workspace, job, { format: 'compact' });
+  assert.ok(pdf.bytes.length <= BYTE_LIMIT, `${pdf.bytes.length} bytes`);
+  assert.ok(pdf.pages.length <= PAGE_LIMIT, `${pdf.pages.length} pages`);
+  assert.equal(pdf.pictures.filter((picture) => picture.pixelHeight >= 320).length, 100);
+  assertPagesSound(pdf);
+  assert.ok(!filesOnPhone().some((path) => path.startsWith('cache')));
+  assert.doesNotMatch(describeReport(pdf.report), /Too large/);
+};
+
+test('100 grainy portrait photos fit a card dispute’s size and page limits', assertFitsADispute);
+
+test('they fit in a browser too, with 9,000 Cyrillic characters of notes besides', async () => {
+  switchToBrowserPrinter();
+  const word = fc.string({
+    unit: fc.constantFrom(...'абвгдежзийклмнопрстуфхцчшщыьэюя'),
+    minLength: 2,
+    maxLength: 10,
   });
+  for (const seed of [1, 2]) {
+    const text = fc.sample(word, { seed, numRuns: 1500 }).join(' ').slice(0, 4500);
+    await addNote(workspace, job.id, { text });
+  }
+  await assertFitsADispute();
+});
+
+test('a compact report that is over either limit says so', () => {
+  const atLimits = { format: 'compact', byteSize: BYTE_LIMIT, pageCount: PAGE_LIMIT };
+  assert.equal(describeReport(atLimits), 'Compact · 19 pages · 4.5 MB');
+  for (const excess of [{ byteSize: BYTE_LIMIT + 1 }, { pageCount: PAGE_LIMIT + 1 }]) {
+    assert.match(describeReport({ ...atLimits, ...excess }), /Too large for a card dispute/);
+  }
 });

@@ -118,9 +118,9 @@ withEachPrinter(() => {
     const pdf = await printJob(workspace, job);
     assert.ok(pdf.pages.length > 1 && !pdf.text.includes('?'));
     assert.match(pdf.title, /Заказ/);
-    for (const { runs, pictures, height } of pdf.pages) {
+    for (const { runs, stencils, height } of pdf.pages) {
       const isText = runs.some((run) => run.text.includes('Заказ') && run.baseline > height - 50);
-      assert.ok(isText || pictures.some((picture) => picture.top > height - 50));
+      assert.ok(isText || stencils.some((stencil) => stencil.top > height - 50));
     }
   });
 

@@ -1,4 +1,5 @@
 // Reads a real PDF with pdf.js, which shares no code with what wrote it.
+import { fileURLToPath } from 'node:url';
 import { getDocument, ImageKind, OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 const colourAt = ({ width, height, data, kind }, across, down) => {
@@ -10,7 +11,7 @@ const colourAt = ({ width, height, data, kind }, across, down) => {
 
 const readPictures = async (page, pageHeight) => {
   const { fnArray, argsArray } = await page.getOperatorList();
-  const pictures = [];
+  const [pictures, stencils] = [[], []];
   const saved = [];
   let matrix = [1, 0, 0, 1, 0, 0];
   for (const [index, operator] of fnArray.entries()) {
@@ -19,6 +20,9 @@ const readPictures = async (page, pageHeight) => {
     if (operator === OPS.restore || operator === OPS.paintFormXObjectEnd) matrix = saved.pop();
     if (operator === OPS.transform) matrix = Util.transform(matrix, args);
     if (operator === OPS.paintFormXObjectBegin && args[0]) matrix = Util.transform(matrix, args[0]);
+    if (operator === OPS.paintImageMaskXObject) {
+      stencils.push({ x: matrix[4], top: pageHeight - matrix[5] - matrix[3] });
+    }
     if (operator === OPS.paintImageXObject) {
       const store = args[0].startsWith('g_') ? page.commonObjs : page.objs;
       const image = await new Promise((resolve) => store.get(args[0], resolve));
@@ -36,7 +40,7 @@ const readPictures = async (page, pageHeight) => {
       });
     }
   }
-  return pictures;
+  return { pictures, stencils };
 };
 
 const isLineEnd = (item, next) => item.hasEOL || item.transform[5] !== next?.transform[5];
@@ -60,7 +64,7 @@ const readPage = async (page, withPictures) => {
         baseline: height - y,
         width: runWidth,
       })),
-    pictures: withPictures ? await readPictures(page, height) : [],
+    ...(withPictures ? await readPictures(page, height) : { pictures: [], stencils: [] }),
   };
 };
 
@@ -68,7 +72,8 @@ const readPage = async (page, withPictures) => {
  * Gives `{title, text, pictures, pages}`. A page has its `width`, `height`, `text`, `runs` of text
  * and `pictures`. A picture has its place in points from the page's top left corner, its size in
  * pixels, the `colour` at its centre as `[red, green, blue]`, and `colourAt(across, down)` for
- * shares from 0 to 1. `pictures: false` saves decoding them.
+ * shares from 0 to 1. `pictures: false` saves decoding them. A page's `stencils` are the places of
+ * text that the browser's printer painted.
  */
 export const readPdf = async (bytes, { pictures = true } = {}) => {
   const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0, stopAtErrors: true })
@@ -84,6 +89,25 @@ export const readPdf = async (bytes, { pictures = true } = {}) => {
       pictures: pages.flatMap((page) => page.pictures),
       pages,
     };
+  } finally {
+    await pdf.destroy();
+  }
+};
+
+const STANDARD_FONTS = '../../node_modules/pdfjs-dist/standard_fonts/';
+
+/** A page as a reader sees it: `{width, height, data}`, in RGBA at `scale` pixels to a point. */
+export const renderPage = async (bytes, number, scale = 1) => {
+  const standardFontDataUrl = fileURLToPath(new URL(STANDARD_FONTS, import.meta.url));
+  const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0, standardFontDataUrl })
+    .promise;
+  try {
+    const page = await pdf.getPage(number);
+    const viewport = page.getViewport({ scale });
+    const [width, height] = [viewport.width, viewport.height].map(Math.floor);
+    const { canvas, context } = pdf.canvasFactory.create(width, height);
+    await page.render({ canvas, viewport }).promise;
+    return { width, height, data: context.getImageData(0, 0, width, height).data };
   } finally {
     await pdf.destroy();
   }

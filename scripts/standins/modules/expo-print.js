@@ -13,13 +13,23 @@ let profile = null;
 let idleTimer;
 let isPrinting = false;
 
-/** Tests set `intercept(options, print)` to watch, hold or alter a print. `print` gives its bytes. */
-export const printer = { intercept: null };
+export const printer = {
+  /** Tests set `intercept(options, print)` to watch, hold or alter a print. `print` gives its bytes. */
+  intercept: null,
+  /** Keeps Chromium and a window open until `closePrinter`. Opening either costs more than a print. */
+  staysOpen: false,
+};
+
+const openProfile = async () => {
+  const context = await (await launchChromium()).newContext({ javaScriptEnabled: false });
+  if (printer.staysOpen) await context.newPage();
+  return context;
+};
 
 /** Chromium starts at the first print, unless this has started it. */
 export const openPrinter = () => {
   clearTimeout(idleTimer);
-  profile ??= launchChromium().then((browser) => browser.newContext({ javaScriptEnabled: false }));
+  profile ??= openProfile();
   return profile;
 };
 
@@ -49,7 +59,7 @@ const printInChromium = async ({ html, width = 612, height = 792, margins = {} }
   } finally {
     rmSync(source, { force: true });
     page.close().catch(() => {});
-    idleTimer = setTimeout(closePrinter, IDLE_MS);
+    if (!printer.staysOpen) idleTimer = setTimeout(closePrinter, IDLE_MS);
   }
 };
 

@@ -32,6 +32,7 @@ export const printInTwin = async ({ html, ...paper }) => {
 };
 
 export const closePrinters = async () => {
+  printer.staysOpen = false;
   await closePrinter();
   await (await twin)?.browser.close();
 };
@@ -49,10 +50,13 @@ const choosePrinter = ({ os, intercept }) => {
 
 /** Call once in a test file. Its tests start on A4, with `usual` or Chromium as expo-print. */
 export const setUpPrinters = (usual = PRINTERS['expo-print']) => {
+  printer.staysOpen = true;
   choosePrinter(usual);
   afterEach(() => choosePrinter(usual));
   after(closePrinters);
 };
+
+export const switchToBrowserPrinter = () => choosePrinter(PRINTERS['the browser’s printer']);
 
 export const withEachPrinter = (defineTests) => {
   for (const [name, choice] of Object.entries(PRINTERS)) {
