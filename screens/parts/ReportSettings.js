@@ -94,6 +94,6 @@ const ReportSettings = ({ account: { business, defaultAckText, company, isAdmin 
   );
 };
 
-const styles = StyleSheet.create({ logo: { width: 80, height: 44 } });
+const styles = StyleSheet.create({ logo: { width: 112, height: 72 } });
 
 export default ReportSettings;

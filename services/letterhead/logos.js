@@ -1,7 +1,8 @@
 import { newId } from '../../device/crypto';
-import { moveFile } from '../../device/files';
+import { moveFile, openWriter, readBytes } from '../../device/files';
 import { saveCopies } from '../../device/images';
 import { Problem } from '../../rules/problems';
+import { pngCodec } from '../../utils/pdfLibrary.cjs';
 import { readSetting, writeSetting } from '../database/settings';
 import {
   adoptFile,
@@ -10,17 +11,38 @@ import {
   removeDiscarded,
   withScratchFile,
 } from '../files/storage';
+import { makeLegible } from './legibleLogo';
 
-const LOGO = { longSide: 600, format: 'png' };
+const LONG_SIDE = 600;
+// Its margins are cut from a larger copy, so that what is left is still sharp.
+const LONG_SIDE_WITH_MARGINS = 1000;
+// Three channels of colour and one of opacity, with eight bits to each.
+const RGBA_8_BIT = [3, 1, 8];
+
+const savePng = (fromUri, toUri, longSide) =>
+  saveCopies(fromUri, [{ longSide, format: 'png' }], (saved) => moveFile(saved.uri, toUri));
+
+const saveLogo = async (pictureUri, uri) => {
+  await savePng(pictureUri, uri, LONG_SIDE_WITH_MARGINS);
+  const { decode, encodeLL, toRGBA8 } = pngCodec();
+  const png = decode((await readBytes(uri)).slice().buffer);
+  const pixels = new Uint8Array(toRGBA8(png)[0]);
+  const logo = makeLegible({ pixels, width: png.width, height: png.height });
+  if (logo.pixels !== pixels) {
+    // This encoder hardly compresses, which is quick. The last step does that natively.
+    const file = encodeLL([logo.pixels.buffer], logo.width, logo.height, ...RGBA_8_BIT);
+    const writer = await openWriter(uri);
+    await writer.write(new Uint8Array(file)).finally(writer.close);
+  }
+  await savePng(uri, uri, LONG_SIDE);
+};
 
 /** Runs `task` with the URI of a logo made from any picture. */
 export const withLogoFrom = (workspace, pictureUri, task) =>
   withScratchFile(workspace, async (uri) => {
-    await saveCopies(pictureUri, [LOGO], (saved) => moveFile(saved.uri, uri)).catch(
-      async (cause) => {
-        throw await explainFullDisk(new Problem('photoUnreadable', {}, { cause }));
-      },
-    );
+    await saveLogo(pictureUri, uri).catch(async (cause) => {
+      throw await explainFullDisk(new Problem('photoUnreadable', {}, { cause }));
+    });
     return task(uri);
   });
 

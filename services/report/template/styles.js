@@ -13,7 +13,7 @@ export const TYPE = {
 export const FOOTER = { height: 26, fontSize: TYPE.small.size, baseline: 12 };
 export const GAP = 9;
 export const HEADING_HEIGHT = 13.5 + TYPE.heading.line;
-export const LOGO_HEIGHT = 30;
+export const LOGO = { width: 165, height: 60 };
 export const SIGNATURE_HEIGHT = 54;
 
 const font = ({ size, line }) => `font-size:${size}pt;line-height:${line}pt`;
@@ -43,7 +43,7 @@ body>*{position:relative}
 
 header{text-align:center;padding-bottom:7.5pt;border-bottom:1.5pt solid ${colors.primary}}
 .letterhead{display:flex;justify-content:center;align-items:center;${font(TYPE.business)};font-weight:700;margin-bottom:3pt}
-.letterhead img{flex:none;max-height:${LOGO_HEIGHT}pt;max-width:135pt;margin:0 4.5pt}
+.letterhead img{flex:none;max-height:${LOGO.height}pt;max-width:${LOGO.width}pt;margin:0 4.5pt}
 .letterhead .typed{text-align:center;margin:0 4.5pt}
 h1{${font(TYPE.title)};color:${colors.primary}}
 .identity{${font(TYPE.caption)};color:${colors.textOnWell};margin-top:1.5pt}

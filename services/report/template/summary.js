@@ -5,7 +5,7 @@ import { formatDay } from '../../../utils/time';
 import { html, raw, typed, typedInline } from './html';
 import { inGroupsOf, sum, textHeight } from './measure';
 import { stack } from './parts';
-import { GAP, LOGO_HEIGHT, TYPE } from './styles';
+import { GAP, LOGO, TYPE } from './styles';
 
 const COLUMNS = 3;
 const LONGEST_IN_A_COLUMN = 110;
@@ -17,19 +17,21 @@ export const identity = ({ view, report }) => {
   return html`${typedInline(view.job.reference, 'strong')} · ${version} · ${shortId}`;
 };
 
+const logoHeight = ({ width, height }) => Math.min(LOGO.height, (LOGO.width * height) / width);
+
 const header = (context) => {
   const { view, report, paper, artwork, clock } = context;
   const { businessName } = view.letterhead;
   const logo = artwork.logo && html`<img alt="" src="${raw(artwork.logo.src)}" />`;
   const made = t('pdf.made', { time: clock.time(report.generatedAt) });
-  const nameHeight = textHeight(businessName, TYPE.business, paper.textWidth * 0.7);
+  const nameHeight = textHeight(businessName, TYPE.business, paper.textWidth - LOGO.width);
   return {
     markup: html`<header>
       <div class="letterhead">${logo}${typed(businessName)}</div>
       <h1>${t('pdf.title')}</h1>
       <div class="identity">${identity(context)} · ${made}</div>
     </header>`,
-    height: Math.max(logo ? LOGO_HEIGHT : 0, nameHeight) + TYPE.title.line + 25,
+    height: Math.max(logo ? logoHeight(artwork.logo) : 0, nameHeight) + TYPE.title.line + 25,
   };
 };
 
