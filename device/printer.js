@@ -12,16 +12,19 @@ const SECOND_TRY_MS = 60_000;
 // Two prints at once can hang too.
 const enqueue = createSerialQueue();
 
-const withMargins = (html, margins) => {
+// Android's web view would lay the report out for a screen too, before and after printing it.
+const PRINT_ONLY = '@media screen{body{display:none}}';
+
+const forPlatform = (html, margins) => {
   if (Platform.OS === 'ios') return { html, margins };
   const { top, right, bottom, left } = margins;
-  const rule = `<style>@page{margin:${top}pt ${right}pt ${bottom}pt ${left}pt}</style>`;
-  return { html: html.replace('</head>', `${rule}</head>`) };
+  const page = `@page{margin:${top}pt ${right}pt ${bottom}pt ${left}pt}`;
+  return { html: html.replace('</head>', `<style>${page}${PRINT_ONLY}</style></head>`) };
 };
 
 const print = async (html, { width, height, margins }) => {
   // Without a text zoom, Android's WebView follows the phone's font size setting.
-  const options = { ...withMargins(html, margins), width, height, textZoom: 100 };
+  const options = { ...forPlatform(html, margins), width, height, textZoom: 100 };
   const { uri } = await printToFileAsync(options);
   try {
     return await readBytes(uri);

@@ -56,11 +56,11 @@ const readWithin = async (workspace, uri, share) => {
 
 /**
  * Returns `readPhoto(photo)`, which gives the JPEG to print. In a compact report, photos too
- * detailed to fit beside `otherBytes()` of text and artwork are scaled down further.
+ * detailed to fit beside `otherBytes` of text and artwork are scaled down further.
  */
 export const createPhotoReader = async (workspace, photos, format, otherBytes) => {
   if (format === 'full') return (photo) => readBytes(uriOf(photo, format));
   const sizes = await Promise.all(photos.map((photo) => fileSize(uriOf(photo, format))));
-  const share = fairShare(sizes, DISPUTE_LIMITS.byteSize - (await otherBytes()));
+  const share = fairShare(sizes, DISPUTE_LIMITS.byteSize - otherBytes);
   return (photo) => readWithin(workspace, uriOf(photo, format), share);
 };

@@ -27,48 +27,34 @@ export const writeReportFile = async (uri, { workspace, view, report, monitor })
   const placeholders = createPlaceholders(blocks, [artwork.logo, ...artwork.signatures.values()]);
   const print = (html) => monitor.unlessCancelled(printHtml(html, paper));
 
-  // The printer works on another thread, so all that does not need its pages is done meanwhile.
+  // The printer works on another thread, so the files and fonts are seen to meanwhile.
   const html = template.toHtml([footer, ...blocks], placeholders.srcOf);
   const printing = print(html);
   printing.catch(() => {});
-  await requirePhotoFiles(view.photos, report.format, (done) => monitor.reach('layout', done));
+  await requirePhotoFiles(view.photos, report.format, (done) => monitor.reach('layout', done / 4));
+  const finishPages = createFinisher({ view, report, paper });
+  const printed = await printing;
+  await monitor.reach('layout', 0.75);
+  let pdf = await loadPdf(printed);
   await monitor.reach('photos', 0);
-  const otherBytes = async () => finishedSize((await printing).length);
+
+  const otherBytes = finishedSize(printed.length);
   const read = await createPhotoReader(workspace, pictures, report.format, otherBytes);
+  let picturesRead = 0;
   const readPicture = async (picture) => {
-    await monitor.reach('photos', pictures.indexOf(picture) / pictures.length);
+    await monitor.reach('photos', picturesRead++ / pictures.length);
     return read(picture);
   };
 
-  const finishPages = createFinisher({ view, report, paper });
-  const save = async (file, pdf, written) => {
-    placeholders.eraseMarkers(pdf);
-    await finishPages(pdf);
-    return { pageCount: pdf.getPageCount(), byteSize: await file.addDocument(pdf, written) };
-  };
-
-  /** Null if the printer's file is not whole, or its placeholders cannot be told apart. */
-  const writeInPlaceholders = async (file) => {
-    const numbers = new Map();
-    for (const picture of pictures) {
-      numbers.set(picture, await file.addJpeg(await readPicture(picture)));
-    }
-    const pdf = await loadPdf(await printing);
-    if (!placeholders.areAllIn(pdf, html)) return null;
-    const written = placeholders
-      .findPictures(pdf)
-      .map(([ref, picture]) => [ref, numbers.get(picture)]);
-    return save(file, pdf, written);
-  };
-
-  const writeInline = async (file) => {
-    const pdf = await printInline(template, {
-      readPicture,
-      markerSrcOf: placeholders.srcOf,
-      print,
-    });
-    return save(file, pdf);
-  };
-
-  return (await writePdf(uri, writeInPlaceholders)) ?? writePdf(uri, writeInline);
+  const isWhole = placeholders.areAllIn(pdf, html);
+  if (!isWhole) {
+    pdf = await printInline(template, { readPicture, markerSrcOf: placeholders.srcOf, print });
+  }
+  const picturesByRef = isWhole ? placeholders.findPictures(pdf) : new Map();
+  placeholders.eraseMarkers(pdf);
+  await finishPages(pdf);
+  const byteSize = await writePdf(uri, pdf, (ref) =>
+    picturesByRef.has(ref) ? readPicture(picturesByRef.get(ref)) : null,
+  );
+  return { pageCount: pdf.getPageCount(), byteSize };
 };

@@ -4,7 +4,7 @@ import { pdfLibrary } from '../../../utils/pdfLibrary.cjs';
 import { FOOTER } from '../template/styles';
 
 const FOOTER_GAP = 12;
-const WATERMARK = { size: 150, angle: 42, capHeight: 0.72, line: 1.8, halo: 4.6, opacity: 0.7 };
+const WATERMARK = { size: 150, angle: 42, capHeight: 0.72, line: 1.6, halo: 4, opacity: 0.6 };
 const MARGIN_MARK = { size: 12, gap: 7 };
 
 const colourOperands = (hex) =>

@@ -44,11 +44,13 @@ export const createPlaceholders = (blocks, artwork) => {
       );
     },
 
-    /** Each placeholder's reference, with the picture that it stands for. */
+    /** Each picture, by its placeholder's reference. */
     findPictures: (pdf) =>
-      listPictures(pdf.getPages())
-        .map((printed) => [printed.ref, subjectOf(printed)])
-        .filter(([, subject]) => subject && !markers.has(subject)),
+      new Map(
+        listPictures(pdf.getPages())
+          .map((printed) => [printed.ref, subjectOf(printed)])
+          .filter(([, subject]) => subject && !markers.has(subject)),
+      ),
 
     /** Makes the markers draw nothing, so that the report holds no picture but its own. */
     eraseMarkers: (pdf) => {
