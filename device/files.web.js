@@ -56,12 +56,17 @@ export const fileSize = (uri) => readBlob(uri).then((blob) => blob.size, unlessM
 
 export const readBytes = async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer());
 
-export const readBase64 = async (uri) => (await readBytes(uri)).toBase64();
+export const readBase64 = async (uri) =>
+  btoa(Array.from(await readBytes(uri), (byte) => String.fromCharCode(byte)).join(''));
 
 export const readRange = async (uri, offset, length) =>
   new Uint8Array(await (await readBlob(uri)).slice(offset, offset + length).arrayBuffer());
 
-export const writeBase64 = (uri, base64) => writeBlob(uri, Uint8Array.fromBase64(base64));
+export const writeBase64 = (uri, base64) =>
+  writeBlob(
+    uri,
+    Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)),
+  );
 
 export const openWriter = async (uri) => {
   const stream = await (await openHandle(uri, { create: true })).createWritable();

@@ -30,6 +30,8 @@ export const openBrowserPhone = async (url, options = {}) => {
     permissions: allowsCamera ? ['camera'] : [],
   });
   context.setDefaultTimeout(PATIENCE_MS);
+  // These are newer than the oldest browser that the README names.
+  await context.addInitScript('delete Uint8Array.fromBase64; delete Uint8Array.prototype.toBase64');
   if (initScript) await context.addInitScript(initScript);
 
   const faults = [];
