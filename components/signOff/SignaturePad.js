@@ -2,28 +2,12 @@ import { useImperativeHandle, useRef } from 'react';
 import SignatureCanvas from 'react-native-signature-canvas';
 import { Problem } from '../../rules/problems';
 import { withTimeout } from '../../utils/withTimeout';
+import { PAGE_SCRIPT, PAGE_STYLE } from './padPage';
 import { PEN } from './pen';
 
 const ANSWER_TIMEOUT_MS = 5000;
 
-// A change to this or to the pen would erase the ink, so both are constants.
-const PAGE_STYLE = `
-  .m-signature-pad, .m-signature-pad--body { border: none; box-shadow: none; }
-  .m-signature-pad--body canvas { box-shadow: none; touch-action: none; }
-  .m-signature-pad--footer { display: none; }`;
-
-// The library's canvas loses its white ground when it is first sized, so one goes under the ink.
-const WEB_VIEW_PROPS = {
-  injectedJavaScript: `signaturePad.toDataURL = function (type) {
-    var context = canvas.getContext('2d');
-    context.save();
-    context.globalCompositeOperation = 'destination-over';
-    context.fillStyle = '${PEN.backgroundColor}';
-    context.fillRect(0, 0, canvas.width, canvas.height);
-    context.restore();
-    return canvas.toDataURL(type);
-  }; true;`,
-};
+const WEB_VIEW_PROPS = { injectedJavaScript: PAGE_SCRIPT };
 
 /** `ref` gets `clear()` and `read()`, which gives `{strokes, pngBase64}`. */
 const SignaturePad = ({ ref, onInk }) => {

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import Pad from 'signature_pad';
+import { FOLLOW_ONE_FINGER } from './oneFinger';
 import { PEN } from './pen';
 
 // Sharp enough to print, whatever the screen.
@@ -12,6 +13,7 @@ const SignaturePad = ({ ref, onInk }) => {
 
   useEffect(() => {
     const element = canvas.current;
+    new Function('canvas', FOLLOW_ONE_FINGER)(element);
     pad.current = new Pad(element, PEN);
     pad.current.addEventListener('beginStroke', () => reportInk());
     // Chrome takes a quick last stroke for a fling, and would spend the tap on Accept stopping it.

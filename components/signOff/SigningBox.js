@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dimensions, StyleSheet, Text, View } from 'react-native';
+import { Dimensions, Platform, StyleSheet, Text, View } from 'react-native';
 import { colors, radius, space, type } from '../../data/theme';
 import SignaturePad from './SignaturePad';
 
 const SHARE_OF_SCREEN = 0.27;
+// Android takes a stroke that starts this near an edge of the screen for its Back gesture.
+const BACK_GESTURE_WIDTH = 40;
 
 /** The pad in its frame. It keeps the height that it starts with, since a resize would cut the ink. */
 const SigningBox = ({ ref, signerName, onInk }) => {
@@ -14,7 +16,7 @@ const SigningBox = ({ ref, signerName, onInk }) => {
     <View role="img" aria-label={t('signOff.pad')} style={[styles.box, { height }]}>
       <SignaturePad ref={ref} onInk={onInk} />
       <View style={styles.line}>
-        <Text numberOfLines={1} style={type.hint}>
+        <Text numberOfLines={1} maxFontSizeMultiplier={1.3} style={type.hint}>
           {t('signOff.padHint', { name: signerName })}
         </Text>
       </View>
@@ -24,6 +26,7 @@ const SigningBox = ({ ref, signerName, onInk }) => {
 
 const styles = StyleSheet.create({
   box: {
+    marginHorizontal: Platform.select({ android: BACK_GESTURE_WIDTH - space.gutter }),
     overflow: 'hidden',
     borderWidth: 2,
     borderColor: colors.primary,
