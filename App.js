@@ -11,6 +11,7 @@ import DialogProvider from './components/dialog/DialogProvider';
 import LoadState from './components/LoadState';
 import TapShield from './components/TapShield';
 import { colors, TITLE_FONT } from './data/theme';
+import { KeyboardProvider } from './device/keyboard';
 import { queryClient } from './hooks/queries';
 import { startSession, useSession } from './hooks/session';
 import ScreenStack from './navigation/ScreenStack';
@@ -28,15 +29,17 @@ const App = () => {
       <SafeAreaProvider style={styles.column}>
         <StatusBar style="dark" />
         <QueryClientProvider client={queryClient}>
-          <DialogProvider>
-            {isStarted && (areFontsLoaded || fontError) ? (
-              <ScreenStack />
-            ) : (
-              <View style={styles.starting}>
-                <LoadState query={{ error, refetch: startSession }} />
-              </View>
-            )}
-          </DialogProvider>
+          <KeyboardProvider preload={false}>
+            <DialogProvider>
+              {isStarted && (areFontsLoaded || fontError) ? (
+                <ScreenStack />
+              ) : (
+                <View style={styles.starting}>
+                  <LoadState query={{ error, refetch: startSession }} />
+                </View>
+              )}
+            </DialogProvider>
+          </KeyboardProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
       <TapShield />

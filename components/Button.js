@@ -41,7 +41,9 @@ const Button = ({ title, label = title, icon, kind = 'main', busy, disabled, sty
     >
       {busy && <ActivityIndicator color={color} aria-hidden />}
       {icon && !busy && <Icon name={icon} color={color} />}
-      <Text style={[styles.title, { color }]}>{title}</Text>
+      <Text maxFontSizeMultiplier={2} style={[styles.title, { color }]}>
+        {title}
+      </Text>
     </Touchable>
   );
 };

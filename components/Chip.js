@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { colors, radius, space, type } from '../data/theme';
+import { colors, space, TOUCH_SIZE, type } from '../data/theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -22,6 +22,9 @@ const LOOKS = {
   },
 };
 
+// Beside the viewfinder there is room for one line only. Elsewhere a chip grows with its text.
+const ON_CAMERA = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
 /** With `isChosen` it is one of a set of choices; without, a small button. */
 const Chip = ({ text, label = text, icon, isChosen, isDark, style, ...props }) => {
   const { color, ...box } = LOOKS[isDark ? 'dark' : 'light'][isChosen ? 'chosen' : 'idle'];
@@ -30,7 +33,7 @@ const Chip = ({ text, label = text, icon, isChosen, isDark, style, ...props }) =
   return (
     <Touchable label={label} style={[styles.chip, box, style]} {...choice} {...props}>
       {shownIcon && <Icon name={shownIcon} size={18} color={color} />}
-      <Text numberOfLines={1} style={[styles.text, { color }]}>
+      <Text {...(isDark && ON_CAMERA)} style={[styles.text, { color }]}>
         {text}
       </Text>
     </Touchable>
@@ -45,8 +48,9 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: 240,
     paddingHorizontal: space.card,
+    paddingVertical: space.tight,
     borderWidth: 1,
-    borderRadius: radius.round,
+    borderRadius: TOUCH_SIZE / 2,
   },
   text: { ...type.label, flexShrink: 1 },
 });

@@ -11,6 +11,7 @@ const ChipGroup = ({ label, options, value, onChange }) => (
         text={option.text}
         isChosen={option.value === value}
         onPress={() => onChange(option.value)}
+        style={styles.chip}
       />
     ))}
   </View>
@@ -18,6 +19,7 @@ const ChipGroup = ({ label, options, value, onChange }) => (
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
+  chip: { maxWidth: '100%' },
 });
 
 export default ChipGroup;

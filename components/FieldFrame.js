@@ -5,15 +5,17 @@ import { colors, radius, space, tones, type } from '../data/theme';
 const FieldFrame = ({ label, error, hint, counter, isFocused, children }) => {
   const accent = error ? tones.danger.text : isFocused && colors.primary;
   return (
-    <View style={styles.field}>
+    <View>
+      <View style={styles.labelPlace}>
+        <Text aria-hidden style={[styles.label, accent && { color: accent }]}>
+          {label}
+        </Text>
+      </View>
       <View style={[styles.box, accent && { borderColor: accent }]}>{children}</View>
-      <Text aria-hidden numberOfLines={1} style={[styles.label, accent && { color: accent }]}>
-        {label}
-      </Text>
       {error || hint || counter ? (
-        <View style={styles.below}>
+        <View aria-live={error ? 'polite' : 'off'} style={styles.below}>
           {error ? (
-            <Text role="alert" aria-live="polite" style={[styles.message, styles.error]}>
+            <Text role="alert" style={[styles.message, styles.error]}>
               {error}
             </Text>
           ) : (
@@ -29,7 +31,6 @@ const FieldFrame = ({ label, error, hint, counter, isFocused, children }) => {
 export const inputText = { flex: 1, minWidth: 0, padding: 15, fontSize: 16, color: colors.text };
 
 const styles = StyleSheet.create({
-  field: { paddingTop: space.small, gap: space.tight },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -38,18 +39,22 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
+  // Large text grows upwards, so the label never reaches further into the box.
+  labelPlace: {
+    zIndex: 1,
+    alignItems: 'flex-start',
+    marginHorizontal: space.gap,
+    marginBottom: -type.small.lineHeight / 2,
+    pointerEvents: 'none',
+  },
   label: {
     ...type.small,
-    position: 'absolute',
-    left: space.gap,
     paddingHorizontal: space.tight,
-    top: 0,
     borderRadius: space.tight,
     color: colors.textOnWell,
     backgroundColor: colors.card,
-    pointerEvents: 'none',
   },
-  below: { flexDirection: 'row', gap: space.small },
+  below: { flexDirection: 'row', gap: space.small, marginTop: space.tight },
   message: { ...type.hint, flex: 1 },
   error: { color: tones.danger.text },
 });

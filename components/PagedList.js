@@ -1,14 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { space } from '../data/theme';
 import EmptyState from './EmptyState';
 import LoadState from './LoadState';
+import LongList from './LongList';
 
 const Gap = () => <View style={styles.gap} />;
-
-// Otherwise FlashList keeps the old first row in place, and a new one lands out of sight above it.
-const FOLLOW_THE_TOP = { disabled: true };
 
 /** The items of a paged `query`, with its loading, error and `empty` (EmptyState's props) states. */
 const PagedList = ({ query, items, renderItem, empty, onRefresh, ...listProps }) => {
@@ -22,7 +19,7 @@ const PagedList = ({ query, items, renderItem, empty, onRefresh, ...listProps })
   };
 
   return (
-    <FlashList
+    <LongList
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
@@ -33,9 +30,9 @@ const PagedList = ({ query, items, renderItem, empty, onRefresh, ...listProps })
       onEndReachedThreshold={2}
       refreshing={isRefreshing}
       onRefresh={refresh}
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // In a browser, keyboardDismissMode would also act on the scroll that typing causes.
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
       {...listProps}
     />

@@ -1,21 +1,24 @@
-import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '../data/theme';
+import { space, type } from '../data/theme';
+import { KeyboardAwareScrollView } from '../device/keyboard';
 
-/** A screen's scrolling content, which keeps the field being typed in above the keyboard. */
-const ScrollBody = ({ style, ...props }) => {
+const ERROR_LINES = 2;
+const BUTTON_ROOM = 72;
+
+/**
+ * A screen's scrolling content. It keeps the line being typed, the field's error and `roomBelow`
+ * more above the keyboard. By default that is room for a button that follows the field.
+ */
+const ScrollBody = ({ roomBelow = BUTTON_ROOM, style, ...props }) => {
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const errorRoom = space.section + ERROR_LINES * type.hint.lineHeight * fontScale;
   return (
     <KeyboardAwareScrollView
-      enableOnAndroid
-      enableResetScrollToCoords={false}
+      bottomOffset={errorRoom + roomBelow}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={StyleSheet.flatten([
-        styles.body,
-        { paddingBottom: bottom + space.section },
-        style,
-      ])}
+      contentContainerStyle={[styles.body, { paddingBottom: bottom + space.section }, style]}
       {...props}
     />
   );

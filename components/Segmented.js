@@ -1,6 +1,9 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radius, TOUCH_SIZE } from '../data/theme';
+
+const FONT_SIZE = 15;
+const MOST_FONT_SCALE = 1.2;
 
 /** One choice among `options`, each `{value, text}`. */
 const Segmented = ({
@@ -12,6 +15,10 @@ const Segmented = ({
   onTint = colors.onPrimary,
   style,
 }) => {
+  const { fontScale } = useWindowDimensions();
+  // Android's control scales its words but not its height, and takes no limit. iOS's scales neither.
+  const excess = Platform.OS === 'android' ? Math.max(1, fontScale / MOST_FONT_SCALE) : 1;
+  const fontSize = FONT_SIZE / excess;
   const texts = options.map((option) => option.text);
   return (
     <SegmentedControl
@@ -23,8 +30,8 @@ const Segmented = ({
       appearance={isDark ? 'dark' : 'light'}
       backgroundColor={isDark ? colors.cameraControl : colors.well}
       tintColor={tint}
-      fontStyle={{ fontSize: 15, fontWeight: '500', color: isDark ? colors.onCamera : colors.text }}
-      activeFontStyle={{ fontSize: 15, fontWeight: '700', color: onTint }}
+      fontStyle={{ fontSize, fontWeight: '500', color: isDark ? colors.onCamera : colors.text }}
+      activeFontStyle={{ fontSize, fontWeight: '700', color: onTint }}
       tabStyle={styles.tab}
       style={[styles.control, style]}
     />

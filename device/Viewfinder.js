@@ -1,9 +1,30 @@
 import { CameraView } from 'expo-camera';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { Accelerometer } from 'expo-sensors';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-/** The screen stays upright when the phone is turned, so a sideways shot is framed sideways. */
-export const TURNS_WITH_PHONE = true;
+const TILT_INTERVAL_MS = 200;
+// In g. Nearer to upright or flat than this, the last side stands.
+const SIDEWAYS_FROM = 0.6;
+// With the phone's left edge down, x is negative on iOS and positive on Android.
+const LEFT_EDGE_DOWN = Platform.select({ ios: -1, android: 1 });
+
+/**
+ * The screen does not turn with the phone. While `isWanted`, this gives the angle at which a
+ * sideways picture looks upright to whoever holds it; otherwise null.
+ */
+export const useSidewaysAngle = (isWanted) => {
+  const [angle, setAngle] = useState('90deg');
+  useEffect(() => {
+    if (!isWanted) return undefined;
+    Accelerometer.setUpdateInterval(TILT_INTERVAL_MS);
+    const subscription = Accelerometer.addListener(({ x }) => {
+      if (Math.abs(x) >= SIDEWAYS_FROM) setAngle(x * LEFT_EDGE_DOWN > 0 ? '90deg' : '-90deg');
+    });
+    return () => subscription.remove();
+  }, [isWanted]);
+  return isWanted ? angle : null;
+};
 
 // expo-camera has no focus point. "on" focuses once and locks; "off" is continuous. Android's "on"
 // aims at the top left corner, so there it is only a nudge that restarts continuous focus.

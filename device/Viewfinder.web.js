@@ -1,9 +1,11 @@
 // expo-camera's browser build cannot ask for more than 640 by 480, nor for a focus point.
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { t } from '../data/i18n';
 import { PHOTO_COPIES } from '../rules/limits';
 import { cacheBlob } from './files';
 
-export const TURNS_WITH_PHONE = false;
+/** A browser turns the page with the phone, so no picture needs turning. */
+export const useSidewaysAngle = () => null;
 
 const { longSide } = PHOTO_COPIES.original;
 const REQUEST = {
@@ -32,6 +34,7 @@ const Viewfinder = ({ ref, isTorchOn, onReady, onError }) => {
       const [opened] = stream.getVideoTracks();
       if (isWanted) {
         video.current.srcObject = stream;
+        opened.addEventListener('ended', () => reportError(new Error(t('camera.lost'))));
         setTrack(opened);
       }
       return opened;

@@ -49,5 +49,5 @@ export const useShutter = (viewfinder) => {
     if (isSafe && lastLeave.current === leave) leave();
   };
 
-  return { press, afterShot, isBusy, error };
+  return { press, afterShot, isBusy, error, clearError: () => setError(null) };
 };

@@ -21,9 +21,12 @@ import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useMatching } from '../hooks/useMatching';
 import { useShutter } from '../hooks/useShutter';
 import { LIMITS } from '../rules/limits';
+import { useCameraState } from './parts/useCameraState';
 import { withJob } from './parts/withJob';
 
 const COUNTDOWN_FROM = 10;
+// After a shot that never ends, iOS refuses every later one until the camera is mounted again.
+const CAMERA_FAULTS = ['cameraTimeout', 'badShot'];
 
 const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
   const { t } = useTranslation();
@@ -32,7 +35,8 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
   const access = useCameraAccess();
   const viewfinder = useRef(null);
   const shutter = useShutter(viewfinder);
-  const [camera, setCamera] = useState({ isReady: false });
+  const isShown = access.isGranted && isFocused;
+  const camera = useCameraState(isShown);
   const [phase, setPhase] = useState(route.params.phase);
   const [caption, setCaption] = useState(null);
   const [isTorchOn, setTorchOn] = useState(false);
@@ -67,15 +71,21 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
   const lastPhoto = photos.reduce((a, b) => (a.position > b.position ? a : b), photos[0]);
   const showLastPhoto = () =>
     shutter.afterShot(() => {
-      setCamera({ isReady: false });
       navigation.navigate('PhotoViewer', { jobId: job.id, photoId: lastPhoto.id });
     });
 
   const photosLeft = Math.max(0, LIMITS.photosPerJob - photos.length);
   const warning =
+    camera.failure ??
     (shutter.error && describeError(shutter.error)) ??
-    (camera.error && t('camera.failed', { cause: camera.error.message })) ??
     describeFailedPhotos(photos);
+
+  const mayBeStuck = camera.failure || CAMERA_FAULTS.includes(shutter.error?.code);
+  const restartCamera = () =>
+    shutter.afterShot(() => {
+      shutter.clearError();
+      camera.restart();
+    });
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -97,15 +107,17 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
         ]}
         bottomLines={[target ? t('camera.matching.target', { name: photoName(target) }) : caption]}
         warning={warning}
+        onRestart={mayBeStuck ? restartCamera : null}
         onRefocus={(point) => viewfinder.current?.refocus(point)}
       >
-        {access.isGranted && isFocused && (
+        {isShown && (
           <Viewfinder
+            key={camera.key}
             ref={viewfinder}
             // A torch asked for before the camera is ready is sent again once it is.
             isTorchOn={isTorchOn && camera.isReady}
-            onReady={() => setCamera({ isReady: true })}
-            onError={(error) => setCamera({ isReady: false, error })}
+            onReady={camera.onReady}
+            onError={camera.onError}
           />
         )}
       </CameraFrame>

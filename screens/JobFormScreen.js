@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../components/Button';
 import ChipGroup from '../components/ChipGroup';
 import DateField from '../components/DateField';
 import Field from '../components/Field';
+import FormBody from '../components/form/FormBody';
 import LoadState from '../components/LoadState';
-import Notice from '../components/Notice';
 import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
 import Section from '../components/Section';
 import { createJob, updateJob, useJobDraft } from '../hooks/jobs';
 import { SERVICE_TYPES } from '../rules/forms';
@@ -33,16 +31,8 @@ const JobForm = ({ draft, isNew, save, onSaved, ...header }) => {
   const field = (name) => ({ label: t(`common.field.${name}`), ...form.field(name) });
 
   return (
-    <Screen
-      {...header}
-      footer={
-        <>
-          <Notice text={form.failure} />
-          <Button title={t('common.save')} busy={form.isBusy} onPress={form.submit} />
-        </>
-      }
-    >
-      <ScrollBody>
+    <Screen {...header}>
+      <FormBody form={form}>
         <Field
           {...field('customerName')}
           hint={isNew ? t('jobs.form.customerHint') : null}
@@ -92,7 +82,7 @@ const JobForm = ({ draft, isNew, save, onSaved, ...header }) => {
             multiline
           />
         )}
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 };

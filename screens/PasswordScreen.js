@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { CURRENT_PASSWORD_INPUT, newPasswordInput } from '../components/account/inputs';
-import Button from '../components/Button';
 import { useDialog } from '../components/dialog/DialogProvider';
 import Field from '../components/Field';
-import Notice from '../components/Notice';
+import FormBody from '../components/form/FormBody';
 import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
 import { setPassword } from '../hooks/account';
 import { useScreenForm } from './parts/useScreenForm';
 
@@ -27,7 +25,7 @@ const PasswordScreen = ({ navigation, route }) => {
       title={t(hasPassword ? 'settings.changePassword' : 'account.newPassword.set')}
       onBack={navigation.goBack}
     >
-      <ScrollBody>
+      <FormBody form={form}>
         {hasPassword && (
           <Field
             label={t('settings.currentPassword')}
@@ -42,9 +40,7 @@ const PasswordScreen = ({ navigation, route }) => {
           {...newPasswordInput()}
           {...form.field('password')}
         />
-        <Notice text={form.failure} />
-        <Button title={t('common.save')} busy={form.isBusy} onPress={form.submit} />
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 };

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import Button from '../components/Button';
 import ChipGroup from '../components/ChipGroup';
 import Field from '../components/Field';
-import Notice from '../components/Notice';
+import FormBody from '../components/form/FormBody';
 import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
 import { type } from '../data/theme';
 import { recordRefusal } from '../hooks/jobs';
 import { LIMITS } from '../rules/limits';
@@ -34,17 +32,8 @@ const RefusalScreen = ({ navigation, route, view: { job } }) => {
     );
 
   return (
-    <Screen
-      title={t('signOff.refusalTitle')}
-      onBack={navigation.goBack}
-      footer={
-        <>
-          <Notice text={form.failure} />
-          <Button title={t('common.save')} busy={form.isBusy} onPress={form.submit} />
-        </>
-      }
-    >
-      <ScrollBody>
+    <Screen title={t('signOff.refusalTitle')} onBack={navigation.goBack}>
+      <FormBody form={form}>
         <Text style={type.hint}>{t('signOff.refusalHint')}</Text>
         <ChipGroup
           label={t('signOff.usualReasons')}
@@ -65,7 +54,7 @@ const RefusalScreen = ({ navigation, route, view: { job } }) => {
           autoCapitalize="words"
           {...form.field('signerName')}
         />
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 };

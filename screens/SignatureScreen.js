@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
 import { useDialog } from '../components/dialog/DialogProvider';
@@ -44,6 +44,7 @@ const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } 
   );
 
   const startStroke = () => {
+    Keyboard.dismiss();
     setHasInk(true);
     form.clearFailure();
   };
@@ -101,7 +102,7 @@ const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } 
       onBack={navigation.goBack}
       footer={footer}
     >
-      <ScrollBody persistentScrollbar style={styles.body}>
+      <ScrollBody persistentScrollbar roomBelow={0} style={styles.body}>
         <View>
           <Text style={type.title}>{job.customerName}</Text>
           <Text style={type.hint}>{details.filter(Boolean).join('\n')}</Text>
@@ -113,6 +114,7 @@ const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } 
           limit={LIMITS.personName}
           autoCapitalize="words"
           autoCorrect={false}
+          returnKeyType="done"
           {...form.field('signerName')}
         />
       </ScrollBody>

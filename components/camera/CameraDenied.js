@@ -11,7 +11,7 @@ const CameraDenied = ({ onAskAgain, onBack }) => {
     ? { hint: why, action: { title: t('camera.denied.openSettings'), onPress: openSettings } }
     : {
         hint: `${why} ${t('camera.denied.inBrowser')}`,
-        action: { title: t('camera.denied.tryAgain'), onPress: onAskAgain },
+        action: { title: t('camera.tryAgain'), onPress: onAskAgain },
       };
   return (
     <Screen title={t('camera.title')} onBack={onBack}>

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, phaseTones, radius, space, type } from '../../data/theme';
-import { TURNS_WITH_PHONE } from '../../device/Viewfinder';
+import { useSidewaysAngle } from '../../device/Viewfinder';
 import Notice from '../Notice';
 import StoredImage from '../StoredImage';
 import Touchable from '../Touchable';
@@ -12,14 +12,14 @@ const SHAPE = 3 / 4;
 const RING_SIZE = 72;
 const RING_MS = 900;
 
-const ghostStyle = (photo, { width, height }) =>
-  TURNS_WITH_PHONE && photo.width > photo.height
+const ghostStyle = (angle, { width, height }) =>
+  angle
     ? {
         width: height,
         height: width,
         left: (width - height) / 2,
         top: (height - width) / 2,
-        transform: [{ rotate: '90deg' }],
+        transform: [{ rotate: angle }],
       }
     : { width, height };
 
@@ -30,11 +30,24 @@ const labels = (lines) =>
     </Text>
   ));
 
-/** The viewfinder (`children`), edged in the phase's colour, under the `ghost` photo and labels. */
-const CameraFrame = ({ phase, ghost, topLines, bottomLines, warning, onRefocus, children }) => {
+/**
+ * The viewfinder (`children`), edged in the phase's colour, under the `ghost` photo and labels.
+ * With `onRestart`, the warning offers Try again.
+ */
+const CameraFrame = ({
+  phase,
+  ghost,
+  topLines,
+  bottomLines,
+  warning,
+  onRestart,
+  onRefocus,
+  children,
+}) => {
   const { t } = useTranslation();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [ring, setRing] = useState(null);
+  const ghostAngle = useSidewaysAngle(ghost?.width > ghost?.height);
 
   useEffect(() => {
     const timer = ring && setTimeout(() => setRing(null), RING_MS);
@@ -60,7 +73,7 @@ const CameraFrame = ({ phase, ghost, topLines, bottomLines, warning, onRefocus, 
             testID="ghost"
             uri={ghost.uris?.print ?? ghost.cameraUri}
             fit="contain"
-            style={[styles.ghost, ghostStyle(ghost, size)]}
+            style={[styles.ghost, ghostStyle(ghostAngle, size)]}
           />
         )}
         <Touchable label={t('camera.refocus')} onPress={refocus} style={StyleSheet.absoluteFill} />
@@ -68,9 +81,13 @@ const CameraFrame = ({ phase, ghost, topLines, bottomLines, warning, onRefocus, 
         <View style={[styles.overlay, { borderColor: phaseTones[phase].strong }]}>
           {labels(topLines)}
           <View style={styles.spacer} />
-          <Notice text={warning} style={styles.warning} />
           {labels(bottomLines)}
         </View>
+        <Notice
+          text={warning}
+          action={onRestart && { title: t('camera.tryAgain'), onPress: onRestart }}
+          style={styles.warning}
+        />
       </View>
     </View>
   );
@@ -78,7 +95,7 @@ const CameraFrame = ({ phase, ghost, topLines, bottomLines, warning, onRefocus, 
 
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  frame: { position: 'absolute', overflow: 'hidden' },
+  frame: { position: 'absolute', justifyContent: 'flex-end', overflow: 'hidden' },
   ghost: { position: 'absolute', opacity: 0.35 },
   ring: {
     position: 'absolute',
@@ -100,7 +117,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   spacer: { flex: 1 },
-  warning: { alignSelf: 'stretch' },
+  // It stands above the bottom label.
+  warning: { marginHorizontal: space.gap, marginBottom: 52 },
   label: {
     ...type.strong,
     paddingHorizontal: space.gap,

@@ -29,9 +29,11 @@ const ShutterBar = ({ phase, canShoot, onShoot, lastPhoto, onLastPhoto, onDone }
         >
           <View style={[styles.shutter, { backgroundColor: phaseTones[phase].strong }]} />
         </Touchable>
-        <Text allowFontScaling={false} style={styles.phase}>
-          {t(`common.phase.${phase}`).toUpperCase()}
-        </Text>
+        <View style={styles.overShutter}>
+          <Text allowFontScaling={false} style={styles.phase}>
+            {t(`common.phase.${phase}`).toUpperCase()}
+          </Text>
+        </View>
       </View>
       <View style={[styles.side, styles.end]}>
         <Touchable onPress={onDone} style={styles.done}>
@@ -65,13 +67,8 @@ const styles = StyleSheet.create({
   waiting: { borderColor: colors.cameraControl, padding: space.small },
   shutter: { flex: 1, borderRadius: radius.round },
   centre: { alignItems: 'center', justifyContent: 'center' },
-  phase: {
-    ...type.label,
-    position: 'absolute',
-    pointerEvents: 'none',
-    fontWeight: '800',
-    color: colors.ink,
-  },
+  overShutter: { position: 'absolute', pointerEvents: 'none' },
+  phase: { ...type.label, fontWeight: '800', color: colors.ink },
   done: {
     height: 56,
     justifyContent: 'center',

@@ -1,20 +1,17 @@
-import { useEffect } from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  Text,
-  View,
-} from 'react-native';
+import { useEffect, useRef } from 'react';
+import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space, type } from '../../data/theme';
+import { KeyboardAvoidingView } from '../../device/keyboard';
 
-/** A white sheet on a dark ground. The ground and Android's Back both call `onDismiss`. */
-const DialogSheet = ({ title, onDismiss, children, buttons }) => {
+/**
+ * A white sheet on a dark ground. The ground and Android's Back both call `onDismiss`. With
+ * `showsEnd`, the end of the content stays in view when the keyboard leaves too little room.
+ */
+const DialogSheet = ({ title, onDismiss, showsEnd, children, buttons }) => {
   const { top, bottom } = useSafeAreaInsets();
+  const body = useRef(null);
+  const showEnd = () => showsEnd && body.current?.scrollToEnd({ animated: false });
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -33,10 +30,16 @@ const DialogSheet = ({ title, onDismiss, children, buttons }) => {
         aria-label={title}
         style={[styles.sheet, { marginTop: top + space.gap, marginBottom: bottom + space.gap }]}
       >
-        <Text role="heading" aria-level={2} style={type.title}>
+        <Text role="heading" aria-level={2} maxFontSizeMultiplier={1.4} style={type.title}>
           {title}
         </Text>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        <ScrollView
+          ref={body}
+          onLayout={showEnd}
+          onContentSizeChange={showEnd}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
           {children}
         </ScrollView>
         {buttons}

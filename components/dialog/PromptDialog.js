@@ -28,6 +28,7 @@ const PromptDialog = ({ title, message, name, value = '', yes, save, close, ...f
     <DialogSheet
       title={title}
       onDismiss={leave}
+      showsEnd
       buttons={
         <ButtonRow>
           <Button kind="soft" title={t('common.cancel')} onPress={leave} />

@@ -44,6 +44,7 @@ export const useForm = (startingValues, save) => {
       ref: (input) => void inputs.set(name, input),
     }),
     isChanged: Object.keys(values).some((name) => (values[name] ?? '') !== (initial[name] ?? '')),
+    hasErrors: Object.keys(errors).length > 0,
     submit: () => action.run(),
     isBusy: action.isBusy,
     failure: action.error && describeError(action.error),

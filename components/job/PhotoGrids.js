@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../data/i18n';
@@ -6,6 +5,7 @@ import { space } from '../../data/theme';
 import { PHASES } from '../../rules/forms';
 import { inPhase } from '../../rules/photoOrder';
 import Button from '../Button';
+import LongList from '../LongList';
 import PhotoTile from '../photo/PhotoTile';
 import Section from '../Section';
 
@@ -13,7 +13,6 @@ const COLUMNS = 3;
 // About one row is built ahead; the default's dozen make a long job slow to open.
 const ROW_HEIGHT = 120;
 const MOST_NAMED = 8;
-const FOLLOW_THE_TOP = { disabled: true };
 
 const describeLacking = (befores) => {
   const numbers = befores.filter((photo) => !photo.partnerId).map((photo) => photo.number);
@@ -76,7 +75,7 @@ const PhotoGrids = ({ photos, onAdd, onOpen, onRetryUpload, header, footer }) =>
   );
 
   return (
-    <FlashList
+    <LongList
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.tiles ? 'tiles' : 'heading')}
@@ -84,7 +83,6 @@ const PhotoGrids = ({ photos, onAdd, onOpen, onRetryUpload, header, footer }) =>
       drawDistance={ROW_HEIGHT}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
       contentContainerStyle={styles.content}
     />
   );

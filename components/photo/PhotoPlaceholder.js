@@ -14,7 +14,7 @@ const PhotoPlaceholder = ({ photo }) => {
   const { t } = useTranslation();
   const state = photo.failure ? 'failed' : photo.fileState;
   return (
-    <View role="img" aria-label={t(`photo.state.${state}`)} style={styles.placeholder}>
+    <View accessible role="img" aria-label={t(`photo.state.${state}`)} style={styles.placeholder}>
       {MARKS[state]}
     </View>
   );

@@ -15,13 +15,14 @@ const ZoomablePhoto = ({ photo, onSwipe }) => {
   return (
     <GestureDetector gesture={zoom.gesture}>
       <View collapsable={false} onLayout={zoom.measure} style={styles.window}>
-        <Animated.View style={[styles.picture, { transform: zoom.transform }]}>
+        <Animated.View style={[styles.moving, { transform: zoom.transform }]}>
           {uri ? (
             <StoredImage
               uri={uri}
               label={t('photo.name', { number: photo.number })}
               fit="contain"
-              allowDownscaling={false}
+              // Zooming needs every pixel, but Android cannot draw the camera's own 50 megapixels.
+              allowDownscaling={!photo.uris?.original}
               style={styles.picture}
             />
           ) : (
@@ -35,7 +36,8 @@ const ZoomablePhoto = ({ photo, onSwipe }) => {
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
-  picture: { flex: 1, pointerEvents: 'none' },
+  moving: { flex: 1, pointerEvents: 'none' },
+  picture: { flex: 1 },
 });
 
 export default ZoomablePhoto;

@@ -14,13 +14,14 @@ export const createZoom = () => {
     x: new Animated.Value(0),
     y: new Animated.Value(0),
   };
-  let view = { scale: 1, x: 0, y: 0 };
-  let box = { width: 0, height: 0 };
-  let onSwipe = () => {};
+  // The worklets Babel plugin gives gesture callbacks a copy of each variable, so none is reassigned.
+  const view = { scale: 1, x: 0, y: 0 };
+  const box = { width: 0, height: 0 };
+  const listeners = { onSwipe: () => {} };
 
   const show = (scale, x, y) => {
     const [roomX, roomY] = [box.width, box.height].map((side) => (side * (scale - 1)) / 2);
-    view = { scale, x: clamp(x, -roomX, roomX), y: clamp(y, -roomY, roomY) };
+    Object.assign(view, { scale, x: clamp(x, -roomX, roomX), y: clamp(y, -roomY, roomY) });
     for (const name of Object.keys(shown)) shown[name].setValue(view[name]);
   };
 
@@ -55,7 +56,7 @@ export const createZoom = () => {
     .onEnd(({ translationX }, isWhole) => {
       show(view.scale, view.x, view.y);
       if (isWhole && view.scale === 1 && Math.abs(translationX) > SWIPE_DISTANCE) {
-        onSwipe(-Math.sign(translationX));
+        listeners.onSwipe(-Math.sign(translationX));
       }
     });
 
@@ -63,10 +64,10 @@ export const createZoom = () => {
     gesture: Gesture.Simultaneous(pinch, drag, doubleTap),
     transform: [{ translateX: shown.x }, { translateY: shown.y }, { scale: shown.scale }],
     measure: ({ nativeEvent }) => {
-      box = nativeEvent.layout;
+      Object.assign(box, nativeEvent.layout);
     },
     setOnSwipe: (listener) => {
-      onSwipe = listener;
+      listeners.onSwipe = listener;
     },
   };
 };

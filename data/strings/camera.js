@@ -8,13 +8,15 @@ export default {
   photosLeft_one: '1 photo left',
   photosLeft_other: '{{count}} photos left',
   photosLeft_zero: 'No photos left',
-  failed: 'The camera could not start: {{cause}}',
+  failed: 'The camera is not working. {{cause}}',
+  silent: 'It has not started. Another app may be using it.',
+  lost: 'It was disconnected, or another app took it.',
+  tryAgain: 'Try again',
   denied: {
     title: 'The camera is switched off for this app',
     why: 'Evidence photos come only from this app’s own camera, so it needs your permission to use it.',
     inBrowser: 'Allow the camera in this site’s settings, beside the address bar.',
     openSettings: 'Open Settings',
-    tryAgain: 'Try again',
   },
   caption: {
     title: 'Caption for the next shots',

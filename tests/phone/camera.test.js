@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
-import { AppState, Linking } from 'react-native';
+import { Accelerometer } from 'expo-sensors';
+import { AppState, Linking, Platform } from 'react-native';
 import { phone } from '../../scripts/standins/phone';
 import { drawJpeg, putInCameraCache } from '../support/pictures';
 import { holdPhotoQueue } from '../support/worker';
@@ -96,7 +97,7 @@ test('a shot that fails says why, and keeps the worker at the camera', async () 
   expect(screen.getByText('B0/A0')).toBeOnTheScreen();
 });
 
-test('a sideways before photo lies sideways over the viewfinder', async () => {
+test('a sideways before photo lies upright for the worker, whichever way the phone is turned', async () => {
   camera.answer = async () => ({
     uri: putInCameraCache(await drawJpeg({ width: 400, height: 300 })),
   });
@@ -104,9 +105,56 @@ test('a sideways before photo lies sideways over the viewfinder', async () => {
   await takePhoto();
   await storedJob();
   chooseSegment('After');
-  await waitFor(() =>
-    expect(screen.getByTestId('ghost')).toHaveStyle({ transform: [{ rotate: '90deg' }] }),
-  );
+  await waitFor(() => expect(Accelerometer.addListener).toHaveBeenCalled());
+  const ghost = await screen.findByTestId('ghost');
+  // iOS reports gravity, and Android the push against it.
+  const leftEdgeDown = Platform.OS === 'ios' ? -1 : 1;
+  for (const [x, rotate] of [
+    [-leftEdgeDown, '-90deg'],
+    [0.1 * leftEdgeDown, '-90deg'],
+    [leftEdgeDown, '90deg'],
+  ]) {
+    act(() => Accelerometer.addListener.mock.calls.at(-1)[0]({ x }));
+    expect(ghost).toHaveStyle({ transform: [{ rotate }] });
+  }
+});
+
+test('Try again mounts a new camera after an error, and after a shot that fails', async () => {
+  await openCamera();
+  const restart = async () => {
+    const old = await cameraView();
+    await tap('Try again');
+    await waitFor(() => expect(old).not.toBeOnTheScreen());
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+    fireEvent(await cameraView(), 'cameraReady');
+  };
+  fireEvent(await cameraView(), 'mountError', { message: 'Camera session was reset' });
+  await screen.findByText(/Camera session was reset/);
+  await restart();
+
+  camera.isCapturing = true;
+  await takePhoto();
+  await restart();
+
+  camera.reset();
+  await takePhoto();
+  await screen.findByText('B1/A0');
+});
+
+test('the viewer shrinks the camera’s own file, and shows every pixel of the stored photo', async () => {
+  const release = holdPhotoQueue();
+  await openCamera();
+  await takePhoto();
+  await tap('Last photo, B1');
+  const shown = () => screen.UNSAFE_getByProps({ contentFit: 'contain' }).props;
+  await waitFor(() => expect(shown().allowDownscaling).toBe(true));
+  release();
+  await waitFor(() => expect(shown().allowDownscaling).toBe(false));
+
+  await tap('Close');
+  await cameraView();
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
 });
 
 test('denied permission explains why, opens Settings, and recovers on return', async () => {

@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -97,12 +98,21 @@ test('an empty name is refused inline, and a chosen date is saved', async () => 
   await screen.findByText('No jobs yet');
   await tap('New job');
   await tap('Scheduled date');
-  fireEvent(
-    screen.UNSAFE_getByType('DateTimePicker'),
-    'valueChange',
-    {},
-    new Date(2027, 2, 9, 23, 30),
-  );
+  const picker = () =>
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByType('DateTimePicker').props
+      : DateTimePickerAndroid.open.mock.calls[0][0];
+  if (Platform.OS === 'ios') {
+    // Turning the month is reported as a change, and the calendar must outlast it.
+    act(() => picker().onValueChange({}, new Date(2027, 1, 9)));
+  } else {
+    // A render while Android's dialog is up must not open it again on the old day.
+    fireEvent.changeText(screen.getByLabelText('Reference'), 'SAMPLE-1');
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  }
+  act(() => picker().onValueChange({}, new Date(2027, 2, 9, 23, 30)));
+  if (Platform.OS === 'ios') await tap('Done');
+  expect(screen.UNSAFE_queryByType('DateTimePicker')).toBeNull();
   await tap('Save');
   await screen.findByText('Enter the customer’s name.');
   fireEvent.changeText(screen.getByLabelText('Customer name'), 'Sample Customer');

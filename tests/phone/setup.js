@@ -8,7 +8,23 @@ jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-sensors', () => ({
+  Accelerometer: { setUpdateInterval: jest.fn(), addListener: jest.fn(() => ({ remove() {} })) },
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+// Named, so that a test can tell which of them holds a control.
+jest.mock('react-native-keyboard-controller', () => ({
+  KeyboardAvoidingView: 'KeyboardAvoidingView',
+  KeyboardAwareScrollView: 'KeyboardAwareScrollView',
+  KeyboardProvider: 'KeyboardProvider',
+  KeyboardStickyView: 'KeyboardStickyView',
+}));
+// Only the keyboard library uses it. The gesture library does without.
+jest.mock('react-native-reanimated', () => ({}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
