@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { defineConfig } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import { phoneLint } from './scripts/phoneLint.js';
 
 // Imports run one way. Each folder may import from itself and from the folders listed with it.
 const BASE = ['rules', 'utils', 'data', 'assets'];
@@ -66,5 +67,6 @@ export default defineConfig([
     files: ['server/**', 'rules/**'],
     rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
   },
+  phoneLint,
   { files: ['tests/phone/**'], languageOptions: { globals: globals.jest } },
 ]);
