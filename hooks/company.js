@@ -1,3 +1,4 @@
+import * as adminActions from '../services/company/adminActions';
 import * as crew from '../services/company/crew';
 import * as evidence from '../services/company/evidence';
 import { requireDeleteWord } from '../services/session/deletion';
@@ -39,7 +40,8 @@ export const useCompanyJobFetch = (jobId, enabled) =>
 export const invite = thenReload(crew.invite);
 export const removeMember = thenReload(crew.removeMember);
 export const transferCompany = thenReload(crew.transferCompany);
-export const reopenJob = inWorkspace(crewJobs.reopenJob);
+export const reopenJob = inWorkspace(adminActions.reopenCompanyJob);
+export const restoreJob = thenReload(adminActions.restoreCompanyJob);
 export const exportCompanyJobs = inWorkspace(evidence.exportCompanyJobs);
 
 export const deleteCompany = inWorkspace(async (workspace, input) => {

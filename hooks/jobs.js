@@ -1,3 +1,4 @@
+import * as deletion from '../services/jobs/deleteJob';
 import * as jobs from '../services/jobs/editJob';
 import { listJobs } from '../services/jobs/jobIndex';
 import { loadJob } from '../services/jobs/jobView';
@@ -29,7 +30,8 @@ export const createJob = inWorkspace(jobs.createJob);
 export const updateJob = inWorkspace(jobs.updateJob);
 export const setAcknowledgement = inWorkspace(jobs.setAcknowledgement);
 export const completeJob = inWorkspace(completion.completeJob);
-export const deleteJob = inWorkspace(jobs.deleteJob);
+export const reopenPersonalJob = inWorkspace(completion.reopenPersonalJob);
+export const deleteJob = inWorkspace(deletion.deleteJob);
 export const addNote = inWorkspace(notes.addNote);
 export const recordSignature = inWorkspace(outcomes.recordSignature);
 export const recordRefusal = inWorkspace(outcomes.recordRefusal);

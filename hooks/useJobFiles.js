@@ -2,8 +2,8 @@ import { fetchJobFiles } from '../services/sync/remoteFiles';
 import { useWorkspaceQuery } from './queries';
 
 /** Fetches a job's pictures that are not on this device, again whenever more reach the server. */
-export const useJobFiles = ({ job, photos, outcome, replacedOutcomes }) => {
-  const records = [...photos, ...replacedOutcomes, ...(outcome ? [outcome] : [])];
+export const useJobFiles = ({ job, photos, outcome, otherOutcomes }) => {
+  const records = [...photos, ...otherOutcomes, ...(outcome ? [outcome] : [])];
   const isAnyMissing = records.some(
     ({ fileState, type }) => fileState === 'remote' && type !== 'refused',
   );

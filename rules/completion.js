@@ -14,3 +14,9 @@ export const mainActionOf = ({ job, photos, outcome, reports }) => {
 
 /** The calendar day that a job is listed and filtered under. */
 export const jobDay = (job) => (job.scheduledAt ?? job.createdAt ?? job.updatedAt).slice(0, 10);
+
+const REOPENED_BY = { admin: 'Reopened by a company admin.', worker: 'Reopened by the worker.' };
+
+/** The text of the note that logs a reopening. It names no one, so no name outlives its account. */
+export const reopeningText = (role, reason) =>
+  reason ? `${REOPENED_BY[role]} Reason: ${reason}` : REOPENED_BY[role];

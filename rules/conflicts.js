@@ -1,48 +1,82 @@
-import { jobForm } from './forms.js';
-
 // Server and device merge with the same functions. The order in which versions meet makes no
 // difference to the result, so every device ends with the same record.
+import { jobForm } from './forms.js';
 
-const JOB_EDITS = [...Object.keys(jobForm.shape), 'ackText', 'deleted', 'updatedAt'];
-const JOB_STATUS = ['status', 'completedAt', 'reopenCount'];
-const PHOTO_EDITS = ['caption', 'phase', 'pairedWith', 'updatedAt'];
+/** The fields that an edit can change. A record's `editedAt` has the time of each one's last edit. */
+export const EDITABLE_FIELDS = {
+  jobs: [...Object.keys(jobForm.shape), 'ackText', 'isDeleteRequested'],
+  photos: ['caption', 'phase', 'pairedWith'],
+};
 
-const pick = (record, fields) =>
-  Object.fromEntries(fields.map((field) => [field, record[field] ?? null]));
+const union = (a, b) => [...new Set([...a, ...b])].sort();
+
+// What deletions knew adds up, whichever came last.
+const GROWING_FIELDS = {
+  jobs: { deletionCovers: union },
+  photos: { reopenCountAtDeletion: Math.max },
+};
 
 const toMs = (moment) => (moment ? Date.parse(moment) : 0);
 
-/** The fields of whichever version leads. A dead heat goes by content, which both sides can see. */
-const leading = (a, b, fields, lead) => {
-  const [first, second] = [pick(a, fields), pick(b, fields)];
-  if (lead !== 0) return lead > 0 ? first : second;
-  return JSON.stringify(first) >= JSON.stringify(second) ? first : second;
+// A field that was never edited has no time, so no clock can make it outrank an edit.
+const editTime = (record, field) => record.editedAt?.[field] ?? 0;
+
+const asText = (value) => JSON.stringify(value ?? null);
+
+/** Those of `values` that differ from the record's. */
+export const changedValues = (record, values) =>
+  Object.fromEntries(
+    Object.entries(values).filter(([field, value]) => asText(value) !== asText(record[field])),
+  );
+
+/** The `updatedAt` and `editedAt` of a record once these fields have been edited at `updatedAt`. */
+export const stampEdit = (table, record, fields, updatedAt) => {
+  const edited = EDITABLE_FIELDS[table].filter((field) => fields.includes(field));
+  const times = Object.fromEntries(edited.map((field) => [field, toMs(updatedAt)]));
+  return { updatedAt, editedAt: { ...record.editedAt, ...times } };
 };
 
-const editLead = (a, b) => toMs(a.updatedAt) - toMs(b.updatedAt);
+/** The later edit of each field wins. A record that is only ever added stays as it was kept. */
+export const mergeRecord = (table, kept, incoming) => {
+  if (!EDITABLE_FIELDS[table]) return kept;
+  const updatedMs = Math.max(toMs(kept.updatedAt), toMs(incoming.updatedAt));
+  const merged = { ...kept, updatedAt: new Date(updatedMs).toISOString(), editedAt: {} };
+  for (const field of EDITABLE_FIELDS[table]) {
+    const lead = editTime(incoming, field) - editTime(kept, field);
+    // A dead heat goes by content, which both sides can see.
+    const isLater = lead > 0 || (lead === 0 && asText(incoming[field]) > asText(kept[field]));
+    const winner = isLater ? incoming : kept;
+    merged[field] = winner[field] ?? null;
+    if (editTime(winner, field)) merged.editedAt[field] = editTime(winner, field);
+  }
+  for (const [field, combine] of Object.entries(GROWING_FIELDS[table] ?? {})) {
+    const [a = null, b = null] = [kept[field], incoming[field]];
+    merged[field] = a === null || b === null ? (a ?? b) : combine(a, b);
+  }
+  return merged;
+};
 
-const statusLead = (a, b) =>
-  a.reopenCount - b.reopenCount ||
-  (a.status === 'completed') - (b.status === 'completed') ||
-  toMs(b.completedAt) - toMs(a.completedAt);
-
-/** The later edit wins. The status goes apart from it, so only a reopening undoes a completion. */
-export const mergeJob = (kept, incoming) => ({
-  ...kept,
-  ...leading(kept, incoming, JOB_EDITS, editLead(kept, incoming)),
-  ...leading(kept, incoming, JOB_STATUS, statusLead(kept, incoming)),
-});
-
-/** The later caption, phase and pair win. A deletion is final, because the files went with it. */
-export const mergePhoto = (kept, incoming) => ({
-  ...kept,
-  ...leading(kept, incoming, PHOTO_EDITS, editLead(kept, incoming)),
-  deleted: kept.deleted || incoming.deleted,
-});
+/** Whether `incoming` would change what `kept` says, as opposed to when it was said. */
+export const addsTo = (table, kept, incoming) => {
+  const { updatedAt, editedAt, ...changes } = changedValues(
+    kept,
+    mergeRecord(table, kept, incoming),
+  );
+  return Object.keys(changes).length > 0;
+};
 
 /** An edit from a clock that runs ahead counts as made now, or it would outrank every later edit. */
 export const clampToNow = (incoming, kept, nowMs) => {
+  if (!incoming.editedAt) return incoming;
   const latestMs = Math.max(nowMs, toMs(kept?.updatedAt) + 1);
-  if (toMs(incoming.updatedAt) <= latestMs) return incoming;
-  return { ...incoming, updatedAt: new Date(latestMs).toISOString() };
+  const times = Object.entries(incoming.editedAt).map(([field, ms]) => [
+    field,
+    Math.min(ms, latestMs),
+  ]);
+  return {
+    ...incoming,
+    updatedAt:
+      toMs(incoming.updatedAt) > latestMs ? new Date(latestMs).toISOString() : incoming.updatedAt,
+    editedAt: Object.fromEntries(times),
+  };
 };

@@ -49,6 +49,8 @@ export const id = z.guid().toLowerCase();
 /** A time that keeps the UTC offset where it was recorded. */
 export const moment = z.iso.datetime({ offset: true });
 export const sha256 = z.string().regex(/^[0-9a-f]{64}$/);
+/** For a query's parameter, which may be there but empty. */
+export const unlessBlank = (field) => z.preprocess((text) => text || undefined, field.optional());
 export const optional = (field) => field.nullish().transform((value) => value ?? null);
 
 /** The cleaned input, or an `invalid` Problem whose `details.fields` says what is wrong with each field. */

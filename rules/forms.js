@@ -31,3 +31,5 @@ export const signerForm = z.object({ signerName: line(LIMITS.personName, 'nameRe
 export const refusalForm = signerForm.extend({
   refusalReason: paragraph(LIMITS.refusalReason, 'reasonRequired'),
 });
+
+export const reopeningForm = z.object({ reason: paragraph(LIMITS.reopeningReason) });

@@ -4,6 +4,8 @@ const MEGABYTE = 1024 * 1024;
 export const LIMITS = {
   photosPerJob: 100,
   notesPerJob: 500,
+  // The server takes more of each kind than one phone makes, so two phones strand nothing.
+  storedRowsPerJob: 1000,
   pushItems: 500,
   customerName: 100,
   personName: 100,
@@ -17,6 +19,7 @@ export const LIMITS = {
   note: 5000,
   acknowledgement: 2000,
   refusalReason: 500,
+  reopeningReason: 500,
 };
 
 export const UPLOAD_BYTE_LIMITS = {

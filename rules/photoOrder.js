@@ -1,5 +1,7 @@
 const PREFIXES = { before: 'B', after: 'A' };
 
+export const photoNumber = (phase, index) => `${PREFIXES[phase]}${index + 1}`;
+
 const byShotOrder = (a, b) =>
   a.position - b.position ||
   Date.parse(a.takenAt) - Date.parse(b.takenAt) ||
@@ -14,10 +16,10 @@ const byShotOrder = (a, b) =>
  */
 export const arrangePhotos = (photos) => {
   const live = photos.filter((photo) => !photo.deleted).sort(byShotOrder);
-  const [befores, afters] = Object.entries(PREFIXES).map(([phase, prefix]) =>
+  const [befores, afters] = Object.keys(PREFIXES).map((phase) =>
     live
       .filter((photo) => photo.phase === phase)
-      .map((photo, index) => ({ ...photo, number: `${prefix}${index + 1}`, partnerId: null })),
+      .map((photo, index) => ({ ...photo, number: photoNumber(phase, index), partnerId: null })),
   );
   const beforesById = new Map(befores.map((photo) => [photo.id, photo]));
   for (const after of [...afters].reverse()) {

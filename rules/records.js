@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EDITABLE_FIELDS } from './conflicts.js';
 import { id, line, moment, optional, paragraph, sha256 } from './fields.js';
 import { captionForm, jobForm, noteForm, PHASES, signerForm } from './forms.js';
 import { LIMITS, UPLOAD_BYTE_LIMITS } from './limits.js';
@@ -8,18 +9,26 @@ const byteSize = (kind) => optional(count.max(UPLOAD_BYTE_LIMITS[kind]));
 const flag = z.boolean().default(false);
 const ackText = paragraph(LIMITS.acknowledgement).transform((text) => text ?? '');
 
+const ids = (limit) => z.array(id).max(limit);
+const editedAt = (table) =>
+  z.partialRecord(z.enum(EDITABLE_FIELDS[table]), z.int().min(0)).default({});
+
+// The server's proof that it has taken this very record before. See server/services/receipts.js.
+const receipt = optional(sha256);
+
 const job = jobForm.extend({
   id,
   ownerId: optional(id),
   orgId: optional(id),
-  status: z.enum(['open', 'completed']),
   ackText,
-  completedAt: optional(moment),
-  // How many reopenings the writer knew of, so a stale device cannot close the job again.
-  reopenCount: count.default(0),
   createdAt: optional(moment),
   updatedAt: moment,
-  deleted: flag,
+  editedAt: editedAt('jobs'),
+  isDeleteRequested: flag,
+  // The ids of the rows that the deleting phones knew. Any other row keeps the job alive.
+  deletionCovers: optional(ids(LIMITS.storedRowsPerJob * 5).transform((list) => list.sort())),
+  // Set if the server had purged the job while a phone held unsent work, which became this job.
+  purgedFrom: optional(z.enum(['company', 'account'])),
 });
 
 const photo = captionForm.extend({
@@ -35,10 +44,20 @@ const photo = captionForm.extend({
   sha256: optional(sha256),
   byteSize: byteSize('photo'),
   updatedAt: optional(moment),
-  deleted: flag,
+  editedAt: editedAt('photos'),
+  // Set once the photo is deleted, to the number of reopenings that the deleting phone knew of.
+  reopenCountAtDeletion: optional(count),
 });
 
-const note = noteForm.extend({ id, jobId: id, authorId: optional(id), createdAt: moment });
+const note = noteForm.extend({
+  id,
+  jobId: id,
+  authorId: optional(id),
+  createdAt: moment,
+  // A note with this is a reopening: the job's first, second, and so on.
+  reopenCount: optional(count.min(1)),
+  receipt,
+});
 
 const snapshot = z.object({
   ackText,
@@ -47,9 +66,10 @@ const snapshot = z.object({
     .array(
       photo
         .pick({ id: true, phase: true, caption: true, takenAt: true, sha256: true })
-        .extend({ number: line(4), partnerId: optional(id) }),
+        .extend({ number: line(5), partnerId: optional(id) }),
     )
-    .max(2 * LIMITS.photosPerJob),
+    .max(LIMITS.storedRowsPerJob),
+  outcomeIds: ids(LIMITS.storedRowsPerJob).default([]),
 });
 
 const outcome = signerForm.extend({
@@ -60,6 +80,7 @@ const outcome = signerForm.extend({
   recordedAt: moment,
   // Outcomes are only added. The highest position is the job's outcome; the rest are its history.
   position: count.default(0),
+  reopenCount: count.default(0),
   snapshot: optional(snapshot),
   sha256: optional(sha256),
   byteSize: byteSize('signature'),
@@ -80,20 +101,47 @@ const report = z.object({
   fileName: line(200),
 });
 
-/** What a device pushes, by table. */
+const seal = z.object({
+  id,
+  jobId: id,
+  completedAt: moment,
+  // How many reopenings the phone knew of, so that a stale one cannot close the job again.
+  reopenCount: count,
+  outcomeId: optional(id),
+  snapshot,
+  receivedAt: optional(moment),
+  receipt,
+});
+
+/** What a device pushes, by table. A row comes after the rows that it names. */
 export const RECORD_SCHEMAS = {
   jobs: job,
   photos: photo,
   notes: note,
   outcomes: outcome,
   reports: report,
+  seals: seal,
 };
+
+export const CHILD_TABLES = Object.keys(RECORD_SCHEMAS).slice(1);
 
 /** What only the server sets, and a pull adds to each record. */
 export const SERVER_FIELDS = {
-  jobs: [],
-  photos: ['remoteKey', 'late'],
+  jobs: ['status', 'completedAt', 'reopenCount', 'deleted'],
+  photos: ['remoteKey', 'deleted'],
   notes: [],
-  outcomes: ['signatureKey', 'late'],
+  outcomes: ['signatureKey'],
   reports: ['remoteKey'],
+  seals: [],
 };
+
+const DEFAULTS = Object.fromEntries(
+  Object.entries(RECORD_SCHEMAS).map(([table, { shape }]) => [
+    table,
+    Object.entries(shape).map(([field, type]) => [field, type.safeParse(undefined).data ?? null]),
+  ]),
+);
+
+/** A row's pushed fields only, with a default for each that it lacks. */
+export const toRecord = (table, row) =>
+  Object.fromEntries(DEFAULTS[table].map(([field, value]) => [field, row[field] ?? value]));

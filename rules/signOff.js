@@ -5,26 +5,22 @@ const PHOTO_FIELDS = ['id', 'number', 'phase', 'caption', 'partnerId', 'takenAt'
 
 const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
 
-const byRecordedOrder = (a, b) =>
-  a.position - b.position ||
-  Date.parse(a.recordedAt) - Date.parse(b.recordedAt) ||
-  (a.id < b.id ? -1 : 1);
-
-/**
- * A job's one outcome, and the others, oldest first. One that reached the server after the job
- * was completed is `late`: it is kept, but does not replace the one that the job was completed with.
- */
-export const arrangeOutcomes = (outcomes) => {
-  const ordered = [...outcomes].sort(byRecordedOrder);
-  const outcome = ordered.filter(({ late }) => !late).pop() ?? ordered.at(-1) ?? null;
-  return { outcome, replacedOutcomes: ordered.filter((other) => other !== outcome) };
-};
-
-/** What the customer has in front of them when they sign or refuse. */
-export const takeSnapshot = (job, arrangedPhotos) => ({
+/** What is in front of the customer at a sign-off, or of the worker at a completion. */
+export const takeSnapshot = ({ job, photos, outcome, otherOutcomes }) => ({
   ackText: job.ackText,
   job: pick(job, JOB_FIELDS),
-  photos: arrangedPhotos.map((photo) => pick(photo, PHOTO_FIELDS)),
+  photos: photos.map((photo) => pick(photo, PHOTO_FIELDS)),
+  outcomeIds: [...otherOutcomes, outcome].filter(Boolean).map(({ id }) => id),
+});
+
+/** The record of completing an arranged job now. */
+export const sealOf = (view, { id, completedAt }) => ({
+  id,
+  jobId: view.job.id,
+  completedAt,
+  reopenCount: view.job.reopenCount,
+  outcomeId: view.outcome?.id ?? null,
+  snapshot: takeSnapshot(view),
 });
 
 const differences = (was, now, fields) =>

@@ -7,6 +7,7 @@ import LoadState from '../components/LoadState';
 import Screen from '../components/Screen';
 import Section from '../components/Section';
 import { createJob, updateJob, useJobDraft } from '../hooks/jobs';
+import { changedValues } from '../rules/conflicts';
 import { SERVICE_TYPES } from '../rules/forms';
 import { LIMITS } from '../rules/limits';
 import { useScreenForm } from './parts/useScreenForm';
@@ -27,7 +28,11 @@ const FIELDS = [
 const JobForm = ({ draft, isNew, save, onSaved, ...header }) => {
   const { t } = useTranslation();
   const startingValues = Object.fromEntries(FIELDS.map((name) => [name, draft[name] ?? '']));
-  const form = useScreenForm(startingValues, { save, onSaved });
+  const form = useScreenForm(startingValues, {
+    // A sync may have changed the other fields while the form was open.
+    save: (values) => save(isNew ? values : changedValues(startingValues, values)),
+    onSaved,
+  });
   const field = (name) => ({ label: t(`common.field.${name}`), ...form.field(name) });
 
   return (

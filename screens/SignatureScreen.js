@@ -20,7 +20,8 @@ import { formatDay } from '../utils/time';
 import { useScreenForm } from './parts/useScreenForm';
 import { withJob } from './parts/withJob';
 
-const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } }) => {
+const SignatureScreen = ({ navigation, route, view }) => {
+  const { job, photos, letterhead } = view;
   const { t } = useTranslation();
   const dialog = useDialog();
   const pad = useRef(null);
@@ -31,7 +32,7 @@ const SignatureScreen = ({ navigation, route, view: { job, photos, letterhead } 
     { signerName: job.customerName },
     {
       save: async (values) => {
-        const shown = takeSnapshot(job, photos);
+        const shown = takeSnapshot(view);
         await recordSignature(
           job.id,
           { ...values, ...(await pad.current.read()) },

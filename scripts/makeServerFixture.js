@@ -5,7 +5,7 @@ import { cpSync, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { joinCompany, startTestServer } from '../tests/support/server.js';
-import { aJob, sampleFile, syncWholeJob } from '../tests/support/serverRecords.js';
+import { aJob, deleted, sampleFile, syncWholeJob } from '../tests/support/serverRecords.js';
 
 const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
 const folder = fileURLToPath(new URL(`../tests/fixtures/server-${version}`, import.meta.url));
@@ -15,7 +15,7 @@ const fillWithSamples = async (server) => {
   const { id: orgId } = await admin.ok('POST', '/orgs', { name: 'Sample Cleaning' });
   await admin.upload('logo', orgId, sampleFile('logo'));
   await joinCompany(admin, orgId, crew);
-  await crew.push(['jobs', aJob({ deleted: true })], ['jobs', aJob({ reference: 'Personal' })]);
+  await crew.push(['jobs', deleted(aJob())], ['jobs', aJob({ reference: 'Personal' })]);
   await server.purgeDeleted();
   const { job } = await syncWholeJob(crew, { orgId, customerName: 'Élodie Sample' });
   await admin.ok('POST', `/org/jobs/${job.id}/reopen`);

@@ -3,6 +3,7 @@ import { deleteSqlite } from '../device/sqlite';
 import { openDatabase } from './database/openDatabase';
 import { removeLeftovers } from './files/removeLeftovers';
 import { createServerClient } from './http/serverClient';
+import { renewStaleIndex } from './jobs/jobIndex';
 import { createPhotoQueue } from './photos/photoQueue';
 import { createSyncEngine } from './sync/engine';
 
@@ -26,6 +27,7 @@ export const openWorkspace = async (userId, { tokens = null, onTokens } = {}) =>
   workspace.photoQueue = createPhotoQueue(workspace);
   workspace.sync = createSyncEngine(workspace);
 
+  await renewStaleIndex(workspace);
   const unprocessed = await workspace.db.read((sql) =>
     sql.all("SELECT * FROM photos WHERE fileState = 'captured' AND NOT deleted ORDER BY position"),
   );

@@ -14,7 +14,6 @@ const JobCard = ({ job, onPress }) => {
     <Card onPress={onPress}>
       <JobHeading job={job} lines={1} />
       <IconLine icon="person-outline" text={job.workerName} numberOfLines={1} />
-      <IconLine icon="alert-circle-outline" text={job.late && t('company.late')} />
       <View style={styles.foot}>
         <Icon name="camera-outline" size={16} />
         <Text style={styles.counts}>{t('jobs.photoCounts', counts)}</Text>

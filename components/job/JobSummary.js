@@ -14,7 +14,6 @@ const JobSummary = ({ job, isOwn }) => {
         icon="person-outline"
         text={job.workerName && t('company.readOnly', { name: job.workerName })}
       />
-      <IconLine icon="alert-circle-outline" text={job.late && t('company.late')} />
       <IconLine icon="cube-outline" text={job.itemDescription} />
       <IconLine icon="call-outline" text={job.customerPhone} selectable />
       <IconLine icon="mail-outline" text={job.customerEmail} selectable />

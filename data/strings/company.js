@@ -9,7 +9,6 @@ export default {
   noJobs: 'No company jobs yet',
   noJobsHint: 'A job appears here once its worker’s phone has synced.',
   noMatchHint: 'Choose another crew member or other dates.',
-  late: 'Received after this worker was removed',
   readOnly: '{{name}}’s job · read-only',
   reopen: 'Reopen job',
   reopenTitle: 'Reopen this job?',

@@ -39,7 +39,6 @@ export default {
     refusal: 'No signature given',
     workersRecord: 'The worker’s record, not the customer’s statement.',
     none: 'No signature or refusal has been recorded.',
-    late: 'This sign-off reached the server after the job was completed.',
     noSnapshot:
       'This is the job’s present wording. No copy was kept at the time, so later edits cannot be listed.',
     event: { signed: 'sign-off', refused: 'the refusal' },
@@ -53,7 +52,7 @@ export default {
     title: 'Photos',
     other: 'Other photos',
     unpairedHint: 'Not paired',
-    late: 'Received after completion',
+    extra: 'Not part of the completed job',
   },
 
   notes: { title: 'Notes', hint: 'Not part of the acknowledgement' },
@@ -81,7 +80,7 @@ export default {
     notice_other:
       '{{count}} other signatures or refusals were recorded. They are listed later in this report.',
     replaced: 'Replaced by a later sign-off',
-    late: 'Reached the server after the job was completed, and did not replace its sign-off',
+    extra: 'Recorded on another phone, and not part of the completed job',
   },
 
   originals: {

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { writeBase64 } from '../../device/files.js';
+import { sealOf } from '../../rules/signOff.js';
 import { addRecord } from '../../services/database/outbox.js';
 import { writeSetting } from '../../services/database/settings.js';
 import { cameraFilePath, fileUri, signaturePath } from '../../services/files/paths.js';
 import { loadJob } from '../../services/jobs/jobView.js';
 import { readDefaultAcknowledgement } from '../../services/letterhead/business.js';
-import { stampAfter } from '../../utils/time.js';
+import { localNow, stampAfter } from '../../utils/time.js';
 
 const LOGO_PATH = 'logo.png';
 
@@ -59,6 +60,12 @@ const importOutcome = async (workspace, jobId, { signature, ...fields }) => {
   await workspace.db.write((sql) => addRecord(sql, 'outcomes', outcome));
 };
 
+const importSeal = async (workspace, jobId, { completedAt }) => {
+  const view = await loadJob(workspace, jobId);
+  const seal = sealOf(view, { id: randomUUID(), completedAt: completedAt ?? localNow() });
+  await workspace.db.write((sql) => addRecord(sql, 'seals', seal));
+};
+
 /** Puts a job file's content on the stand-in phone, with its own times, and returns the job's id. */
 export const importJob = async (workspace, content) => {
   const jobId = randomUUID();
@@ -66,12 +73,13 @@ export const importJob = async (workspace, content) => {
   await workspace.db.write(async (sql) => {
     const ackText = content.job.ackText ?? (await readDefaultAcknowledgement(sql));
     const ownership = { id: jobId, ownerId: workspace.userId, updatedAt: stampAfter() };
-    await addRecord(sql, 'jobs', { ...content.job, ...ownership, ackText });
+    await addRecord(sql, 'jobs', { ...content.job, ...ownership, ackText, status: 'open' });
     for (const note of content.notes) {
       await addRecord(sql, 'notes', { ...note, id: randomUUID(), jobId });
     }
   });
   await importPhotos(workspace, jobId, content.photos);
   if (content.outcome) await importOutcome(workspace, jobId, content.outcome);
+  if (content.job.status === 'completed') await importSeal(workspace, jobId, content.job);
   return jobId;
 };

@@ -1,9 +1,14 @@
 import { fileURLToPath } from 'node:url';
 import Postgrator from 'postgrator';
 import { SetupError } from '../config.js';
+import { statements } from './statements.js';
+import { upgradeJobs } from './upgradeFromRelease1.js';
 
 const MIGRATIONS_FOLDER = fileURLToPath(new URL('../migrations', import.meta.url));
 const INSUFFICIENT_PRIVILEGE = '42501';
+
+// What a migration needs the shared rules for. These run once all the SQL has.
+const DATA_STEPS = { 6: upgradeJobs };
 
 // Roles belong to the whole PostgreSQL server and are not in a dump, so this is no migration.
 const ENSURE_ROLE = `DO $$ BEGIN
@@ -40,5 +45,6 @@ export const migrate = (driver) =>
     if ((await postgrator.getDatabaseVersion()) > (await postgrator.getMaxVersion())) {
       throw new SetupError('This database was written by a newer release. Update the server.');
     }
-    await postgrator.migrate();
+    const applied = await postgrator.migrate();
+    for (const { version } of applied) await DATA_STEPS[version]?.(statements(transaction));
   });

@@ -1,18 +1,6 @@
-import { Problem } from '../../rules/problems.js';
+import { loadReceipts } from '../services/receipts.js';
 import { migrate } from './migrate.js';
-
-const RAISED_BY_FUNCTION = 'P0001';
-
-const statements = (connection) => {
-  const all = async (text, ...values) => {
-    try {
-      return (await connection.query(text, values)).rows;
-    } catch (error) {
-      throw error.code === RAISED_BY_FUNCTION ? new Problem(error.message) : error;
-    }
-  };
-  return { all, run: all, first: async (...query) => (await all(...query))[0] ?? null };
-};
+import { statements } from './statements.js';
 
 // Loaded on demand: the embedded database is large, and a real server never needs it.
 export const connect = async ({ databaseUrl, dataDir }) =>
@@ -39,5 +27,6 @@ export const openDatabase = async (config) => {
       );
       return work(sql);
     });
-  return { asUser, system: { ...statements(driver), transaction }, close: driver.close };
+  const system = { ...statements(driver), transaction };
+  return { asUser, system, receiptFor: await loadReceipts(system), close: driver.close };
 };

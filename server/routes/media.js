@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { id, validate } from '../../rules/fields.js';
-import { UPLOAD_BYTE_LIMITS } from '../../rules/limits.js';
+import { LIMITS, UPLOAD_BYTE_LIMITS } from '../../rules/limits.js';
 import { Problem } from '../../rules/problems.js';
-import { describeFile, saveUpload } from '../services/media/files.js';
+import { describeFile, listHeldFiles, saveUpload } from '../services/media/files.js';
 import { checkFile, receiveFile } from '../services/media/receive.js';
 
 const uploadForm = z.object({
@@ -14,6 +14,8 @@ const uploadForm = z.object({
   recordId: id,
   file: z.looseObject({ path: z.string() }),
 });
+
+const heldBody = z.object({ recordIds: z.array(id).max(LIMITS.pushItems) });
 
 // The fields may follow the file, so it is held on disk until the whole form has been read.
 const readForm = async (request, path) => {
@@ -51,6 +53,11 @@ export const mediaRoutes = async (app, { context }) => {
     } finally {
       await rm(path, { force: true });
     }
+  });
+
+  app.post('/media/held', async (request) => {
+    const { recordIds } = validate(heldBody, request.body);
+    return { recordIds: await listHeldFiles(context, request.session.userId, recordIds) };
   });
 
   app.get('/media/:remoteKey', async (request, reply) => {

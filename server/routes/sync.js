@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { moment, validate } from '../../rules/fields.js';
+import { id, moment, unlessBlank, validate } from '../../rules/fields.js';
 import { LIMITS } from '../../rules/limits.js';
 import { pull } from '../services/sync/pull.js';
 import { push } from '../services/sync/push.js';
@@ -12,18 +12,17 @@ const pushBody = z.object({ items: z.array(z.unknown()).max(LIMITS.pushItems) })
 
 // PostgreSQL reads fewer years and offsets than the format allows.
 const changeTime = moment.max(40).regex(/^[12].*(Z|[+-](0\d|1[0-4]):\d\d)$/);
-const pullQuery = z.object({
-  since: z.preprocess((text) => text || undefined, changeTime.optional()),
-});
+const pullQuery = z.object({ since: unlessBlank(changeTime), checkpoint: unlessBlank(id) });
 
-export const syncRoutes = async (app) => {
+export const syncRoutes = async (app, { context }) => {
   app.post('/sync/push', { bodyLimit: PUSH_BYTES }, (request) => {
     const { items } = validate(pushBody, request.body);
-    return request.asUser((sql) => push(sql, request.session.userId, items));
+    const caller = { userId: request.session.userId, receiptFor: context.db.receiptFor };
+    return request.asUser((sql) => push(sql, caller, items));
   });
 
   app.get('/sync/pull', (request) => {
-    const { since } = validate(pullQuery, request.query);
-    return request.asUser((sql) => pull(sql, request.session.userId, since));
+    const position = validate(pullQuery, request.query);
+    return request.asUser((sql) => pull(sql, request.session.userId, position));
   });
 };

@@ -9,7 +9,7 @@ const withoutBlanks = (filters) =>
 export const listCompanyJobs = async (workspace, { text, ...filters }) => {
   const page = await workspace.server.get('/org/jobs', withoutBlanks({ ...filters, q: text }));
   const jobs = page.jobs.map((job) => ({ ...job, reportVersion: job.latestReport?.version }));
-  return { jobs, cursor: page.cursor };
+  return { ...page, jobs };
 };
 
 /** The same without the user's own jobs, which the device has in a newer state than the server. */

@@ -17,13 +17,14 @@ const inTransaction = async (connection, task) => {
   }
 };
 
-const migrate = async (connection) => {
+const migrate = async (connection, sql) => {
   const [{ user_version: version }] = await connection.getAllAsync('PRAGMA user_version');
   if (version > MIGRATIONS.length) throw new Problem('dataFromNewerApp');
   for (let next = version; next < MIGRATIONS.length; next += 1) {
-    await inTransaction(connection, () =>
-      connection.execAsync(`${MIGRATIONS[next]} PRAGMA user_version = ${next + 1};`),
-    );
+    await inTransaction(connection, async () => {
+      await MIGRATIONS[next](sql);
+      await sql.script(`PRAGMA user_version = ${next + 1}`);
+    });
   }
 };
 
@@ -36,9 +37,9 @@ export const openDatabase = async (name) => {
   await connection.execAsync(
     'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
   );
-  await migrate(connection);
-
   const sql = createStatements(connection);
+  await migrate(connection, sql);
+
   const enqueue = createSerialQueue();
   const listeners = new Set();
   const announceChange = () => listeners.forEach((listener) => listener());

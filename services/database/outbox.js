@@ -1,33 +1,74 @@
+// The Outbox lists the rows that no pull has yet shown on the server. An answer to a push does not
+// clear an item, so "Synced" always rests on what the server has, not on what it once said.
+import { stampEdit } from '../../rules/conflicts';
+import { RECORD_SCHEMAS } from '../../rules/records';
 import { stampAfter } from '../../utils/time';
 
-const queueRow = (sql, table, record) =>
+const ANEW = 'revision = revision + 1, attempts = 0, rejected = 0, lastError = NULL, isStored = 0';
+
+const queueRow = (sql, table, record, isNew) =>
   sql.run(
-    `INSERT INTO outbox (tableName, recordId, jobId, op) VALUES (?, ?, ?, ?)
-     ON CONFLICT (tableName, recordId) DO UPDATE
-     SET op = excluded.op, revision = revision + 1, attempts = 0, rejected = 0, lastError = NULL`,
+    `INSERT INTO outbox (tableName, recordId, jobId, isNew) VALUES (?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET ${ANEW}`,
     table,
     record.id,
     record.jobId ?? record.id,
-    record.deleted ? 'delete' : 'upsert',
+    isNew,
   );
 
 /** Inserts a record along with its Outbox item. */
 export const addRecord = async (sql, table, record) => {
   await sql.insert(table, record);
-  await queueRow(sql, table, record);
+  await queueRow(sql, table, record, true);
 };
 
-/** Changes a job or a photo along with its Outbox item, and returns it as it now is. */
+/** Edits the given fields, and no others, along with the Outbox item. Gives the record as it now is. */
 export const editRecord = async (sql, table, record, changes) => {
-  const stamped = { ...changes, updatedAt: stampAfter(record.updatedAt) };
-  const edited = { ...record, ...stamped };
-  await sql.update(table, record.id, stamped);
-  await queueRow(sql, table, edited);
-  return edited;
+  const stamps = stampEdit(table, record, Object.keys(changes), stampAfter(record.updatedAt));
+  await sql.update(table, record.id, { ...changes, ...stamps });
+  await queueRow(sql, table, record, false);
+  return { ...record, ...changes, ...stamps };
 };
+
+/** Queues every row of the jobs that meet `condition`, whatever the server has said of them. */
+export const queueWholeJobs = async (sql, condition, ...values) => {
+  for (const table of Object.keys(RECORD_SCHEMAS)) {
+    const jobId = table === 'jobs' ? 'id' : 'jobId';
+    await sql.run(
+      `INSERT INTO outbox (tableName, recordId, jobId) SELECT '${table}', id, ${jobId} FROM ${table}
+       WHERE ${jobId} IN (SELECT id FROM jobs WHERE ${condition})
+       ON CONFLICT DO UPDATE SET ${ANEW}`,
+      ...values,
+    );
+  }
+};
+
+/** Keeps a row that the server has just changed in the Outbox, until a pull shows the change. */
+export const awaitPull = (sql, table, id) =>
+  sql.run(
+    `INSERT OR IGNORE INTO outbox (tableName, recordId, jobId, isStored)
+     SELECT ?, id, jobId, 1 FROM ${table} WHERE id = ?`,
+    table,
+    id,
+  );
+
+/** Whether no push has carried this record, so that no other phone can know of it. */
+export const hasNeverLeft = async (sql, table, id) =>
+  Boolean(
+    await sql.first(
+      'SELECT 1 FROM outbox WHERE tableName = ? AND recordId = ? AND isNew',
+      table,
+      id,
+    ),
+  );
 
 export const queueUpload = (sql, kind, record) =>
-  sql.insert('uploads', { recordId: record.id, kind, jobId: record.jobId });
+  sql.run(
+    'INSERT OR IGNORE INTO uploads (recordId, kind, jobId) VALUES (?, ?, ?)',
+    record.id,
+    kind,
+    record.jobId,
+  );
 
 /** The `syncState` and `syncError` columns for a query on `jobs`. They are derived, so never stale. */
 export const SYNC_STATE_COLUMNS = `
@@ -35,10 +76,7 @@ export const SYNC_STATE_COLUMNS = `
    FROM (SELECT rejected FROM outbox WHERE jobId = jobs.id
          UNION ALL SELECT rejected FROM uploads WHERE jobId = jobs.id
          -- Files that another phone has yet to upload.
-         UNION ALL SELECT 0 FROM photos WHERE jobId = jobs.id AND deleted = 0 AND remoteKey IS NULL
-         UNION ALL SELECT 0 FROM outcomes
-                   WHERE jobId = jobs.id AND type = 'signed' AND signatureKey IS NULL
-         UNION ALL SELECT 0 FROM reports WHERE jobId = jobs.id AND remoteKey IS NULL)) AS syncState,
+         UNION ALL SELECT 0 FROM files WHERE jobId = jobs.id AND isAwaited)) AS syncState,
   (SELECT lastError FROM outbox WHERE jobId = jobs.id AND rejected
    UNION ALL SELECT lastError FROM uploads WHERE jobId = jobs.id AND rejected) AS syncError`;
 

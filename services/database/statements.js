@@ -1,8 +1,12 @@
-const FLAG_COLUMNS = ['deleted', 'late', 'draft', 'rejected'];
+const FLAG_COLUMNS = ['deleted', 'isDeleteRequested', 'draft', 'rejected'];
+const JSON_COLUMNS = ['snapshot', 'editedAt', 'deletionCovers', 'sealedCounts'];
+
+/** For a condition on a list, which is bound as one value: `id ${AMONG}`. */
+export const AMONG = 'IN (SELECT value FROM json_each(?))';
 
 const decodeRow = (row) => {
   for (const column of FLAG_COLUMNS) if (column in row) row[column] = row[column] === 1;
-  if (row.snapshot) row.snapshot = JSON.parse(row.snapshot);
+  for (const column of JSON_COLUMNS) if (row[column]) row[column] = JSON.parse(row[column]);
   return row;
 };
 
@@ -31,5 +35,33 @@ export const createStatements = (connection) => {
     return run(`UPDATE ${table} SET ${assignments} WHERE id = ?`, ...Object.values(changes), id);
   };
 
-  return { run, all, first, find, insert, update };
+  // Many rows go in one statement, since a first sync brings thousands.
+  const withRows = (columns, rows, statement) =>
+    rows.length > 0 &&
+    run(
+      statement(columns.map((_, index) => `value ->> ${index}`)),
+      rows.map((row) => columns.map((column) => row[column] ?? null)),
+    );
+
+  /** Inserts rows. Of one that is already there, only `columnsToUpdate` change. */
+  const saveAll = (table, columns, rows, columnsToUpdate = columns) =>
+    withRows(
+      columns,
+      rows,
+      (values) =>
+        `INSERT INTO ${table} (${columns}) SELECT ${values} FROM json_each(?) WHERE true
+         ON CONFLICT DO UPDATE SET ${columnsToUpdate.map((name) => `${name} = excluded.${name}`)}`,
+    );
+
+  const updateAll = (table, columns, rows) =>
+    withRows(
+      ['id', ...columns],
+      rows,
+      ([id, ...values]) =>
+        `UPDATE ${table} SET (${columns}) = (${values}) FROM json_each(?) WHERE ${table}.id = ${id}`,
+    );
+
+  const script = (text) => connection.execAsync(text);
+
+  return { run, all, first, find, insert, update, saveAll, updateAll, script };
 };

@@ -1,6 +1,6 @@
 import { receiveFile, sendFile } from '../../device/transfer';
 import { Problem } from '../../rules/problems';
-import { readAnswer } from './answers';
+import { readAnswer, requireAnswer } from './answers';
 import { sendRequest, transferFile } from './requests';
 
 /** A call that needs no sign-in. */
@@ -26,8 +26,9 @@ export const createServerClient = (startingTokens, onTokens) => {
   const refresh = async () => {
     const data = { refreshToken: tokens.refreshToken };
     const answer = await sendRequest('post', '/auth/refresh', { data, signal });
-    if (answer.status === 401) return setTokens(null);
+    if (answer.data?.code === 'signedOut') return setTokens(null);
     const { accessToken, refreshToken } = readAnswer(answer);
+    requireAnswer(accessToken && refreshToken);
     return setTokens({ accessToken, refreshToken });
   };
 

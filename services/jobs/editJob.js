@@ -1,4 +1,5 @@
 import { newId } from '../../device/crypto';
+import { changedValues } from '../../rules/conflicts';
 import { validate } from '../../rules/fields';
 import { acknowledgementForm, jobForm, newJobForm, SERVICE_TYPES } from '../../rules/forms';
 import { localNow, stampAfter, toDay } from '../../utils/time';
@@ -54,19 +55,20 @@ export const createJob = (workspace, input) =>
     return job;
   });
 
-export const changeJob = (workspace, jobId, requireJob, decideChanges) =>
+// An edit also takes back a deletion that another phone made before it.
+const changeJob = (workspace, jobId, requireJob, validateValues) =>
   workspace.db.write(async (sql) => {
     const job = await requireJob(sql, workspace, jobId);
-    const edited = await editRecord(sql, 'jobs', job, await decideChanges(sql));
+    const changes = changedValues(job, validateValues(job));
+    if (Object.keys(changes).length === 0) return job;
+    const edited = await editRecord(sql, 'jobs', job, { ...changes, isDeleteRequested: false });
     await indexJobs(sql, workspace, [jobId]);
     return edited;
   });
 
+/** `input` has only the fields that the user touched, so that another phone's edits to the rest stand. */
 export const updateJob = (workspace, jobId, input) =>
-  changeJob(workspace, jobId, requireOwnJob, () => validate(jobForm, input));
+  changeJob(workspace, jobId, requireOwnJob, (job) => validate(jobForm, { ...job, ...input }));
 
 export const setAcknowledgement = (workspace, jobId, input) =>
   changeJob(workspace, jobId, requireOpenJob, () => validate(acknowledgementForm, input));
-
-export const deleteJob = (workspace, jobId) =>
-  changeJob(workspace, jobId, requireOwnJob, () => ({ deleted: true }));

@@ -2,7 +2,7 @@ import { Problem } from '../../rules/problems';
 
 export const requireOwnJob = async (sql, workspace, jobId) => {
   const job = await sql.find('jobs', jobId);
-  if (!job || job.deleted || job.isWithheld) throw new Problem('jobNotFound');
+  if (!job || job.deleted || job.isHandingOver) throw new Problem('jobNotFound');
   if (job.ownerId !== workspace.userId) throw new Problem('jobReadOnly');
   return job;
 };

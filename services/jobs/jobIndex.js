@@ -1,41 +1,71 @@
 import { jobDay } from '../../rules/completion';
+import { changedValues } from '../../rules/conflicts';
+import { PHASES } from '../../rules/forms';
+import { isPhotoDeleted, jobStateOf } from '../../rules/jobState';
+import { inPhase } from '../../rules/photoOrder';
 import { jobSearchText, searchTerms } from '../../rules/text';
+import { readJobRows } from '../database/jobRows';
 import { SYNC_STATE_COLUMNS } from '../database/outbox';
+import { readSetting, writeSetting } from '../database/settings';
+import { AMONG } from '../database/statements';
 
 const PAGE_SIZE = 30;
+const JOBS_AT_ONCE = 200;
 
-/**
- * Brings the list and search entries up to date. Call it whenever jobs or their notes change.
- * It takes four statements however many jobs there are, since a first sync brings thousands.
- */
-export const indexJobs = async (sql, workspace, jobIds) => {
-  const among = 'IN (SELECT value FROM json_each(?))';
-  await sql.run(`DELETE FROM jobIndex WHERE jobId ${among}`, jobIds);
-  const jobs = await sql.all(
-    `SELECT * FROM jobs WHERE id ${among} AND ownerId = ? AND NOT deleted AND NOT isWithheld`,
-    jobIds,
-    workspace.userId,
-  );
-  const notes = await sql.all(`SELECT jobId, text FROM notes WHERE jobId ${among}`, jobIds);
-  const entries = jobs.map((job) => [
-    Date.parse(job.createdAt ?? job.updatedAt),
-    job.id,
-    job.status,
-    jobDay(job),
-    jobSearchText(
-      job,
-      notes.filter((note) => note.jobId === job.id),
-    ),
-  ]);
-  await sql.run(
-    `INSERT INTO jobIndex (createdMs, jobId, status, day, searchText)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
-    entries,
-  );
+const STATE_COLUMNS = ['status', 'completedAt', 'reopenCount', 'deleted'];
+const ENTRY_COLUMNS = ['createdMs', 'jobId', 'status', 'day', 'searchText', 'sealedCounts'];
+const NEEDED_COLUMNS = {
+  photos: 'id, jobId, deleted, reopenCountAtDeletion',
+  outcomes: 'id, jobId',
+  reports: 'id, jobId',
 };
 
-const countOf = (phase) =>
-  `(SELECT count(*) FROM photos WHERE jobId = jobs.id AND deleted = 0 AND phase = '${phase}')`;
+const entryOf = ({ job, notes }, { status, seal }) => ({
+  createdMs: Date.parse(job.createdAt ?? job.updatedAt),
+  jobId: job.id,
+  status,
+  day: jobDay(job),
+  searchText: jobSearchText(job, notes),
+  sealedCounts:
+    seal &&
+    Object.fromEntries(PHASES.map((phase) => [phase, inPhase(seal.snapshot.photos, phase).length])),
+});
+
+/**
+ * Stores what follows from these jobs' rows: whether each is completed or deleted, which of its
+ * photos are deleted, and its list and search entry. Call it whenever any of that may change.
+ */
+export const indexJobs = async (sql, workspace, jobIds) => {
+  const [jobs, photos, entries] = [[], [], []];
+  for (const rows of await readJobRows(sql, jobIds, NEEDED_COLUMNS)) {
+    const { job } = rows;
+    const { seal, ...state } = jobStateOf(rows);
+    if (Object.keys(changedValues(job, state)).length > 0) jobs.push({ ...state, id: job.id });
+    for (const photo of rows.photos) {
+      const deleted = isPhotoDeleted(photo, rows.seals);
+      if (deleted !== photo.deleted) photos.push({ id: photo.id, deleted });
+    }
+    const isListed = job.ownerId === workspace.userId && !state.deleted && !job.isHandingOver;
+    if (isListed) entries.push(entryOf(rows, { ...state, seal }));
+  }
+  await sql.updateAll('jobs', STATE_COLUMNS, jobs);
+  await sql.updateAll('photos', ['deleted'], photos);
+  await sql.run(`DELETE FROM jobIndex WHERE jobId ${AMONG}`, jobIds);
+  await sql.saveAll('jobIndex', ENTRY_COLUMNS, entries);
+};
+
+/** Indexes every job again if a migration has asked for it. */
+export const renewStaleIndex = async (workspace) => {
+  if (!(await workspace.db.read((sql) => readSetting(sql, 'isIndexStale')))) return;
+  await workspace.db.write(async (sql) => {
+    const jobIds = (await sql.all('SELECT id FROM jobs')).map(({ id }) => id);
+    while (jobIds.length > 0) await indexJobs(sql, workspace, jobIds.splice(0, JOBS_AT_ONCE));
+    await writeSetting(sql, 'isIndexStale', false);
+  });
+};
+
+const countOf = (phase) => `coalesce(sealedCounts ->> '${phase}',
+  (SELECT count(*) FROM photos WHERE jobId = jobs.id AND deleted = 0 AND phase = '${phase}'))`;
 
 /** One page of the user's jobs, newest first. Every filter is optional; `from` and `to` are days. */
 export const listJobs = async (workspace, { text = '', status, from, to, cursor } = {}) => {
@@ -53,7 +83,7 @@ export const listJobs = async (workspace, { text = '', status, from, to, cursor 
       `SELECT jobs.*, createdMs, ${SYNC_STATE_COLUMNS},
               ${countOf('before')} AS beforeCount, ${countOf('after')} AS afterCount,
               (SELECT max(version) FROM reports WHERE jobId = jobs.id) AS reportVersion
-       FROM (SELECT createdMs, jobId FROM jobIndex
+       FROM (SELECT createdMs, jobId, sealedCounts FROM jobIndex
              WHERE ${conditions.map(([condition]) => condition).join(' AND ')}
              ORDER BY createdMs DESC, jobId DESC LIMIT ${PAGE_SIZE}) AS page
        JOIN jobs ON jobs.id = page.jobId

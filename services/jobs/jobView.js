@@ -1,7 +1,7 @@
-import { arrangePhotos } from '../../rules/photoOrder';
+import { arrangeJob } from '../../rules/arrangeJob';
 import { Problem } from '../../rules/problems';
-import { arrangeOutcomes } from '../../rules/signOff';
 import { isAdmin, readActiveMembership } from '../account/membership';
+import { readJobRows } from '../database/jobRows';
 import { SYNC_STATE_COLUMNS, UPLOAD_STATE_COLUMN } from '../database/outbox';
 import { cameraFilePath, fileUri, jobFolder, photoPath, signaturePath } from '../files/paths';
 import { readLetterhead } from '../letterhead/business';
@@ -34,28 +34,26 @@ const withSignature = (workspace) => (outcome) => ({
       : null,
 });
 
+const COLUMNS = { jobs: `*, ${SYNC_STATE_COLUMNS}`, photos: `*, ${UPLOAD_STATE_COLUMN}` };
+
+const canReopen = async (sql, job, isOwn) =>
+  job.status === 'completed' && (job.orgId ? isAdmin(await readActiveMembership(sql)) : isOwn);
+
 /** A job with all that belongs to it, as the screens and the report show it. */
 export const readJob = async (sql, workspace, jobId) => {
-  const job = await sql.first(`SELECT *, ${SYNC_STATE_COLUMNS} FROM jobs WHERE id = ?`, jobId);
-  if (!job || job.deleted || job.isWithheld) throw new Problem('jobNotFound');
-  const rowsOf = (table, columns = '*') =>
-    sql.all(`SELECT ${columns} FROM ${table} WHERE jobId = ? ORDER BY rowid`, jobId);
-
-  const photos = arrangePhotos(await rowsOf('photos', `*, ${UPLOAD_STATE_COLUMN}`));
-  const notes = await rowsOf('notes');
-  const outcomes = await rowsOf('outcomes');
-  const reports = await rowsOf('reports');
+  const [rows] = await readJobRows(sql, [jobId], COLUMNS);
+  if (!rows || rows.job.deleted || rows.job.isHandingOver) throw new Problem('jobNotFound');
+  const outcomes = rows.outcomes.map(withSignature(workspace));
+  const { job, photos, ...view } = arrangeJob({ ...rows, outcomes });
   const isOwn = job.ownerId === workspace.userId;
-  const isClosedInCompany = Boolean(job.orgId) && job.status === 'completed';
   return {
+    ...view,
     job: isOwn ? job : { ...job, ...(await readCrewDetails(sql, jobId)) },
     isOwn,
-    canReopen: isClosedInCompany && isAdmin(await readActiveMembership(sql)),
+    canReopen: await canReopen(sql, job, isOwn),
     letterhead: await readLetterhead(sql, workspace, job),
     photos: photos.map(withFiles(workspace, jobId)),
-    notes: notes.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
-    ...arrangeOutcomes(outcomes.map(withSignature(workspace))),
-    reports: reports.sort((a, b) => b.version - a.version),
+    reports: rows.reports.sort((a, b) => b.version - a.version),
   };
 };
 

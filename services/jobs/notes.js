@@ -8,13 +8,14 @@ import { addRecord } from '../database/outbox';
 import { requireOwnJob } from './guards';
 import { indexJobs } from './jobIndex';
 
-export const insertNote = (sql, workspace, jobId, text) =>
+export const insertNote = (sql, workspace, jobId, text, fields) =>
   addRecord(sql, 'notes', {
     id: newId(),
     jobId,
     text,
     authorId: workspace.userId,
     createdAt: localNow(),
+    ...fields,
   });
 
 export const addNote = (workspace, jobId, input) =>

@@ -1,23 +1,27 @@
+import { changedValues } from '../../rules/conflicts';
 import { validate } from '../../rules/fields';
 import { captionForm } from '../../rules/forms';
 import { Problem } from '../../rules/problems';
-import { editRecord } from '../database/outbox';
+import { editRecord, hasNeverLeft } from '../database/outbox';
+import { dropFiles, startErasing } from '../files/erase';
 import { allPhotoPaths } from '../files/paths';
-import { discard, removeDiscarded } from '../files/storage';
 import { requireOpenJob } from '../jobs/guards';
 import { claimBefore, releaseBefore } from './pairs';
 
+const requireOpenPhoto = async (sql, workspace, photoId) => {
+  const photo = await sql.find('photos', photoId);
+  if (!photo || photo.deleted) throw new Problem('photoNotFound');
+  return { photo, job: await requireOpenJob(sql, workspace, photo.jobId) };
+};
+
 const changePhoto = (workspace, photoId, change) =>
-  workspace.db.write(async (sql) => {
-    const photo = await sql.find('photos', photoId);
-    if (!photo || photo.deleted) throw new Problem('photoNotFound');
-    await requireOpenJob(sql, workspace, photo.jobId);
-    return change(sql, photo);
-  });
+  workspace.db.write(async (sql) =>
+    change(sql, (await requireOpenPhoto(sql, workspace, photoId)).photo),
+  );
 
 export const setCaption = (workspace, photoId, input) =>
   changePhoto(workspace, photoId, (sql, photo) =>
-    editRecord(sql, 'photos', photo, validate(captionForm, input)),
+    editRecord(sql, 'photos', photo, changedValues(photo, validate(captionForm, input))),
   );
 
 export const setPhase = (workspace, photoId, phase) =>
@@ -35,29 +39,28 @@ export const setPair = (workspace, afterId, beforeId) =>
     // A caption that came with the old pair would mislabel the new one.
     const isInherited =
       beforeId && [null, await captionOf(after.pairedWith)].includes(after.caption);
-    const caption = isInherited ? await captionOf(beforeId) : after.caption;
     await editRecord(sql, 'photos', await sql.find('photos', afterId), {
       pairedWith: beforeId,
-      caption,
+      ...(isInherited && { caption: await captionOf(beforeId) }),
     });
   });
 
-export const deletePhoto = async (workspace, photoId) => {
-  const paths = await changePhoto(workspace, photoId, async (sql, photo) => {
+export const deletePhoto = (workspace, photoId) =>
+  startErasing(workspace, async (sql) => {
+    const { photo, job } = await requireOpenPhoto(sql, workspace, photoId);
     await releaseBefore(sql, photo);
     if (photo.fileState === 'captured') {
       // An unprocessed photo has never left the device, so there is nobody to tell.
       await sql.run('DELETE FROM photos WHERE id = ?', photo.id);
       await sql.run("DELETE FROM outbox WHERE tableName = 'photos' AND recordId = ?", photo.id);
-    } else {
-      await editRecord(sql, 'photos', photo, { deleted: true, pairedWith: null });
-      // Another phone may have completed the job. Sync frees the only copy once it knows.
-      if (!photo.remoteKey) return [];
-      await sql.update('photos', photo.id, { fileState: 'remote' });
+      return allPhotoPaths(photo);
     }
-    await discard(sql, allPhotoPaths(photo));
-    return allPhotoPaths(photo);
+    const deletion = { reopenCountAtDeletion: job.reopenCount, deleted: true, pairedWith: null };
+    await editRecord(sql, 'photos', photo, deletion);
+    if (photo.remoteKey || (await hasNeverLeft(sql, 'photos', photo.id))) {
+      return dropFiles(sql, [{ ...photo, kind: 'photo' }]);
+    }
+    // Another phone may have sealed it. The only copy stays, unsent, until a sync shows whether.
+    await sql.run('DELETE FROM uploads WHERE recordId = ?', photo.id);
+    return [];
   });
-  // Behind the queue, which may be writing this photo's copies. The next launch retries a failure.
-  workspace.photoQueue.run(() => removeDiscarded(workspace, paths)).catch(() => {});
-};

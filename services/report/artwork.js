@@ -19,9 +19,9 @@ const readPng = async (uri) => {
 };
 
 /** The logo, and each signature by its outcome's id. A lost logo is no reason to stop a report. */
-export const readArtwork = async ({ letterhead, outcome, replacedOutcomes }) => {
+export const readArtwork = async ({ letterhead, outcome, otherOutcomes }) => {
   const signatures = new Map();
-  for (const signed of [outcome, ...replacedOutcomes].filter((each) => each?.type === 'signed')) {
+  for (const signed of [outcome, ...otherOutcomes].filter((each) => each?.type === 'signed')) {
     const signature = await readPng(signed.signatureUri);
     if (!signature) throw new Problem('signatureMissing', { name: signed.signerName });
     signatures.set(signed.id, signature);

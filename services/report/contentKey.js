@@ -4,15 +4,17 @@ import { takeSnapshot } from '../../rules/signOff';
 /**
  * A digest of what a report of the job says. It is the same on every device, so it leaves out
  * files, sync state and the letterhead. An id stands for whatever about its record never changes.
+ * Saved reports carry it, so a job that has not changed must keep its digest from release to release.
  */
-export const contentKeyOf = ({ job, photos, notes, outcome, replacedOutcomes }) => {
+export const contentKeyOf = (view) => {
+  const { job, photos, notes, outcome, otherOutcomes } = view;
   const content = [
-    takeSnapshot(job, []),
+    { ackText: job.ackText, job: takeSnapshot(view).job, photos: [] },
     job.status,
     job.completedAt && Date.parse(job.completedAt),
-    photos.map(({ id, phase, caption, partnerId, late }) => [id, phase, caption, partnerId, late]),
+    photos.map((photo) => [photo.id, photo.phase, photo.caption, photo.partnerId, photo.isExtra]),
     notes.map((note) => note.id).sort(),
-    [outcome, ...replacedOutcomes].map((each) => each && [each.id, each.late]),
+    [outcome, ...otherOutcomes].map((each) => each && [each.id, each.isExtra]),
   ];
   return sha256Hex(new TextEncoder().encode(JSON.stringify(content)));
 };

@@ -22,11 +22,12 @@ const addOutcome = async (sql, workspace, outcome, { replace, shown }) => {
   if (view.outcome && !replace) throw new Problem('outcomeExists');
   if (shown && differsFromShown(shown, view)) throw new Problem('changedDuringSignOff');
   requireProcessed(view.photos);
-  const earlier = [view.outcome, ...view.replacedOutcomes].map((other) => other?.position ?? 0);
+  const earlier = [view.outcome, ...view.otherOutcomes].map((other) => other?.position ?? 0);
   await addRecord(sql, 'outcomes', {
     ...outcome,
     position: Math.max(...earlier) + 1,
-    snapshot: takeSnapshot(view.job, view.photos),
+    reopenCount: view.job.reopenCount,
+    snapshot: takeSnapshot(view),
   });
 };
 

@@ -1,63 +1,90 @@
-import { mergeJob, mergePhoto } from '../../rules/conflicts';
-import { RECORD_SCHEMAS, SERVER_FIELDS } from '../../rules/records';
+import { addsTo, mergeRecord } from '../../rules/conflicts';
+import { RECORD_SCHEMAS, SERVER_FIELDS, toRecord } from '../../rules/records';
+import { queueUpload } from '../database/outbox';
+import { AMONG } from '../database/statements';
+import { FILE_KINDS } from '../files/fileKinds';
 import { indexJobs } from '../jobs/jobIndex';
-import { wipeJob } from './cleanUp';
-import { FILE_KINDS } from './fileKinds';
+import { followPurge } from './purges';
 
 // The shutter waits in the same queue as these transactions.
-const CHANGES_PER_TRANSACTION = 50;
+const CHANGES_PER_TRANSACTION = 250;
 
-const MERGES = { jobs: mergeJob, photos: mergePhoto };
-const STARTS_REMOTE = ['photos', 'outcomes'];
+const TABLES_WITH_FILES = Object.values(FILE_KINDS).map(({ table }) => table);
 
-const toRow = (table, record) =>
-  Object.fromEntries(
-    [...Object.keys(RECORD_SCHEMAS[table].shape), ...SERVER_FIELDS[table]]
-      .filter((field) => record[field] !== undefined)
-      .map((field) => [field, record[field]]),
+const idsOf = (rows) => rows.map(({ id }) => id);
+
+/** Clears the Outbox items that the server's rows settle, and lays the other edits over those rows. */
+const mergeOutbox = async (sql, table, pulled) => {
+  const queued = await sql.all(
+    `SELECT * FROM ${table}
+     WHERE id IN (SELECT recordId FROM outbox WHERE tableName = '${table}' AND recordId ${AMONG})`,
+    idsOf(pulled),
   );
-
-const isUnsent = (sql, table, id) =>
-  sql.first('SELECT 1 FROM outbox WHERE tableName = ? AND recordId = ?', table, id);
-
-const insertRow = async (sql, table, row) => {
-  if (STARTS_REMOTE.includes(table)) row.fileState = 'remote';
-  await sql.insert(table, row);
+  if (queued.length === 0) return pulled;
+  const mine = new Map(queued.map((row) => [row.id, row]));
+  const merged = pulled.map((row) => {
+    const isAhead = mine.has(row.id) && addsTo(table, row, mine.get(row.id));
+    return isAhead ? { ...mergeRecord(table, row, mine.get(row.id)), isAhead } : row;
+  });
+  await sql.run(
+    `DELETE FROM outbox WHERE tableName = '${table}' AND recordId ${AMONG}`,
+    idsOf(merged.filter((row) => !row.isAhead)),
+  );
+  return merged;
 };
 
-const saveRecord = async (sql, table, record) => {
-  const stored = await sql.find(table, record.id);
-  if (!stored) return insertRow(sql, table, toRow(table, record));
-  // The server has had its say on all that was sent. Only an unsent edit can still outrank it.
-  const hasEdit = MERGES[table] && (await isUnsent(sql, table, record.id));
-  const { id, ...changes } = toRow(table, hasEdit ? MERGES[table](record, stored) : record);
-  if (table === 'jobs' && !changes.deleted) changes.isFreed = false;
-  await sql.update(table, id, changes);
+const saveRecords = async (sql, table, records) => {
+  const columns = [...Object.keys(RECORD_SCHEMAS[table].shape), ...SERVER_FIELDS[table]];
+  const pulled = records.map((record) => ({ ...record, ...toRecord(table, record) }));
+  const rows = await mergeOutbox(sql, table, pulled);
+  const fileColumns = TABLES_WITH_FILES.includes(table) ? ['fileState'] : [];
+  for (const row of rows) row.fileState = 'remote';
+  await sql.saveAll(table, [...columns, ...fileColumns], rows, columns);
+};
 
-  // The file arrived, though the answer to its upload did not.
-  const isUploaded = Object.values(FILE_KINDS).some(({ keyField }) => record[keyField]);
-  if (isUploaded) await sql.run('DELETE FROM uploads WHERE recordId = ?', id);
+// The pull says which files the server has. One that it lacks goes up from any phone that holds it.
+const followFileKeys = async (sql, workspace, jobIds, uploadedBefore) => {
+  const held = await sql.all(
+    `SELECT files.* FROM jobs CROSS JOIN files ON jobId = jobs.id
+     WHERE jobs.id ${AMONG} AND ownerId = ? AND fileState = 'ready'`,
+    jobIds,
+    workspace.userId,
+  );
+  if (held.length === 0) return;
+  const uploaded = held.filter((file) => file.remoteKey);
+  await sql.run(`DELETE FROM uploads WHERE recordId ${AMONG}`, idsOf(uploaded));
+  for (const file of held.filter(({ remoteKey }) => !remoteKey)) {
+    // A deleted photo that never had a key, and is not queued, was deleted on this phone.
+    if (!file.deleted || uploadedBefore.has(file.id)) await queueUpload(sql, file.kind, file);
+  }
 };
 
 const saveChanges = async (sql, workspace, changes) => {
-  const jobsToIndex = new Set();
-  for (const { table, record } of changes) {
-    await saveRecord(sql, table, record);
-    if (table === 'jobs' || table === 'notes') jobsToIndex.add(record.jobId ?? record.id);
+  const jobIds = [...new Set(changes.map(({ record }) => record.jobId ?? record.id))];
+  const uploadedBefore = await sql.all(
+    `SELECT id FROM photos WHERE jobId ${AMONG} AND fileState = 'ready' AND remoteKey IS NOT NULL`,
+    jobIds,
+  );
+  for (const table of Object.keys(RECORD_SCHEMAS)) {
+    const records = changes.filter((change) => change.table === table).map(({ record }) => record);
+    if (records.length > 0) await saveRecords(sql, table, records);
   }
-  if (jobsToIndex.size > 0) await indexJobs(sql, workspace, [...jobsToIndex]);
+  await indexJobs(sql, workspace, jobIds);
+  await sql.run(`UPDATE jobs SET areFilesErased = 0 WHERE id ${AMONG} AND areFilesErased`, jobIds);
+  await followFileKeys(sql, workspace, jobIds, new Set(idsOf(uploadedBefore)));
 };
 
 /**
- * Stores the server's `{table, record}` pairs, each job before what is in it, without touching the
- * Outbox. It also takes another worker's job that an admin opens. The user's own jobs must come
- * through a pull only, as a copy fetched beside it may be older than what the device has sent.
+ * Stores the server's `{table, record}` pairs, each job before what is in it. It also takes another
+ * worker's job that an admin opens. The user's own jobs must come through a pull only, which has
+ * checked that the server lost nothing.
  */
 export const applyChanges = async (workspace, changes) => {
+  // First, because a purged job can come again as a personal one.
+  for (const { record } of changes) if (record.purged) await followPurge(workspace, record.id);
   const live = changes.filter(({ table, record }) => table in RECORD_SCHEMAS && !record.purged);
   while (live.length > 0) {
     const some = live.splice(0, CHANGES_PER_TRANSACTION);
     await workspace.db.write((sql) => saveChanges(sql, workspace, some));
   }
-  for (const { record } of changes) if (record.purged) await wipeJob(workspace, record.id);
 };

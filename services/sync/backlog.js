@@ -1,6 +1,7 @@
 import { localNow } from '../../utils/time';
 import { readSetting, writeSetting } from '../database/settings';
 
+// The three tests of a job's own `syncState`, so that Settings and the cards agree.
 const BACKLOG = `
   WITH waiting AS (SELECT jobId, rejected, lastError FROM outbox
                    UNION ALL SELECT jobId, rejected, lastError FROM uploads),
@@ -8,6 +9,9 @@ const BACKLOG = `
   SELECT (SELECT count(*) FROM outbox) AS waitingRows,
          (SELECT count(*) FROM uploads) AS waitingFiles,
          (SELECT count(DISTINCT jobId) FROM waiting) AS waitingJobs,
+         (SELECT count(DISTINCT jobId) FROM files WHERE remoteKey IS NULL AND isAwaited
+            AND jobId IN (SELECT jobId FROM jobIndex)
+            AND jobId NOT IN (SELECT jobId FROM waiting)) AS jobsAwaitingOtherPhones,
          (SELECT count(DISTINCT jobId) FROM listed WHERE rejected) AS failedJobs,
          (SELECT max(lastError) FROM listed) AS lastError`;
 

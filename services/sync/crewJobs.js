@@ -1,17 +1,20 @@
 import { removePath } from '../../device/files';
+import { dropJob, erase } from '../files/erase';
 import { EXPORT_PATH, fileUri } from '../files/paths';
 import { readCrewCopies, readCrewDetails, writeCrewCopies } from '../jobs/crewCopies';
 import { applyChanges } from './applyChanges';
-import { wipeJob } from './cleanUp';
 
 const isCopy = (workspace, jobId) => workspace.db.read((sql) => readCrewDetails(sql, jobId));
 
-const keep = async (workspace, { job, ...children }) => {
+const wipeJob = (workspace, jobId) => erase(workspace, (sql) => dropJob(sql, jobId));
+
+/** Takes a job as the server's calls for admins give it. */
+export const keepCompanyJob = async (workspace, { job, ...children }) => {
   // The user's own jobs come through a pull only.
   if (job.ownerId === workspace.userId) return workspace.sync.run();
   // Listed first, so that a kill leaves no copy that a launch would miss.
   await workspace.db.write(async (sql) => {
-    const details = { workerName: job.workerName, late: job.late };
+    const details = { workerName: job.workerName };
     await writeCrewCopies(sql, { ...(await readCrewCopies(sql)), [job.id]: details });
   });
   const changes = Object.entries({ jobs: [job], ...children }).flatMap(([table, records]) =>
@@ -23,7 +26,7 @@ const keep = async (workspace, { job, ...children }) => {
 /** Brings a company job onto the device, or up to date. */
 export const fetchCompanyJob = async (workspace, jobId) => {
   try {
-    await keep(workspace, await workspace.server.get(`/org/jobs/${jobId}`));
+    await keepCompanyJob(workspace, await workspace.server.get(`/org/jobs/${jobId}`));
   } catch (error) {
     const isGone = error.code === 'jobNotFound' || error.code === 'adminOnly';
     if (isGone && (await isCopy(workspace, jobId))) await wipeJob(workspace, jobId);
@@ -33,12 +36,6 @@ export const fetchCompanyJob = async (workspace, jobId) => {
 
 export const refreshIfCrewJob = async (workspace, jobId) => {
   if (await isCopy(workspace, jobId)) await fetchCompanyJob(workspace, jobId);
-};
-
-export const reopenJob = async (workspace, jobId) => {
-  // The server cannot undo a completion that it has not heard of.
-  if (!(await isCopy(workspace, jobId))) await workspace.sync.run();
-  await keep(workspace, await workspace.server.post(`/org/jobs/${jobId}/reopen`));
 };
 
 /** Wipes every copy with its files, and the last export. */

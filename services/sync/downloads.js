@@ -1,10 +1,10 @@
 import { sha256Hex } from '../../device/crypto';
 import { fileSize, freeBytes, moveFile, readBytes } from '../../device/files';
 import { Problem } from '../../rules/problems';
+import { FILE_KINDS } from '../files/fileKinds';
 import { fileUri } from '../files/paths';
 import { explainFullDisk, withScratchFile } from '../files/storage';
 import { writeCopies } from '../photos/copies';
-import { FILE_KINDS } from './fileKinds';
 
 // These concern one file, so the job's others are still fetched.
 const FAULTS_OF_ONE_FILE = ['notUploadedYet', 'fileNotFound', 'downloadDamaged', 'photoUnreadable'];
@@ -15,10 +15,12 @@ const findMissing = async (workspace, kind, id) => {
   const record = await workspace.db.read(async (sql) => {
     const row = await sql.find(table, id);
     const job = row && (await sql.find('jobs', row.jobId));
-    return row && !row.deleted && !job.deleted && !job.isWithheld ? row : null;
+    return row && !row.deleted && !job.deleted && !job.isHandingOver ? row : null;
   });
   if (!record) return null;
-  if (kind !== 'report') return record.fileState === 'remote' ? record : null;
+  if (record.fileState === 'remote') return record;
+  // 1.0.0 did not record which reports it had fetched.
+  if (kind !== 'report') return null;
   return (await fileSize(fileUri(workspace, pathOf(record)))) === null ? record : null;
 };
 
@@ -36,14 +38,10 @@ const keep = async (workspace, kind, record, uri) => {
     });
   }
   await moveFile(uri, fileUri(workspace, pathOf(record)));
-  if (kind === 'report') return;
-  await workspace.db.write((sql) =>
-    sql.run(
-      `UPDATE ${table} SET fileState = 'ready'
-       WHERE id = ? AND NOT (SELECT isFreed FROM jobs WHERE id = jobId)`,
-      record.id,
-    ),
-  );
+  await workspace.db.write(async (sql) => {
+    await sql.update(table, record.id, { fileState: 'ready' });
+    await sql.update('jobs', record.jobId, { areFilesErased: false });
+  });
 };
 
 const download = async (workspace, kind, id) => {
@@ -80,6 +78,7 @@ export const downloadJobFiles = async (workspace, jobId) => {
        WHERE jobId = ? AND type = 'signed' AND fileState = 'remote'
        UNION ALL SELECT 'photo', id, position FROM photos
        WHERE jobId = ? AND NOT deleted AND fileState = 'remote'
+         AND (remoteKey IS NOT NULL OR reopenCountAtDeletion IS NULL)
        ORDER BY kind DESC, position`,
       jobId,
       jobId,

@@ -3,7 +3,6 @@ import { watchConnection, watchReturnToApp } from '../../device/network';
 import { writeProfile } from '../account/profile';
 import { noteSynced } from './backlog';
 import { delayAfter, LONGEST_DELAY_MS, SHORTEST_DELAY_MS } from './backoff';
-import { freeUploadedDeletions } from './cleanUp';
 import { hasNewRows } from './push';
 import { clearFailures } from './retry';
 import { synchronise } from './synchronise';
@@ -89,7 +88,6 @@ export const createSyncEngine = (workspace) => {
   const checkWrites = async () => {
     writeTimer = null;
     if (await db.read(hasNewRows)) run();
-    await freeUploadedDeletions(workspace);
   };
   const onWrite = () => {
     writeTimer ??= setTimeout(() => (checking = checkWrites().catch(ignore)), WRITE_DELAY_MS);

@@ -1,24 +1,28 @@
 import { isAdmin, readActiveMembership, readMemberships } from '../account/membership';
+import { AMONG } from '../database/statements';
 import { indexJobs } from '../jobs/jobIndex';
 import { refreshCompanyLogo } from '../letterhead/companyLogo';
 import { forgetCrewJobs } from './crewJobs';
 import { clearFailures } from './retry';
 
-const listMisplaced = async (sql) =>
-  sql.all(
-    `SELECT id, isWithheld FROM jobs
-     WHERE isWithheld <> (orgId IN (SELECT value FROM json_each(?))) AND orgId IS NOT NULL`,
-    (await readMemberships(sql)).removedOrgIds,
+const listMisplaced = async (sql) => {
+  const { removedOrgIds } = await readMemberships(sql);
+  return sql.all(
+    `SELECT id, isHandingOver FROM jobs WHERE orgId ${AMONG} AND isHandingOver = 0
+     UNION ALL SELECT id, isHandingOver FROM jobs WHERE isHandingOver AND NOT orgId ${AMONG}`,
+    removedOrgIds,
+    removedOrgIds,
   );
+};
 
 /** Hides the jobs of a company that removed the user, and shows them again after a new invitation. */
 export const hideFormerCompanies = async (workspace) => {
   if ((await workspace.db.read(listMisplaced)).length === 0) return;
   await workspace.db.write(async (sql) => {
     const jobs = await listMisplaced(sql);
-    for (const { id, isWithheld } of jobs) {
-      await sql.update('jobs', id, { isWithheld: !isWithheld });
-      if (isWithheld) await clearFailures(sql, id);
+    for (const { id, isHandingOver } of jobs) {
+      await sql.update('jobs', id, { isHandingOver: !isHandingOver });
+      if (isHandingOver) await clearFailures(sql, id);
     }
     await indexJobs(
       sql,

@@ -1,25 +1,49 @@
-import { Problem } from '../../rules/problems';
 import { readMemberships, saveMemberships } from '../account/membership';
+import { queueWholeJobs } from '../database/outbox';
 import { readSetting, writeSetting } from '../database/settings';
+import { requireAnswer } from '../http/answers';
 import { applyChanges } from './applyChanges';
 import { SYNC_REQUEST } from './push';
+import { clearFailures } from './retry';
+
+// `since` is where the next page starts. `checkpoint` is the latest moment of the server's history
+// that this phone has relied on; a server that was restored from before it does not know it.
+const readPosition = async (sql) => (await readSetting(sql, 'pullPosition')) ?? {};
+
+const savePosition = (workspace, position) =>
+  workspace.db.write((sql) => writeSetting(sql, 'pullPosition', position));
+
+// Every row is in doubt until the pull from the beginning clears it. What is left is pushed.
+const startOver = (workspace) =>
+  workspace.db.write(async (sql) => {
+    await queueWholeJobs(sql, 'ownerId = ?', workspace.userId);
+    await clearFailures(sql);
+    await writeSetting(sql, 'pullPosition', {});
+  });
 
 const pullPage = async (workspace) => {
-  const since = await workspace.db.read((sql) => readSetting(sql, 'pulledUpTo'));
+  const position = await workspace.db.read(readPosition);
   const membershipsBefore = await workspace.db.read(readMemberships);
-  const page = await workspace.server.get('/sync/pull', { since }, SYNC_REQUEST);
-  if (!Array.isArray(page.changes)) throw new Problem('badAnswer', { status: 200 });
+  const page = await workspace.server.get('/sync/pull', position, SYNC_REQUEST);
+  requireAnswer(Array.isArray(page.changes) && page.checkpoint);
 
+  // The checkpoint goes first and `since` last, so that a kill only makes the same page come again.
+  const { since, checkpoint } = page;
+  if (checkpoint !== position.checkpoint)
+    await savePosition(workspace, { ...position, checkpoint });
   await applyChanges(workspace, page.changes);
   await saveMemberships(workspace, page, membershipsBefore);
-  // Last, so that a kill only makes the same page come again.
-  if (page.since !== since) {
-    await workspace.db.write((sql) => writeSetting(sql, 'pulledUpTo', page.since));
-  }
+  if (since !== position.since) await savePosition(workspace, { since, checkpoint });
   return page.hasMore;
 };
 
 export const pullChanges = async (workspace) => {
   let hasMore = true;
-  while (hasMore) hasMore = await pullPage(workspace);
+  while (hasMore) {
+    hasMore = await pullPage(workspace).catch(async (error) => {
+      if (error.code !== 'serverRestored') throw error;
+      await startOver(workspace);
+      return true;
+    });
+  }
 };

@@ -1,6 +1,6 @@
-import { Problem } from '../../rules/problems';
-import { RECORD_SCHEMAS } from '../../rules/records';
-import { isRefusal } from '../http/answers';
+import { RECORD_SCHEMAS, toRecord } from '../../rules/records';
+import { AMONG } from '../database/statements';
+import { isRefusal, requireAnswer } from '../http/answers';
 
 // Well under the server's limit: a batch must get through a weak signal, and be settled in one
 // short transaction.
@@ -10,59 +10,73 @@ export const SYNC_REQUEST = { timeout: 60_000 };
 // A photo has no size or hash until it has been processed.
 const SENDABLE = `NOT rejected AND NOT EXISTS
   (SELECT 1 FROM photos WHERE id = outbox.recordId AND fileState = 'captured')`;
+const UNTRIED = `${SENDABLE} AND attempts = 0 AND NOT isStored`;
+
+const TABLES = Object.keys(RECORD_SCHEMAS);
 
 /** Whether the Outbox holds a write that no push has tried yet. */
 export const hasNewRows = async (sql) =>
-  Boolean(await sql.first(`SELECT 1 FROM outbox WHERE attempts = 0 AND ${SENDABLE} LIMIT 1`));
+  Boolean(await sql.first(`SELECT 1 FROM outbox WHERE ${UNTRIED} LIMIT 1`));
 
-const toItem = ({ tableName: table, recordId, op }, row) => {
-  const fields = Object.keys(RECORD_SCHEMAS[table].shape);
-  const record = Object.fromEntries(fields.map((field) => [field, row[field]]));
-  return { table, recordId, op, record };
-};
-
-/** One job's items, in the order to send them: its fields, what is in it, and then its status. */
-const readParcels = async (sql, jobId) => {
-  const entries = await sql.all(
-    `SELECT * FROM outbox WHERE jobId = ? AND ${SENDABLE}
-     ORDER BY tableName <> 'jobs', op <> 'delete', id`,
-    jobId,
+/** Counts a failed sync against every item that was waiting for it. */
+export const notePushFailure = (sql, error) =>
+  sql.run(
+    `UPDATE outbox SET attempts = attempts + 1, lastError = ? WHERE ${SENDABLE}`,
+    error.message,
   );
+
+// The oldest job goes first, and each of its rows after those that it names. Seals go in the order
+// of their arrival, so that a server which has lost them lets the same one stand.
+const listQueued = (sql, condition) =>
+  sql.all(
+    `SELECT id FROM outbox WHERE ${condition}
+     ORDER BY min(id) OVER (PARTITION BY jobId), instr('${TABLES}', tableName),
+       (SELECT receivedAt FROM seals WHERE seals.id = recordId) NULLS LAST, id`,
+  );
+
+const takeBatch = async (sql, entryIds) => {
+  await sql.run(`UPDATE outbox SET isNew = 0, isStored = 0 WHERE id ${AMONG}`, entryIds);
+  const entries = await sql.all(
+    'SELECT outbox.* FROM json_each(?) CROSS JOIN outbox ON outbox.id = value ORDER BY key',
+    entryIds,
+  );
+  const recordIds = entries.map(({ recordId }) => recordId);
   const rows = new Map();
   for (const table of new Set(entries.map(({ tableName }) => tableName))) {
-    const found = await sql.all(
-      `SELECT * FROM ${table} WHERE id IN (SELECT recordId FROM outbox WHERE jobId = ?)`,
-      jobId,
-    );
+    const found = await sql.all(`SELECT * FROM ${table} WHERE id ${AMONG}`, recordIds);
     found.forEach((row) => rows.set(row.id, row));
   }
-  const parcels = entries.map((entry) => ({
-    entry,
-    item: toItem(entry, rows.get(entry.recordId)),
-  }));
-
-  const [first, ...children] = parcels;
-  if (children.length === 0 || first.item.record.status !== 'completed') return parcels;
-  const stillOpen = { ...first.item.record, status: 'open', completedAt: null };
-  return [{ entry: null, item: { ...first.item, record: stillOpen } }, ...children, first];
+  return entries.map((entry) => {
+    const { tableName: table, recordId } = entry;
+    const row = rows.get(recordId);
+    const op = row.deleted ? 'delete' : 'upsert';
+    return { entry, item: { table, recordId, op, record: toRecord(table, row) } };
+  });
 };
 
+// These wait for another row, which the next sync sends.
+const TOO_EARLY = ['jobNotFound', 'rowsMissing'];
+
 // An item that was edited while it was on its way has a new revision, and stays to be sent again.
-const settle = (sql, { id, revision }, { status, error }) =>
-  status === 'ok'
-    ? sql.run('DELETE FROM outbox WHERE id = ? AND revision = ?', id, revision)
-    : sql.run(
-        `UPDATE outbox SET rejected = 1, attempts = attempts + 1, lastError = ?
-         WHERE id = ? AND revision = ?`,
-        error.message,
-        id,
-        revision,
-      );
+const noteResult = (sql, { id, revision }, { status, error }) => {
+  // With `notChanged` the server has the record, and its version is the one that stands.
+  const isStored = status === 'ok' || error.code === 'notChanged';
+  return sql.run(
+    `UPDATE outbox SET isStored = ?, rejected = ?, attempts = attempts + ?, lastError = ?
+     WHERE id = ? AND revision = ?`,
+    isStored,
+    !isStored && !TOO_EARLY.includes(error.code),
+    !isStored,
+    isStored ? null : error.message,
+    id,
+    revision,
+  );
+};
 
 const requestResults = async (workspace, items) => {
   try {
     const { results } = await workspace.server.post('/sync/push', { items }, SYNC_REQUEST);
-    if (results?.length !== items.length) throw new Problem('badAnswer', { status: 200 });
+    requireAnswer(results?.length === items.length);
     return results;
   } catch (error) {
     if (!isRefusal(error)) throw error;
@@ -74,36 +88,23 @@ const requestResults = async (workspace, items) => {
   }
 };
 
-const sendBatch = async (workspace, parcels) => {
-  const items = parcels.map(({ item }) => item);
-  const results = await requestResults(workspace, items);
+const sendBatch = async (workspace, entryIds) => {
+  const batch = await workspace.db.write((sql) => takeBatch(sql, entryIds));
+  const results = await requestResults(
+    workspace,
+    batch.map(({ item }) => item),
+  );
   await workspace.db.write(async (sql) => {
-    for (const [index, { entry }] of parcels.entries()) {
-      if (entry) await settle(sql, entry, results[index]);
-    }
+    for (const [index, { entry }] of batch.entries()) await noteResult(sql, entry, results[index]);
   });
 };
 
-/** Sends what the Outbox holds now, the oldest job first. */
-export const pushRows = async (workspace) => {
-  const jobs = await workspace.db.read((sql) =>
-    sql.all(`SELECT jobId FROM outbox WHERE ${SENDABLE} GROUP BY jobId ORDER BY min(id)`),
+/** Sends what the Outbox holds now, or only its untried items. Gives whether there was any. */
+export const pushRows = async (workspace, { onlyUntried = false } = {}) => {
+  const queued = await workspace.db.read((sql) =>
+    listQueued(sql, onlyUntried ? UNTRIED : SENDABLE),
   );
-  const waiting = [];
-  try {
-    for (const { jobId } of jobs) {
-      waiting.push(...(await workspace.db.read((sql) => readParcels(sql, jobId))));
-      while (waiting.length >= BATCH_SIZE)
-        await sendBatch(workspace, waiting.splice(0, BATCH_SIZE));
-    }
-    if (waiting.length > 0) await sendBatch(workspace, waiting);
-  } catch (error) {
-    await workspace.db.write((sql) =>
-      sql.run(
-        `UPDATE outbox SET attempts = attempts + 1, lastError = ? WHERE ${SENDABLE}`,
-        error.message,
-      ),
-    );
-    throw error;
-  }
+  const entryIds = queued.map(({ id }) => id);
+  while (entryIds.length > 0) await sendBatch(workspace, entryIds.splice(0, BATCH_SIZE));
+  return queued.length > 0;
 };

@@ -1,15 +1,14 @@
 import { fileSize } from '../../device/files';
 import { Problem } from '../../rules/problems';
+import { awaitPull } from '../database/outbox';
+import { FILE_KINDS } from '../files/fileKinds';
 import { fileUri } from '../files/paths';
-import { isRefusal } from '../http/answers';
+import { isRefusal, requireAnswer } from '../http/answers';
 import { delayAfter, LONGEST_DELAY_MS } from './backoff';
-import { FILE_KINDS } from './fileKinds';
 
 // A file follows its record, which the server takes only after its job.
-const SENDABLE = `NOT rejected
-  AND NOT EXISTS (SELECT 1 FROM outbox WHERE jobId = uploads.jobId AND recordId = uploads.recordId)
-  AND NOT EXISTS (SELECT 1 FROM jobs WHERE id = uploads.jobId AND deleted)
-  AND NOT EXISTS (SELECT 1 FROM photos WHERE id = uploads.recordId AND deleted)`;
+const SENDABLE = `NOT rejected AND NOT EXISTS
+  (SELECT 1 FROM outbox WHERE jobId = uploads.jobId AND recordId = uploads.recordId AND NOT isStored)`;
 
 /** How long until a file's turn comes, or null if none is waiting for one. */
 export const msUntilNextUpload = async (sql) => {
@@ -34,10 +33,11 @@ const send = async (workspace, { kind, recordId }) => {
   const uri = fileUri(workspace, pathOf(record));
   if ((await fileSize(uri)) === null) throw new Problem('fileGone');
   const { remoteKey } = await workspace.server.upload(uri, { kind, recordId });
-  if (!remoteKey) throw new Problem('badAnswer', { status: 200 });
+  requireAnswer(remoteKey);
   await workspace.db.write(async (sql) => {
     await sql.update(table, recordId, { [keyField]: remoteKey });
     await sql.run('DELETE FROM uploads WHERE recordId = ?', recordId);
+    await awaitPull(sql, table, recordId);
   });
 };
 
@@ -47,19 +47,20 @@ const recordFailure = (sql, { recordId, attempts }, error) =>
     attempts + 1,
     Date.now() + delayAfter(attempts + 1),
     error.message,
-    isRefusal(error) || error.code === 'fileGone',
+    // A server that has just lost the record gets it again at the next sync.
+    (isRefusal(error) && error.code !== 'recordNotFound') || error.code === 'fileGone',
     recordId,
   );
 
 const failsEveryFile = ({ code, status }) =>
-  ['offline', 'serverSilent'].includes(code) || status === 429;
+  ['offline', 'serverSilent', 'badAnswer'].includes(code) || status === 429;
 
 /**
- * Uploads the files whose turn has come, one at a time, and gives the last failure or null.
+ * Uploads the files whose turn has come, one at a time, and gives the last `failure` or null.
  * It stops early once `shouldYield()`, so new rows do not wait behind a hundred photos.
  */
 export const uploadFiles = async (workspace, shouldYield) => {
-  let failure = null;
+  const result = { sentCount: 0, failure: null };
   for (const { recordId } of await workspace.db.read(listDue)) {
     // The photo may have been deleted while the ones before it were going up.
     const upload = await workspace.db.read((sql) =>
@@ -68,13 +69,14 @@ export const uploadFiles = async (workspace, shouldYield) => {
     if (!upload) continue;
     try {
       await send(workspace, upload);
+      result.sentCount += 1;
     } catch (error) {
       if (!workspace.server.isSignedIn()) throw error;
       await workspace.db.write((sql) => recordFailure(sql, upload, error));
-      failure = error;
+      result.failure = error;
       if (failsEveryFile(error)) break;
     }
     if (shouldYield()) break;
   }
-  return failure;
+  return result;
 };

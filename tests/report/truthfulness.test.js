@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { sealOf } from '../../rules/signOff.js';
 import { setAcknowledgement, updateJob } from '../../services/jobs/editJob.js';
 import { loadJob } from '../../services/jobs/jobView.js';
 import { addNote } from '../../services/jobs/notes.js';
 import { deletePhoto, setCaption } from '../../services/photos/editPhoto.js';
 import { recordRefusal } from '../../services/signOff/outcomes.js';
+import { localNow } from '../../utils/time.js';
 import { openNewPhone, shoot, startJob, startSignedJob } from '../support/worker.js';
 import { setUpPrinters } from './support/printers.js';
 import { printJob } from './support/reports.js';
@@ -54,16 +56,17 @@ test('a replaced signature is shown as replaced', async () => {
   assert.equal(pictures.length, 3);
 });
 
-test('a late photo and a late outcome are called late, not replaced', async () => {
+test('another phone’s photo and refusal are not part of the completed job, and replace nothing', async () => {
   const job = await startSignedJob(workspace);
+  const seal = sealOf(await loadJob(workspace, job.id), { id: job.id, completedAt: localNow() });
+  await shoot(workspace, job, 'after');
   await refuse(job);
-  const { photos, outcome } = await loadJob(workspace, job.id);
-  await amend('photos', photos[1].id, { late: true });
-  await amend('outcomes', outcome.id, { late: true });
-  const { text } = await printJob(workspace, job);
-  assert.match(text, /After A1 .*Received after completion/);
-  assert.match(text, /did not replace its sign-off.*Disputes the work/);
-  assert.doesNotMatch(text, /Replaced by/);
+  await workspace.db.write((sql) => sql.insert('seals', seal));
+  const { text, pages } = await printJob(workspace, job);
+  assert.match(pages[0].text, /Sample Customer Signed/);
+  assert.match(text, /After A2 .*Not part of the completed job/);
+  assert.match(text, /not part of the completed job.*Disputes the work/);
+  assert.doesNotMatch(text, /Replaced by|Photo A2 added/);
 });
 
 test('an outcome with no snapshot says so, and a later photo is still marked', async () => {

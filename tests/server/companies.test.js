@@ -6,8 +6,10 @@ import { assertRefused, serverForFile, startCompany } from '../support/serverChe
 import {
   aJob,
   aPhoto,
+  anOutcome,
+  aSeal,
   at,
-  completed,
+  deleted,
   recordsOf,
   sampleFile,
   syncWholeJob,
@@ -116,29 +118,40 @@ test('a removed member reads only personal jobs, and hears of it even from anoth
   );
 });
 
-test('a removed member hands over unsent work, marked late, and changes nothing', async () => {
+test('a removed member hands over edits to open jobs, rows, files and seals, but deletes nothing', async () => {
   const { admin, crew, orgId, removeCrew } = await startCompany(server);
   const [synced, unsent] = [aJob({ orgId }), aJob({ orgId })];
-  const [early, late] = [aPhoto(synced), aPhoto(synced)];
-  await crew.push(['jobs', synced], ['photos', early]);
+  const [before, after] = [aPhoto(synced), aPhoto(synced, { phase: 'after' })];
+  const outcome = anOutcome(synced);
+  await crew.push(['jobs', synced], ['photos', before]);
   await removeCrew();
 
-  const undo = (table, record) => [table, { ...record, deleted: true, updatedAt: at(50) }];
-  await crew.push(['jobs', unsent], ['photos', late]);
-  await crew.push(['jobs', completed(unsent)]);
-  await crew.push(undo('jobs', synced), undo('jobs', unsent), undo('photos', early));
-  assert.equal((await crew.upload('photo', early.id, sampleFile('photo'))).status, 200);
-
-  const { photos } = await admin.ok('GET', `/org/jobs/${synced.id}`);
   assert.deepEqual(
-    photos.map((photo) => [photo.id, photo.late, photo.deleted]),
-    [
-      [early.id, false, false],
-      [late.id, true, false],
-    ],
+    await crew.push(['jobs', deleted(synced, before)], ['photos', { ...before, deleted: true }]),
+    ['notChanged', 'notChanged'],
   );
-  const { job } = await admin.ok('GET', `/org/jobs/${unsent.id}`);
-  assert.deepEqual([job.status, job.late, job.workerName], ['completed', true, crew.displayName]);
+  const corrected = { ...synced, customerName: 'Corrected', updatedAt: at(20) };
+  const handover = [
+    ['jobs', unsent],
+    ['jobs', corrected],
+    ['photos', { ...before, caption: 'Oven', updatedAt: at(20) }],
+    ['photos', after],
+    ['outcomes', outcome],
+    ['seals', aSeal(corrected, [before, after], outcome)],
+  ];
+  for (const attempt of ['answer lost', 'repeated']) {
+    assert.deepEqual(await crew.push(...handover), Array(6).fill('ok'), attempt);
+  }
+  assert.equal((await crew.upload('photo', before.id, sampleFile('photo'))).status, 200);
+  const tooLate = { ...synced, customerName: 'Other', updatedAt: at(50) };
+  assert.deepEqual(await crew.push(['jobs', tooLate]), ['notChanged']);
+
+  const { job, photos } = await admin.ok('GET', `/org/jobs/${synced.id}`);
+  assert.deepEqual(
+    [job.status, job.customerName, photos[0].caption, photos[0].deleted, job.workerName],
+    ['completed', 'Corrected', 'Oven', false, crew.displayName],
+  );
+  assert.equal((await admin.ok('GET', '/org/jobs')).jobs.length, 2);
   assert.deepEqual((await crew.pull()).changes, []);
 });
 
@@ -157,7 +170,7 @@ test('after 30 days a handover waits for a new invitation, which brings the jobs
 
   await joinCompany(admin, orgId, crew);
   const { changes, removedOrgIds } = await crew.pull(since);
-  assert.deepEqual([changes.length, removedOrgIds], [6, []]);
+  assert.deepEqual([changes.length, removedOrgIds], [7, []]);
   assert.deepEqual(await crew.push(...unsent), ['ok', 'ok']);
 });
 

@@ -12,7 +12,8 @@ import {
   aPhoto,
   aReport,
   at,
-  completed,
+  aSeal,
+  deleted,
   recordsOf,
   sampleFile,
   syncWholeJob,
@@ -29,7 +30,7 @@ const unzip = async (bytes) => {
   return files;
 };
 
-test('a listed job has its worker, counts and latest report; personal and deleted ones are left out', async () => {
+test('a listed job has its worker, sealed counts and latest report; personal and deleted ones are left out', async () => {
   const { admin, crew, orgId } = await startCompany(server);
   const { job } = await syncWholeJob(crew, { orgId });
   await crew.push(
@@ -38,7 +39,7 @@ test('a listed job has its worker, counts and latest report; personal and delete
     ['photos', aPhoto(job)],
     ['photos', aPhoto(job, { deleted: true })],
     ['jobs', aJob()],
-    ['jobs', aJob({ orgId, deleted: true })],
+    ['jobs', deleted(aJob({ orgId }))],
   );
   const { jobs, cursor } = await admin.ok('GET', '/org/jobs?member=&from=');
   assert.deepEqual(
@@ -49,7 +50,7 @@ test('a listed job has its worker, counts and latest report; personal and delete
       row.afterCount,
       row.latestReport.version,
     ]),
-    [[job.id, crew.displayName, 2, 1, 10]],
+    [[job.id, crew.displayName, 1, 1, 10]],
   );
   assert.equal(cursor, null);
 
@@ -68,14 +69,13 @@ test('filters and search take text as people type it', async () => {
     customerName: 'Élodie O’Neil',
     scheduledAt: '2024-03-01',
   });
-  const second = completed(
-    aJob({ orgId, reference: 'second', siteAddress: '1 Mill Lane', scheduledAt: '2024-03-02' }),
-  );
-  await crew.push(
-    ['jobs', first],
-    ['jobs', second],
-    ['notes', aNote(second, { text: '100% dry' })],
-  );
+  const { job: second } = await syncWholeJob(crew, {
+    orgId,
+    reference: 'second',
+    siteAddress: '1 Mill Lane',
+    scheduledAt: '2024-03-02',
+  });
+  await crew.push(['jobs', first], ['notes', aNote(second, { text: '100% dry' })]);
   await admin.push([
     'jobs',
     aJob({ orgId, reference: 'third', createdAt: '2024-03-03T00:30:00+09:00' }),
@@ -125,7 +125,7 @@ test('pages, and the export, hold each job once even when all share one time', a
 
 test('reopening logs one note, unlocks the photos, and holds against a stale device', async () => {
   const { admin, crew, orgId } = await startCompany(server);
-  const { job, photo } = await syncWholeJob(crew, { orgId });
+  const { job, photo, after, outcome } = await syncWholeJob(crew, { orgId });
   const { since } = await crew.pull();
   await admin.ok('POST', `/org/jobs/${job.id}/reopen`);
   await admin.ok('POST', `/org/jobs/${job.id}/reopen`);
@@ -145,7 +145,7 @@ test('reopening logs one note, unlocks the photos, and holds against a stale dev
     [['Reopened by a company admin.', admin.id]],
   );
   assert.equal(recordsOf(pulled, 'photos')[0].caption, 'Again');
-  await crew.push(['jobs', completed(reopened)]);
+  await crew.push(['seals', aSeal(job, [photo, after], outcome, { reopenCount: 1 })]);
   assert.equal((await admin.ok('GET', `/org/jobs/${job.id}`)).job.status, 'completed');
 });
 

@@ -8,7 +8,7 @@ import {
   serverForFile,
   startCompany,
 } from '../support/serverChecks.js';
-import { aJob, recordsOf, sampleFile, syncWholeJob } from '../support/serverRecords.js';
+import { aJob, deleted, recordsOf, sampleFile, syncWholeJob } from '../support/serverRecords.js';
 
 const server = serverForFile();
 
@@ -18,20 +18,27 @@ const assertGone = async (traces, keys = []) => {
   for (const key of keys) assert.ok(!isOnDisk(server, key));
 };
 
-test('Delete my data leaves no row or file, kills the tokens, and spares everyone else', async () => {
+test('Delete my data removes the account and personal jobs, and puts company jobs under Deleted', async () => {
   const { admin, crew, orgId } = await startCompany(server);
-  const purged = aJob({ deleted: true });
+  const purged = deleted(aJob());
   await crew.push(['jobs', purged]);
   await server.purgeDeleted();
-  const jobs = [await syncWholeJob(crew), await syncWholeJob(crew, { orgId })];
+  const [personal, shared] = [await syncWholeJob(crew), await syncWholeJob(crew, { orgId })];
   const others = await syncWholeJob(admin, { orgId });
   await server.nobody.ok('POST', '/auth/magic-link', { email: crew.email });
 
   await crew.ok('DELETE', '/me');
   await assertGone(
-    [crew.id, crew.email, crew.displayName, purged.id, ...jobs.map(({ job }) => job.id)],
-    jobs.flatMap(({ keys }) => Object.values(keys)),
+    [crew.id, crew.email, crew.displayName, purged.id, personal.job.id],
+    Object.values(personal.keys),
   );
+  const { jobs } = await admin.ok('GET', '/org/jobs?status=deleted');
+  assert.deepEqual(
+    jobs.map((job) => [job.id, job.workerName]),
+    [[shared.job.id, 'Former member']],
+  );
+  await server.purgeDeleted();
+  await assertGone([shared.job.id], Object.values(shared.keys));
   assertRefused(await crew.call('GET', '/sync/pull'), 401, 'signedOut');
   const { refreshToken, email } = crew;
   assertRefused(await crew.call('POST', '/auth/refresh', { refreshToken }), 401, 'signedOut');
@@ -49,7 +56,8 @@ test('a former company keeps its jobs under "Former member"', async () => {
   await removeCrew();
   await crew.ok('DELETE', '/me');
   await assertGone([crew.id, crew.email, crew.displayName]);
-  const view = await admin.ok('POST', `/org/jobs/${job.id}/reopen`);
+  assertRefused(await admin.call('POST', `/org/jobs/${job.id}/reopen`), 409, 'workerLeft');
+  const view = await admin.ok('GET', `/org/jobs/${job.id}`);
   assert.deepEqual([view.job.workerName, view.photos.length], ['Former member', 2]);
   assert.deepEqual(await admin.ok('GET', `/media/${keys.photo}`), files.photo);
 
@@ -81,7 +89,7 @@ test('deleting a company removes its jobs, logo and invitations, and tells its c
   await admin.ok('DELETE', `/orgs/${orgId}`);
   await admin.ok('DELETE', '/me');
   const unsent = aJob({ orgId, customerName: 'Unsent Customer' });
-  assert.deepEqual(await crew.push(['jobs', unsent]), ['ok']);
+  assert.deepEqual(await crew.push(['jobs', unsent]), ['jobPurged']);
   await assertGone(
     ['Closing Down', 'Unsent Customer', inviteCode, photo.id, admin.id],
     [logoKey, ...Object.values(keys)],

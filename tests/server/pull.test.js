@@ -6,6 +6,7 @@ import {
   aNote,
   aPhoto,
   at,
+  deleted,
   recordsOf,
   sampleFile,
   syncWholeJob,
@@ -16,9 +17,10 @@ const server = serverForFile();
 test('a pull with nothing new is empty and keeps its place', async () => {
   const worker = await server.signUp();
   await syncWholeJob(worker);
-  const { since } = await worker.pull();
+  const { since, checkpoint } = await worker.pull();
   assert.deepEqual(await worker.pull(since), {
     changes: [],
+    checkpoint,
     since,
     hasMore: false,
     membership: null,
@@ -72,12 +74,12 @@ test('a device that pulls while four others push misses nothing', async () => {
   assert.deepEqual(pulled, new Set(pushed));
 });
 
-test('a deleted job is purged 30 days after the server heard of it, and cannot come back', async () => {
+test('a deleted job is purged 30 days after the server heard of it, and no edit brings it back', async () => {
   const worker = await server.signUp();
   const [doomed, kept] = [await syncWholeJob(worker), await syncWholeJob(worker)];
   const longOffline = await worker.pull();
   // Deleted years ago by the device's clock.
-  await worker.push(['jobs', { ...doomed.job, deleted: true, updatedAt: at(40) }]);
+  await worker.push(['jobs', deleted(doomed.job, ...doomed.rows)]);
   await server.db.system.run(
     "UPDATE jobs SET deleted_at = deleted_at - interval '29 days' WHERE id = $1",
     doomed.job.id,
@@ -96,18 +98,18 @@ test('a deleted job is purged 30 days after the server heard of it, and cannot c
     ['jobs', { ...doomed.job, updatedAt: at(59) }],
     ['photos', aPhoto(doomed.job)],
   ];
-  assert.deepEqual(await worker.push(...revival), ['ok', 'ok']);
+  assert.deepEqual(await worker.push(...revival), ['jobPurged', 'jobPurged']);
   assert.deepEqual((await worker.pull(heard.since)).changes, tombstone);
 });
 
 test('a later edit brings a deleted job back with all its rows, and calls off the purge', async () => {
   const worker = await server.signUp();
-  const { job } = await syncWholeJob(worker);
-  await worker.push(['jobs', { ...job, deleted: true, updatedAt: at(40) }]);
-  const { since } = await worker.pull();
-  await worker.push(['jobs', { ...job, updatedAt: at(41) }]);
+  const { job, rows } = await syncWholeJob(worker);
+  await worker.push(['jobs', deleted(job, ...rows)]);
+  await worker.push(['jobs', { ...job, updatedAt: at(46) }]);
   await server.purgeDeleted();
-  assert.equal((await worker.pull(since)).changes.length, 6);
+  const pulled = await worker.pull();
+  assert.deepEqual([pulled.changes.length, recordsOf(pulled, 'jobs')[0].deleted], [7, false]);
 });
 
 test('a deleted photo’s file is purged too', async () => {

@@ -24,10 +24,12 @@ const ROUTES = [
   ['GET /sync/pull', OWN_ACCOUNT],
   ['POST /sync/push', OWN_ACCOUNT, () => ({ items: [] })],
   ['GET /media/:remoteKey', [200, 404, 200, 404, 404, 401]],
+  ['POST /media/held', OWN_ACCOUNT, () => ({ recordIds: [cast.photo.id] })],
   ['GET /org/jobs', [403, 403, 200, 200, 403, 401]],
   ['GET /org/export', [403, 403, 200, 200, 403, 401]],
   ['GET /org/jobs/:jobId', [403, 403, 200, 404, 403, 401]],
   ['POST /org/jobs/:jobId/reopen', [403, 403, 200, 404, 403, 401]],
+  ['POST /org/jobs/:jobId/restore', [403, 403, 200, 404, 403, 401]],
   ['GET /orgs/:orgId/members', ADMIN_ONLY],
   ['PATCH /orgs/:orgId', ADMIN_ONLY, () => ({ name: 'Renamed' })],
   ['POST /orgs/:orgId/invites', ADMIN_ONLY, () => ({})],
@@ -101,7 +103,7 @@ for (const [kind, record] of Object.entries({
 test('POST /media with a logo', () =>
   assertStatuses(ADMIN_ONLY, (caller) => caller.upload('logo', cast.orgId, cast.logo)));
 
-for (const table of ['jobs', 'photos', 'notes', 'outcomes', 'reports']) {
+for (const table of ['jobs', 'photos', 'notes', 'outcomes', 'reports', 'seals']) {
   test(`nobody else can change, delete, add to or take over the owner’s ${table}`, async () => {
     const record = { ...cast[table.slice(0, -1)], updatedAt: at(59) };
     const ownersRows = () => cast.callers.owner.pull();
@@ -112,7 +114,7 @@ for (const table of ['jobs', 'photos', 'notes', 'outcomes', 'reports']) {
       await caller.push(['jobs', own]);
       const attempts = [
         { ...record, customerName: 'Changed', caption: 'Changed' },
-        { ...record, deleted: true },
+        { ...record, deleted: true, deletionCovers: [] },
         ...(table === 'jobs'
           ? [{ ...record, orgId: null }]
           : [

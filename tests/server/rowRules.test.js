@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { EDITABLE_FIELDS } from '../../rules/conflicts.js';
 import { castCallers } from '../support/serverCast.js';
 import { tableNames, serverForFile } from '../support/serverChecks.js';
 
@@ -10,13 +11,15 @@ const cast = {};
 const server = serverForFile({}, async () => Object.assign(cast, await castCallers(server)));
 
 const REFUSALS = ['42501', '23503', 'adminOnly', 'jobNotFound'];
-const CHILDREN = ['photos', 'notes', 'outcomes', 'reports'];
+const CHILDREN = ['photos', 'notes', 'outcomes', 'reports', 'seals'];
 const CLOSED = [
   'sessions',
   'tokens',
   'magic_links',
   'rate_limits',
   'discarded_files',
+  'receipt_key',
+  'checkpoints',
   'schemaversion',
 ];
 
@@ -67,8 +70,10 @@ test('only the owner edits a job or photo, and nobody edits the other rows', asy
   for (const table of ['jobs', ...CHILDREN]) {
     const edit = (whole) =>
       `UPDATE ${table} SET record = record WHERE ${inJob(table, whole)} RETURNING 1`;
-    await assertOnly(['jobs', 'photos'].includes(table) ? ['owner'] : [], edit(cast));
-    await assertOnly([], edit(cast.leftBehind), { pushing: true });
+    const ifEditable = (name) => (EDITABLE_FIELDS[table] ? [name] : []);
+    await assertOnly(ifEditable('owner'), edit(cast));
+    await assertOnly([], edit(cast.leftBehind));
+    await assertOnly(ifEditable('removed'), edit(cast.leftBehind), { pushing: true });
   }
   await assertOnly([], 'UPDATE jobs SET org_id = NULL RETURNING 1');
 });
@@ -98,16 +103,15 @@ test('a file is attached only by its record’s owner, in that record’s job', 
   await assertOnly([], attach(cast.leftBehind.job), { pushing: true });
 });
 
-test('only members add jobs to a company, and a removed one only as a late handover', async () => {
-  const add = (ownerId, late) =>
-    `INSERT INTO jobs (id, owner_id, org_id, record, day, created_ms, search_text, late)
-     VALUES ('${randomUUID()}', ${ownerId}, '${cast.orgId}', '{"status": "open"}', '', 0, '', ${late})
+test('only members add jobs to a company, and a removed one only in a handover', async () => {
+  const add = (ownerId) =>
+    `INSERT INTO jobs (id, owner_id, org_id, record, day, created_ms, search_text)
+     VALUES ('${randomUUID()}', ${ownerId}, '${cast.orgId}', '{"status": "open"}', '', 0, '')
      RETURNING 1`;
   const members = ['owner', 'fellow', 'admin'];
-  await assertOnly(members, add('me()', false), { pushing: true });
-  await assertOnly(members, add('me()', true));
-  await assertOnly([...members, 'removed'], add('me()', true), { pushing: true });
-  await assertOnly(['owner'], add(`'${cast.callers.owner.id}'`, false));
+  await assertOnly(members, add('me()'));
+  await assertOnly([...members, 'removed'], add('me()'), { pushing: true });
+  await assertOnly(['owner'], add(`'${cast.callers.owner.id}'`));
 });
 
 test('people, companies and memberships', async () => {
@@ -146,7 +150,12 @@ test('tombstones are their owner’s', async () => {
 
 test('the functions that reach past the rules check their caller', async () => {
   const { orgId, job, ownerMembership } = cast;
-  await assertOnly(['admin'], `SELECT reopen_job('${job.id}', '{"id": "${randomUUID()}"}', '')`);
+  await assertOnly(['admin'], `SELECT lock_company_job('${job.id}')`);
+  await assertOnly(
+    ['admin'],
+    `SELECT add_admin_note('${job.id}', '{"id": "${randomUUID()}"}', '', '{}')`,
+  );
+  await assertOnly(['owner'], `SELECT key FROM own_files(ARRAY['${cast.photo.id}'::uuid])`);
   await assertOnly(['admin'], `SELECT remove_member('${orgId}', '${ownerMembership.id}')`);
   await assertOnly(['admin'], `SELECT transfer_org('${orgId}', '${cast.callers.owner.id}')`);
   await assertOnly(['admin'], `SELECT delete_org('${orgId}')`);

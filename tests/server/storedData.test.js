@@ -23,11 +23,12 @@ for (const name of readdirSync(FIXTURES).filter((entry) => entry.startsWith('ser
       );
     const [admin, crew] = [await signIn(expected.admin), await signIn(expected.crew)];
 
-    // Later releases may add fields, but not lose or change any.
+    // Later releases may add fields, but not lose or change any. Seals took the place of `late`.
     const { changes, membership } = await crew.pull();
     assert.equal(changes.length, expected.pulled.changes.length);
     for (const [index, { record }] of expected.pulled.changes.entries()) {
-      assert.deepEqual({ ...changes[index].record, ...record }, changes[index].record);
+      const { late, ...kept } = record;
+      assert.deepEqual({ ...changes[index].record, ...kept }, changes[index].record);
     }
     const keys = [
       membership.org.logoKey,

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { phone } from '../../scripts/standins/phone.js';
-import { deleteJob, setAcknowledgement, updateJob } from '../../services/jobs/editJob.js';
+import { deleteJob } from '../../services/jobs/deleteJob.js';
+import { setAcknowledgement, updateJob } from '../../services/jobs/editJob.js';
 import { listJobs } from '../../services/jobs/jobIndex.js';
 import { loadJob } from '../../services/jobs/jobView.js';
 import { addNote } from '../../services/jobs/notes.js';
@@ -96,7 +97,7 @@ test('a deleted job leaves the list, but stays to be synced as deleted', async (
   assert.deepEqual((await listJobs(workspace)).jobs, []);
   await assert.rejects(loadJob(workspace, job.id), { code: 'jobNotFound' });
   assert.equal((await rowsOf('jobs'))[0].deleted, true);
-  assert.equal((await rowsOf('outbox'))[0].op, 'delete');
+  assert.equal((await rowsOf('outbox'))[0].recordId, job.id);
 });
 
 test('the list pages through every job once, newest first, and filters by status', async () => {

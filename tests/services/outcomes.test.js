@@ -50,28 +50,25 @@ test('an outcome is replaced only when confirmed, and the earlier one is kept', 
   assert.equal(filesOnPhone().length, 1);
 
   await refuse('Disputes the work', { replace: true });
-  const { outcome, replacedOutcomes } = await view();
-  assert.deepEqual(
-    [outcome.type, ...replacedOutcomes.map(({ type }) => type)],
-    ['refused', 'signed'],
-  );
-  assert.ok(existsSync(new URL(replacedOutcomes[0].signatureUri)));
+  const { outcome, otherOutcomes } = await view();
+  assert.deepEqual([outcome.type, ...otherOutcomes.map(({ type }) => type)], ['refused', 'signed']);
+  assert.ok(existsSync(new URL(otherOutcomes[0].signatureUri)));
 });
 
 test('signing waits for the queue, so the snapshot holds every photo’s hash', async () => {
   const release = holdPhotoQueue();
   await shoot(workspace, job, 'before', { caption: 'Hall' });
   const onScreen = await view();
-  const signing = sign(workspace, job, { shown: takeSnapshot(onScreen.job, onScreen.photos) });
+  const signing = sign(workspace, job, { shown: takeSnapshot(onScreen) });
   setImmediate(release);
   await signing;
   const { outcome, photos } = await view();
   assert.match(outcome.snapshot.photos[0].sha256, /^[0-9a-f]{64}$/);
-  assert.deepEqual(outcome.snapshot, takeSnapshot(job, photos));
+  assert.deepEqual(outcome.snapshot, takeSnapshot({ job, photos, otherOutcomes: [] }));
 });
 
 test('a signature is refused if the job is no longer what the customer saw', async () => {
-  const shown = takeSnapshot(job, []);
+  const shown = takeSnapshot({ job, photos: [], otherOutcomes: [] });
   await shoot(workspace, job, 'after');
   await assert.rejects(sign(workspace, job, { shown }), { code: 'changedDuringSignOff' });
 });

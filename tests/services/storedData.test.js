@@ -41,7 +41,7 @@ test('a phone’s data from 1.0.0 opens whole, with its unsent work', async () =
   );
   assert.equal((await listJobs(workspace, { text: 'elodie note' })).jobs[0].id, done.id);
 
-  const { photos, notes, outcome, replacedOutcomes } = await loadJob(workspace, done.id);
+  const { photos, notes, outcome, otherOutcomes } = await loadJob(workspace, done.id);
   const [before, after] = photos;
   assert.deepEqual(
     [
@@ -49,7 +49,7 @@ test('a phone’s data from 1.0.0 opens whole, with its unsent work', async () =
       before.takenAt,
       before.partnerId,
       notes[0].text,
-      replacedOutcomes[0].refusalReason,
+      otherOutcomes[0].refusalReason,
     ],
     ['Kitchen', '2027-01-06T09:02:11.000+01:00', after.id, 'Sample note', 'Customer left'],
   );

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { LOST, SERVER_FAULT } from './network.js';
 
@@ -15,11 +14,13 @@ export const createMediaStandIn = () => {
     isFailing: false,
   });
 
-  const store = async ({ body, headers }) => {
+  // The server takes the file too, because a phone believes in a key only once a pull shows it.
+  const store = async ({ body, headers }, pass) => {
     const form = await new Response(body, { headers }).formData();
-    const remoteKey = randomUUID();
+    const answer = await pass();
+    const { remoteKey } = JSON.parse(answer.body);
     media.files.set(remoteKey, Buffer.from(await form.get('file').arrayBuffer()));
-    return { status: 200, body: { remoteKey } };
+    return answer;
   };
 
   const read = ({ url }) => {
@@ -30,11 +31,11 @@ export const createMediaStandIn = () => {
   };
 
   media.rule = async (request, pass) => {
-    if (!request.url.startsWith('/media')) return pass();
+    if (!request.url.startsWith('/media') || request.url === '/media/held') return pass();
     if (media.isSlow) await Promise.all([once(media, 'release'), media.emit('held')]);
     if (media.isOffline) return LOST;
     if (media.isFailing) return SERVER_FAULT;
-    return request.method === 'POST' ? store(request) : read(request);
+    return request.method === 'POST' ? store(request, pass) : read(request);
   };
   return media;
 };

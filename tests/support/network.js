@@ -23,6 +23,9 @@ const forward = async (serverUrl, { method, url, headers, body }) => {
   return { status: response.status, type: response.headers.get('content-type'), body: bytes };
 };
 
+// Asking which files the server holds is not an upload.
+const isCall = (made, call) => (call === 'POST /media' ? made === call : made.startsWith(call));
+
 /**
  * `network.rule(request, pass)` gives each request's answer, or LOST; `pass()` gives the server's.
  * `network.calls` lists every request as its method and path.
@@ -35,12 +38,12 @@ export const startNetwork = async (serverUrl) => {
     const earlier = network.rule;
     let isUsed = false;
     network.rule = (request, pass) => {
-      if (isUsed || !request.call.startsWith(call)) return earlier(request, pass);
+      if (isUsed || !isCall(request.call, call)) return earlier(request, pass);
       isUsed = true;
       return rule(request, pass);
     };
   };
-  network.count = (call) => network.calls.filter((made) => made.startsWith(call)).length;
+  network.count = (call) => network.calls.filter((made) => isCall(made, call)).length;
   network.mend();
 
   const listener = createServer(async (incoming, outgoing) => {

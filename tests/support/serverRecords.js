@@ -20,13 +20,19 @@ export const aJob = (fields) => ({
   reference: 'JOB-20240506-001',
   serviceType: 'cleaning',
   customerName: 'Sample Customer',
-  status: 'open',
   ackText: 'The work is done.',
   updatedAt: at(0),
   ...fields,
 });
 
-export const completed = (job) => ({ ...job, status: 'completed', completedAt: at(30) });
+/** The job as a phone deletes it, knowing these of its rows. */
+export const deleted = (job, ...rows) => ({
+  ...job,
+  deleted: true,
+  isDeleteRequested: true,
+  deletionCovers: rows.map(({ id }) => id),
+  updatedAt: at(45),
+});
 
 const childOf = (defaults) => (job, fields) => ({
   id: randomUUID(),
@@ -50,29 +56,44 @@ export const anOutcome = childOf({
 });
 export const aReport = childOf({ version: 1, generatedAt: at(4), photoCount: 2 });
 
+/** A completion of `job` with these photos and this outcome. */
+export const aSeal = (job, photos, outcome, fields) => ({
+  id: randomUUID(),
+  jobId: job.id,
+  completedAt: at(30),
+  reopenCount: 0,
+  outcomeId: outcome?.id,
+  snapshot: { ackText: job.ackText, job, photos, outcomeIds: outcome ? [outcome.id] : [] },
+  ...fields,
+});
+
 /** The pulled records of one table. */
 export const recordsOf = ({ changes }, table) =>
   changes.filter((change) => change.table === table).map(({ record }) => record);
 
 /** Syncs a completed job with one of everything, files included. */
 export const syncWholeJob = async (worker, fields) => {
-  const job = completed(aJob(fields));
+  const job = aJob(fields);
   const files = Object.fromEntries(Object.keys(STARTS).map((kind) => [kind, sampleFile(kind)]));
   const photo = aPhoto(job, measure(files.photo));
   const [note, outcome, report] = [aNote(job), anOutcome(job), aReport(job)];
+  const after = aPhoto(job, { phase: 'after' });
+  const seal = aSeal(job, [photo, after], outcome);
   const results = await worker.push(
     ['jobs', job],
     ['photos', photo],
-    ['photos', aPhoto(job, { phase: 'after' })],
+    ['photos', after],
     ['notes', note],
     ['outcomes', outcome],
     ['reports', report],
+    ['seals', seal],
   );
-  assert.deepEqual(results, Array(6).fill('ok'));
+  assert.deepEqual(results, Array(7).fill('ok'));
   const keys = {};
   for (const [kind, { id }] of Object.entries({ photo, signature: outcome, report })) {
     keys[kind] = (await worker.upload(kind, id, files[kind])).body.remoteKey;
     assert.ok(keys[kind]);
   }
-  return { job, photo, note, outcome, report, files, keys };
+  const rows = [photo, after, note, outcome, report, seal];
+  return { job, photo, after, note, outcome, report, seal, rows, files, keys };
 };

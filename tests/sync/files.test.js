@@ -8,7 +8,7 @@ import { readBacklog } from '../../services/sync/backlog.js';
 import { downloadJobFiles, downloadReportFile } from '../../services/sync/downloads.js';
 import { newWorker, secondPhone, serveHandsets } from '../support/handset.js';
 import { createMediaStandIn } from '../support/mediaStandIn.js';
-import { loseRequest } from '../support/network.js';
+import { loseRequest, SERVER_FAULT } from '../support/network.js';
 import { storeReport } from '../support/storedReport.js';
 import { shoot, startJob, startSignedJob } from '../support/worker.js';
 
@@ -173,7 +173,7 @@ test('a download that fails names the cause, and keeps no part of the file', asy
 test('a photo that the other phone has not uploaded does not hold back the rest', async () => {
   const worker = await newWorker();
   const job = await worker.act(startSignedJob);
-  world.network.once('POST /media', () => ({ status: 500, body: {} }));
+  world.network.once('POST /media', () => SERVER_FAULT);
   await worker.sync();
   const fresh = await secondPhone(worker);
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { phone } from '../../scripts/standins/phone.js';
-import { deleteJob, updateJob } from '../../services/jobs/editJob.js';
+import { deleteJob } from '../../services/jobs/deleteJob.js';
+import { updateJob } from '../../services/jobs/editJob.js';
 import { addNote } from '../../services/jobs/notes.js';
 import { deletePhoto } from '../../services/photos/editPhoto.js';
 import { completeJob } from '../../services/signOff/completion.js';
-import { freeUploadedDeletions } from '../../services/sync/cleanUp.js';
 import { downloadJobFiles } from '../../services/sync/downloads.js';
 import { newWorker, secondPhone, serveHandsets } from '../support/handset.js';
 import { loseAnswer, loseRequest, SERVER_FAULT } from '../support/network.js';
@@ -16,8 +16,7 @@ const world = serveHandsets();
 
 const HOUR_MS = 60 * 60 * 1000;
 
-const rename = (handset, job, customerName) =>
-  handset.act(updateJob, job.id, { ...job, customerName });
+const rename = (handset, job, customerName) => handset.act(updateJob, job.id, { customerName });
 
 const jobOf = async (handset, job) => (await handset.job(job)).job;
 
@@ -70,14 +69,13 @@ test('an edit from a clock that runs ahead does not outrank later edits', async 
 });
 
 for (const call of ['POST /sync/push', 'GET /sync/pull']) {
-  test(`an edit made during ${call} is kept, and sent next`, async () => {
+  test(`an edit made during ${call} is kept, and sent`, async () => {
     const worker = await newWorker();
     const job = await worker.act(startJob);
     world.network.once(call, (_, pass) => rename(worker, job, 'Meanwhile').then(pass));
     await worker.sync();
     const { customerName, syncState } = await jobOf(worker, job);
-    assert.deepEqual([customerName, syncState], ['Meanwhile', 'pending']);
-    await worker.sync();
+    assert.deepEqual([customerName, syncState], ['Meanwhile', 'synced']);
     assert.equal((await (await secondPhone(worker)).jobs())[0].customerName, 'Meanwhile');
   });
 }
@@ -109,7 +107,7 @@ test('a 4xx marks one job with its reason, the rest go on, and Retry sends it ag
   const names = ['First', 'Refused', 'Third'];
   const jobs = [];
   for (const customerName of names) jobs.push(await worker.act(startJob, { customerName }));
-  const refusal = { status: 413, body: { code: 'sampleRefusal', message: 'Sample reason.' } };
+  const refusal = { status: 413, body: { code: 'requestTooLarge', message: 'Sample reason.' } };
   world.network.rule = ({ body }, pass) => (body.includes('Refused') ? refusal : pass());
   const states = async () => (await worker.jobs()).map((job) => job.syncState);
 
@@ -179,7 +177,7 @@ test('a job completed offline with 100 photos and 500 notes arrives whole', asyn
   const view = await other.job(job);
   assert.equal(view.job.status, 'completed');
   assert.equal(view.notes.length, 500);
-  assert.equal(view.photos.filter((photo) => photo.uris && !photo.late).length, 100);
+  assert.equal(view.photos.filter((photo) => photo.uris && !photo.isExtra).length, 100);
 });
 
 test('a deleted job’s files go at once if the server has them, and on every phone', async () => {
@@ -190,7 +188,7 @@ test('a deleted job’s files go at once if the server has them, and on every ph
   await other.act(downloadJobFiles, job.id);
 
   await worker.act(deleteJob, job.id);
-  await worker.act(freeUploadedDeletions);
+  await worker.workspace.photoQueue.idle();
   assert.deepEqual(worker.files(), []);
 
   await worker.sync();
@@ -202,19 +200,33 @@ test('a deleted job’s files go at once if the server has them, and on every ph
   assert.deepEqual(await other.rows('SELECT id FROM jobs UNION SELECT id FROM photos'), []);
 });
 
-test('deleted files that exist nowhere else go once the server has the deletion', async () => {
+test('what is deleted before it ever left the phone goes at once, and is never uploaded', async () => {
   const worker = await newWorker();
   const deleted = await worker.act(startSignedJob);
   const kept = await worker.act(startSignedJob);
   await worker.act(deleteJob, deleted.id);
   await worker.act(deletePhoto, (await worker.job(kept)).photos[0].id);
-  await worker.act(freeUploadedDeletions);
-  assert.equal(worker.files().length, 14);
+  await worker.workspace.photoQueue.idle();
+  assert.equal(worker.files().length, 4);
 
   await worker.sync();
-  assert.equal(worker.files().length, 4);
-  assert.equal(world.network.count('POST /media'), 2, 'nothing that was deleted is uploaded');
+  assert.equal(world.network.count('POST /media'), 2);
+  assert.equal(await countOnServer('photos', deleted), 0);
   assert.equal((await jobOf(worker, kept)).syncState, 'synced');
+});
+
+test('a deleted photo that other phones may know stays, unsent, until the server has the deletion', async () => {
+  const worker = await newWorker();
+  const job = await worker.act(startJob);
+  const photo = await worker.act(shoot, job, 'before');
+  world.network.once('POST /media', loseRequest);
+  await worker.sync();
+  await worker.act(deletePhoto, photo.id);
+  await worker.workspace.photoQueue.idle();
+  assert.equal(worker.files().length, 3);
+
+  await worker.retry();
+  assert.deepEqual([worker.files(), await countOnServer('media', job)], [[], 0]);
 });
 
 test('a deletion that another phone outranks loses no file', async () => {
@@ -227,7 +239,7 @@ test('a deletion that another phone outranks loses no file', async () => {
 
   await worker.act(deleteJob, edited.id);
   await worker.act(deletePhoto, (await worker.job(completed)).photos[0].id);
-  await worker.act(freeUploadedDeletions);
+  await worker.workspace.photoQueue.idle();
   await rename(other, edited, 'Still wanted');
   await other.act(completeJob, completed.id);
   await other.sync();

@@ -4,11 +4,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { Problem } from '../../rules/problems.js';
 import { RECORD_SCHEMAS, SERVER_FIELDS } from '../../rules/records.js';
-import { deleteJob, updateJob } from '../../services/jobs/editJob.js';
+import { deleteJob } from '../../services/jobs/deleteJob.js';
+import { updateJob } from '../../services/jobs/editJob.js';
 import { addNote } from '../../services/jobs/notes.js';
 import { deletePhoto, setCaption } from '../../services/photos/editPhoto.js';
 import { completeJob } from '../../services/signOff/completion.js';
-import { freeUploadedDeletions } from '../../services/sync/cleanUp.js';
 import { downloadJobFiles, downloadReportFile } from '../../services/sync/downloads.js';
 import { newWorker, secondPhone, serveHandsets } from '../support/handset.js';
 import { loseAnswer, loseRequest, SERVER_FAULT } from '../support/network.js';
@@ -45,7 +45,7 @@ const createMoves = ({ pick }, ledger) => {
     takePhoto,
     takePhoto,
     takePhoto,
-    (workspace, job) => updateJob(workspace, job.id, { ...job, customerName: word() }),
+    (workspace, job) => updateJob(workspace, job.id, { customerName: word() }),
     (workspace, job) => sign(workspace, job, { replace: true }),
     (workspace, job) => downloadJobFiles(workspace, job.id),
     async (workspace, job) => ledger.reports.push(await storeReport(workspace, job)),
@@ -63,7 +63,6 @@ const createMoves = ({ pick }, ledger) => {
       if (pick([true, false, false])) {
         ledger.deleted.add(job.id);
         await deleteJob(workspace, job.id);
-        await freeUploadedDeletions(workspace);
       } else {
         await completeJob(workspace, job.id);
         ledger.completed.add(job.id);

@@ -1,4 +1,4 @@
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 const flush = async (path, mode) => {
@@ -21,6 +21,12 @@ export const createDiskStore = (dataDir) => {
       if (isNewFolder) await flush(root, 'r');
     },
     read: async (key) => (await open(pathOf(key))).createReadStream(),
+    /** Null if the store lacks the file. */
+    sizeOf: (key) =>
+      stat(pathOf(key)).then(
+        ({ size }) => size,
+        (error) => (error.code === 'ENOENT' ? null : Promise.reject(error)),
+      ),
     remove: (key) => rm(pathOf(key), { force: true }),
   };
 };

@@ -53,7 +53,12 @@ const attach = async (sql, upload, newKey) => {
  */
 export const saveUpload = async ({ db, store }, upload) => {
   const { key: existing } = await db.asUser(upload.userId, (sql) => findPlace(sql, upload));
-  if (existing) return existing;
+  if (existing) {
+    // The database can outlive a file, as when it is restored from a later backup than the store.
+    if ((await store.sizeOf(existing)) !== upload.file.byteSize)
+      await store.put(existing, upload.file);
+    return existing;
+  }
   const key = randomUUID();
   await db.system.run("INSERT INTO discarded_files VALUES ($1, now() + interval '1 day')", key);
   try {
@@ -63,6 +68,19 @@ export const saveUpload = async ({ db, store }, upload) => {
     // Finds nothing if the file was attached.
     await db.system.run('UPDATE discarded_files SET due_at = now() WHERE key = $1', key);
   }
+};
+
+const CHECKS_AT_ONCE = 16;
+
+/** Those of the caller's records whose file the store itself has now, at its full size. */
+export const listHeldFiles = async ({ db, store }, userId, recordIds) => {
+  const files = await db.asUser(userId, (sql) => sql.all('SELECT * FROM own_files($1)', recordIds));
+  const held = [];
+  const check = async (file) => {
+    if ((await store.sizeOf(file.key)) === file.byte_size) held.push(file.record_id);
+  };
+  while (files.length > 0) await Promise.all(files.splice(0, CHECKS_AT_ONCE).map(check));
+  return held;
 };
 
 export const describeFile = async (sql, key) => {

@@ -39,6 +39,11 @@ export const openS3Store = async ({ bucketUrl, ...credentials }) => {
   return {
     put: (key, file) => send('PUT', `${bucketUrl}/${key}`, file),
     read: (key) => send('GET', `${bucketUrl}/${key}`),
+    sizeOf: (key) =>
+      send('HEAD', `${bucketUrl}/${key}`).then(
+        ({ headers }) => Number(headers['content-length']),
+        (error) => (error.code === 'S3_404' ? null : Promise.reject(error)),
+      ),
     remove: (key) => send('DELETE', `${bucketUrl}/${key}`),
   };
 };

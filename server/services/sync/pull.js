@@ -1,5 +1,6 @@
+import { CHILD_TABLES } from '../../../rules/records.js';
 import { readMemberships } from '../orgs.js';
-import { CHILD_TABLES, wireRecord } from '../records.js';
+import { wireRecord } from '../records.js';
 
 export const PAGE_SIZE = 500;
 const BEGINNING = '1970-01-01T00:00:00.000000Z';
@@ -25,7 +26,7 @@ const withJobsFirst = async (sql, page) => {
   const jobs = page.filter(({ table }) => table === 'jobs').map(({ record }) => record);
   const children = page.filter(({ table }) => table !== 'jobs');
   const missing = new Set(children.map(({ record }) => record.jobId));
-  for (const job of jobs) missing.delete(job.id);
+  for (const job of jobs) if (!job.purged) missing.delete(job.id);
   if (missing.size > 0) {
     const parents = await sql.all(
       `SELECT ${wireRecord('jobs')} AS record FROM jobs WHERE id = ANY ($1)`,
@@ -44,11 +45,14 @@ const withJobsFirst = async (sql, page) => {
   ];
 };
 
-export const pull = async (sql, userId, since = BEGINNING) => {
+/** Refuses with `serverRestored` if the database has not been through the caller's `checkpoint`. */
+export const pull = async (sql, userId, { since = BEGINNING, checkpoint = null }) => {
   const rows = await sql.all(CHANGES, userId, since);
   const page = rows.slice(0, PAGE_SIZE);
   return {
     changes: await withJobsFirst(sql, page),
+    // After the rows, so that it is no earlier than any of them.
+    ...(await sql.first('SELECT next_checkpoint($1) AS checkpoint', checkpoint)),
     since: page.at(-1)?.changedAt ?? since,
     hasMore: rows.length > PAGE_SIZE,
     // Read last: an out-of-date "removed" would make a returning member wipe the rows above.

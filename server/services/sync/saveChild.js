@@ -1,76 +1,78 @@
 import { isDeepStrictEqual } from 'node:util';
-import { clampToNow, mergePhoto } from '../../../rules/conflicts.js';
+import { clampToNow, EDITABLE_FIELDS } from '../../../rules/conflicts.js';
 import { LIMITS } from '../../../rules/limits.js';
 import { Problem } from '../../../rules/problems.js';
+import { RECORD_SCHEMAS } from '../../../rules/records.js';
 import { foldForSearch } from '../../../rules/text.js';
-import { jobState } from './jobState.js';
+import { applyEdit, findJob, isPurged } from './pushedJob.js';
+import { receiveSeal } from './receiveSeal.js';
 
-const CAPS = {
-  photos: { limit: LIMITS.photosPerJob, problem: 'tooManyPhotos', live: 'deleted_at IS NULL' },
-  // An admin's notes of reopening do not use up the worker's allowance.
-  notes: { limit: LIMITS.notesPerJob, problem: 'tooManyNotes', live: 'author_id = owner_id' },
-};
-
-// Rows are counted once a push, after its deletions.
-const withinCap = async ({ sql, rowCounts }, table, record, add) => {
-  if (!CAPS[table] || record.deleted) return add();
-  const { limit, problem, live } = CAPS[table];
-  const key = `${table} ${record.jobId}`;
-  const counting = `SELECT count(*)::int FROM ${table} WHERE job_id = $1 AND ${live}`;
-  if (!rowCounts.has(key)) rowCounts.set(key, (await sql.first(counting, record.jobId)).count);
-  if (rowCounts.get(key) >= limit) throw new Problem(problem, { limit });
+// A job's rows are counted once a push.
+const withinLimit = async ({ sql, rowCounts }, table, jobId, add) => {
+  const key = `${table} ${jobId}`;
+  const counting = `SELECT count(*)::int FROM ${table} WHERE job_id = $1`;
+  if (!rowCounts.has(key)) rowCounts.set(key, (await sql.first(counting, jobId)).count);
+  const limit = LIMITS.storedRowsPerJob;
+  if (rowCounts.get(key) >= limit) throw new Problem('tooManyRows', { limit, table });
   await add();
   rowCounts.set(key, rowCounts.get(key) + 1);
 };
 
-const ownColumns = (table, record, userId) => {
-  if (table === 'photos') return { deleted_at: record.deleted ? new Date() : null };
-  if (table === 'notes') return { author_id: userId, search_text: foldForSearch(record.text) };
-  return {};
+// A worker reopens their personal jobs. An admin's note comes from a phone only after a restore.
+const noteColumns = ({ userId, receiptFor }, job, note) => {
+  const isAdmins = note.receipt === receiptFor('notes', note);
+  if (note.reopenCount && job.orgId && !isAdmins) throw new Problem('adminOnly');
+  return { author_id: isAdmins ? null : userId, search_text: foldForSearch(note.text) };
 };
 
-const addChild = async ({ sql, userId, jobsWithNewNotes }, table, pushed, { late }) => {
+const toRow = async (batch, job, table, pushed) => {
+  if (table === 'seals') return { record: await receiveSeal(batch, pushed) };
+  const record = clampToNow(pushed, null, Date.now());
+  if (table === 'photos') return { record: { ...record, deleted: false } };
+  return { record, ...(table === 'notes' && noteColumns(batch, job, record)) };
+};
+
+const addChild = async (batch, job, table, pushed) => {
   const row = {
     id: pushed.id,
     job_id: pushed.jobId,
-    owner_id: userId,
-    record: clampToNow(pushed, null, Date.now()),
-    late,
-    ...ownColumns(table, pushed, userId),
+    owner_id: batch.userId,
+    ...(await toRow(batch, job, table, pushed)),
   };
   const columns = Object.keys(row);
-  const added = await sql.first(
+  const added = await batch.sql.first(
     `INSERT INTO ${table} (${columns}) VALUES (${columns.map((_, index) => `$${index + 1}`)})
      ON CONFLICT DO NOTHING RETURNING id`,
     ...Object.values(row),
   );
   if (!added) throw new Problem('recordTaken');
-  if (table === 'notes') jobsWithNewNotes.add(pushed.jobId);
+  if (table === 'notes') batch.jobsWithNewNotes.add(pushed.jobId);
 };
 
-const editPhoto = (sql, kept, pushed) => {
-  const photo = mergePhoto(kept, clampToNow(pushed, kept, Date.now()));
-  return sql.run(
-    `UPDATE photos SET record = $2, deleted_at = CASE WHEN $3 THEN coalesce(deleted_at, now()) END
-     WHERE id = $1`,
-    photo.id,
-    photo,
-    photo.deleted,
-  );
+const isSameContent = (table, ...records) => {
+  const [kept, pushed] = records.map((record) => {
+    const { receivedAt, receipt, ...content } = RECORD_SCHEMAS[table].parse(record);
+    return content;
+  });
+  return isDeepStrictEqual(kept, pushed);
 };
 
-/** Saves a photo, note, outcome or report. A note's author is always the caller. */
+/** Saves a photo, note, outcome, report or seal. */
 export const saveChild = async (batch, table, { authorId, ...pushed }) => {
   const { sql } = batch;
-  const state = await jobState(batch, pushed.jobId);
-  if (!state) throw new Problem('jobNotFound');
-  if (state.purged) return;
+  const { id, jobId } = pushed;
+  const job = await findJob(batch, jobId);
+  if (!job) throw new Problem((await isPurged(batch, jobId)) ? 'jobPurged' : 'jobNotFound');
 
-  const kept = (await sql.first(`SELECT record FROM ${table} WHERE id = $1`, pushed.id))?.record;
-  if (!kept) return withinCap(batch, table, pushed, () => addChild(batch, table, pushed, state));
-  if (kept.jobId !== pushed.jobId) throw new Problem('recordTaken');
-  if (isDeepStrictEqual(kept, pushed)) return;
-  if (table === 'photos' && !state.locked) return editPhoto(sql, kept, pushed);
-  // The row cannot change, so the device pulls it again as it is.
-  await sql.run(`UPDATE ${table} SET changed_at = now() WHERE id = $1`, pushed.id);
+  const kept = (await sql.first(`SELECT record FROM ${table} WHERE id = $1`, id))?.record;
+  if (!kept) return withinLimit(batch, table, jobId, () => addChild(batch, job, table, pushed));
+  if (kept.jobId !== jobId) throw new Problem('recordTaken');
+
+  // Written even if nothing changed, because a phone waits for the pull to bring its row back.
+  if (EDITABLE_FIELDS[table]) {
+    const record = applyEdit(batch, job, table, kept, pushed);
+    return sql.run(`UPDATE ${table} SET record = $2 WHERE id = $1`, id, record);
+  }
+  await sql.run(`UPDATE ${table} SET changed_at = now() WHERE id = $1`, id);
+  if (!isSameContent(table, kept, pushed)) throw new Problem('notChanged');
 };

@@ -1,4 +1,5 @@
 import { t } from '../../../data/i18n';
+import { withoutExtras } from '../../../rules/arrangeJob';
 import { changesSince } from '../../../rules/signOff';
 import { appendix } from './appendix';
 import { createClock } from './clock';
@@ -15,7 +16,9 @@ const HEAD = `<meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
 <style>${STYLES}</style>`;
 
-const sinceOutcome = ({ job, photos, outcome }) => {
+const sinceOutcome = (view) => {
+  const { job, outcome } = view;
+  const photos = withoutExtras(view.photos);
   const isAfterOutcome = (moment) =>
     Boolean(outcome) && Date.parse(moment) > Date.parse(outcome.recordedAt);
   // With no snapshot, only the clock can tell that a photo came later.

@@ -24,7 +24,7 @@ const createFlagger = ({ changes, event }) => {
     flags.set(photo.id, t(key, { event }));
   }
   return (photo) =>
-    [flags.get(photo.id), photo.late && t('pdf.photos.late')].filter(Boolean).join('. ');
+    [flags.get(photo.id), photo.isExtra && t('pdf.photos.extra')].filter(Boolean).join('. ');
 };
 
 const createSizer = (layout, paper, flagOf) => {

@@ -93,11 +93,10 @@ const notice = (text) => ({
 /** The job's outcome, and a warning of whatever a reader of page one alone would miss. */
 export const signOff = (context) => {
   const { view, changes, event } = context;
-  const others = view.replacedOutcomes.length;
+  const others = view.otherOutcomes.length;
   return section(t('pdf.signOff.title'), null, [
     outcomeBlock(view.outcome, context),
     ...[
-      view.outcome?.late && t('pdf.signOff.late'),
       changes.length > 0 && t('pdf.changes.notice', { count: changes.length, event }),
       others > 0 && t('pdf.history.notice', { count: others }),
     ]
@@ -110,8 +109,8 @@ export const otherOutcomes = (context) =>
   section(
     t('pdf.history.title'),
     null,
-    context.view.replacedOutcomes.map((outcome) => {
-      const standing = t(outcome.late ? 'pdf.history.late' : 'pdf.history.replaced');
+    context.view.otherOutcomes.map((outcome) => {
+      const standing = t(outcome.isExtra ? 'pdf.history.extra' : 'pdf.history.replaced');
       const { markup, height } = outcomeBlock(outcome, context);
       return {
         markup: html`<div class="entry spaced">

@@ -1,4 +1,5 @@
 import { t } from '../../../data/i18n';
+import { withoutExtras } from '../../../rules/arrangeJob';
 import { PHASES } from '../../../rules/forms';
 import { inPhase } from '../../../rules/photoOrder';
 import { formatDay } from '../../../utils/time';
@@ -94,7 +95,7 @@ const details = (context) => {
 const timeline = (context) => {
   const { view, clock } = context;
   const phases = PHASES.map((phase) => {
-    const times = inPhase(view.photos, phase).map((photo) => photo.takenAt);
+    const times = inPhase(withoutExtras(view.photos), phase).map((photo) => photo.takenAt);
     const label = t(`pdf.taken.${phase}`, { count: times.length });
     return fact(label, [times.length > 0 ? clock.span(times) : t('pdf.none')], { isLead: true });
   });

@@ -1,6 +1,4 @@
-/** Migration n takes `user_version` from n - 1 to n. A released migration never changes. */
-export const MIGRATIONS = [
-  `
+const TABLES = `
   CREATE TABLE settings (name TEXT PRIMARY KEY, json TEXT NOT NULL);
 
   CREATE TABLE jobs (
@@ -135,5 +133,6 @@ export const MIGRATIONS = [
 
   -- Paths that no row owns. Whatever is still listed at launch is removed.
   CREATE TABLE discards (path TEXT PRIMARY KEY);
-  `,
-];
+`;
+
+export const createTables = (sql) => sql.script(TABLES);

@@ -1,0 +1,26 @@
+import { changedValues } from '../../../rules/conflicts.js';
+import { isPhotoDeleted } from '../../../rules/jobState.js';
+import { readStateRows, storedStateOf } from '../records.js';
+
+// The 30 days to the purge run from when a row last became deleted.
+const amend = (sql, table, id, state) =>
+  sql.run(
+    `UPDATE ${table} SET record = record || $2::jsonb,
+       deleted_at = CASE WHEN $3 THEN coalesce(deleted_at, now()) END
+     WHERE id = $1`,
+    id,
+    state,
+    state.deleted,
+  );
+
+/** Stores whether a job is now completed or deleted, and which of its photos are deleted. */
+export const settleJob = async (sql, jobId) => {
+  const rows = await readStateRows(sql, jobId);
+  for (const photo of rows.photos) {
+    const deleted = isPhotoDeleted(photo, rows.seals);
+    if (deleted !== photo.deleted) await amend(sql, 'photos', photo.id, { deleted });
+  }
+  const state = storedStateOf(rows);
+  const isChanged = Object.keys(changedValues(rows.job, state)).length > 0;
+  if (isChanged) await amend(sql, 'jobs', jobId, state);
+};
