@@ -17,6 +17,8 @@ export const saveShot = async (shot) => {
 
 export const retryPhotos = inWorkspace(processed.retryPhotos);
 export const setCaption = inWorkspace(edit.setCaption);
+export const setDamage = inWorkspace(edit.setDamage);
+export const setMarks = inWorkspace(edit.setMarks);
 export const setPhase = inWorkspace(edit.setPhase);
 export const setPair = inWorkspace(edit.setPair);
 export const deletePhoto = inWorkspace(edit.deletePhoto);

@@ -5,7 +5,7 @@ import { jobForm } from './forms.js';
 /** The fields that an edit can change. A record's `editedAt` has the time of each one's last edit. */
 export const EDITABLE_FIELDS = {
   jobs: [...Object.keys(jobForm.shape), 'ackText', 'isDeleteRequested'],
-  photos: ['caption', 'phase', 'pairedWith'],
+  photos: ['caption', 'phase', 'pairedWith', 'isDamage', 'marks'],
 };
 
 const union = (a, b) => [...new Set([...a, ...b])].sort();

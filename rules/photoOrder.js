@@ -1,3 +1,5 @@
+import { damageOf, withDamage } from './damage.js';
+
 const PREFIXES = { before: 'B', after: 'A' };
 
 export const photoNumber = (phase, index) => `${PREFIXES[phase]}${index + 1}`;
@@ -9,7 +11,7 @@ const byShotOrder = (a, b) =>
 
 /**
  * A job's live photos as every screen and the report show them: the befores, then the afters, in
- * shot order, each with its `number` (B1, A1) and its `partnerId`.
+ * shot order, each with its `number` (B1, A1) and its `partnerId`. One with a ring `isDamage`.
  *
  * Two phones can claim the same before photo, or pair with one that the other deleted, so a
  * stored `pairedWith` counts only if it names a before photo that no later shot has claimed.
@@ -19,7 +21,12 @@ export const arrangePhotos = (photos) => {
   const [befores, afters] = Object.keys(PREFIXES).map((phase) =>
     live
       .filter((photo) => photo.phase === phase)
-      .map((photo, index) => ({ ...photo, number: photoNumber(phase, index), partnerId: null })),
+      .map((photo, index) => ({
+        ...photo,
+        ...damageOf(photo),
+        number: photoNumber(phase, index),
+        partnerId: null,
+      })),
   );
   const beforesById = new Map(befores.map((photo) => [photo.id, photo]));
   for (const after of [...afters].reverse()) {
@@ -33,6 +40,12 @@ export const arrangePhotos = (photos) => {
 };
 
 export const inPhase = (photos, phase) => photos.filter((photo) => photo.phase === phase);
+
+export const countPhotos = (photos) => ({
+  before: inPhase(photos, 'before').length,
+  after: inPhase(photos, 'after').length,
+  damage: withDamage(photos).length,
+});
 
 /**
  * The first before photo that is neither matched nor skipped, going round from `previousId`. That

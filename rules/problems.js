@@ -27,6 +27,9 @@ export const PROBLEM_MESSAGES = {
   outcomeExists: 'This job already has a signature or refusal.',
   changedDuringSignOff: 'The job changed while this screen was open. Check it, then try again.',
   badPair: 'A pair is one before photo and one after photo of the same job.',
+  ringOutside: 'A ring must be on the picture.',
+  ringSize: 'A ring’s radius is from {{lowest}} to {{highest}} of the picture’s shorter side.',
+  tooManyRings: 'A photo holds at most {{limit}} rings. Move or remove one.',
 
   dataFromNewerApp: 'These jobs were saved by a newer version of the app. Update the app.',
   storageFull: 'Not enough storage to save photo',

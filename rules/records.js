@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { EDITABLE_FIELDS } from './conflicts.js';
+import { damageForm } from './damage.js';
 import { id, line, moment, optional, paragraph, sha256 } from './fields.js';
 import { captionForm, jobForm, noteForm, PHASES, signerForm } from './forms.js';
 import { LIMITS, UPLOAD_BYTE_LIMITS } from './limits.js';
@@ -36,6 +37,7 @@ const photo = captionForm.extend({
   jobId: id,
   phase: z.enum(PHASES),
   pairedWith: optional(id),
+  ...damageForm.shape,
   // The order of the shots, which holds even if the clock is changed during the job.
   position: count.default(0),
   takenAt: moment,
@@ -66,7 +68,7 @@ const snapshot = z.object({
     .array(
       photo
         .pick({ id: true, phase: true, caption: true, takenAt: true, sha256: true })
-        .extend({ number: line(5), partnerId: optional(id) }),
+        .extend({ number: line(5), partnerId: optional(id), ...damageForm.shape }),
     )
     .max(LIMITS.storedRowsPerJob),
   outcomeIds: ids(LIMITS.storedRowsPerJob).default([]),

@@ -1,3 +1,4 @@
+import { damageOf } from './damage.js';
 import { jobForm } from './forms.js';
 
 const JOB_FIELDS = Object.keys(jobForm.shape);
@@ -9,7 +10,7 @@ const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field
 export const takeSnapshot = ({ job, photos, outcome, otherOutcomes }) => ({
   ackText: job.ackText,
   job: pick(job, JOB_FIELDS),
-  photos: photos.map((photo) => pick(photo, PHOTO_FIELDS)),
+  photos: photos.map((photo) => ({ ...pick(photo, PHOTO_FIELDS), ...damageOf(photo) })),
   outcomeIds: [...otherOutcomes, outcome].filter(Boolean).map(({ id }) => id),
 });
 
@@ -23,10 +24,20 @@ export const sealOf = (view, { id, completedAt }) => ({
   snapshot: takeSnapshot(view),
 });
 
+const asText = (value) => JSON.stringify(value ?? null);
+
 const differences = (was, now, fields) =>
   fields
-    .filter((field) => (was[field] ?? null) !== (now[field] ?? null))
+    .filter((field) => asText(was[field]) !== asText(now[field]))
     .map((field) => ({ field, was: was[field], now: now[field] }));
+
+const damageChanges = (...sides) => {
+  const [was, now] = sides.map(damageOf).map(({ isDamage, marks }) => ({
+    damage: isDamage,
+    marks: marks.map(({ x, y, radius }) => ({ x, y, radius })),
+  }));
+  return differences(was, now, ['damage', 'marks']);
+};
 
 // Told from the after photo's side only, and by the numbers that each list uses.
 const pairChanges = (shown, photo, numberOf) => {
@@ -39,7 +50,8 @@ const pairChanges = (shown, photo, numberOf) => {
 /**
  * How the job differs from a snapshot. Each change is one of
  * `{kind: 'job', field, was, now}`, `{kind: 'photoChanged', photo, shownNumber, field, was, now}`,
- * `{kind: 'photoAdded', photo}` and `{kind: 'photoRemoved', photo}`.
+ * `{kind: 'photoAdded', photo}` and `{kind: 'photoRemoved', photo}`. For the field `damage`, `was`
+ * and `now` are booleans, and for `marks` lists of rings.
  */
 export const changesSince = (snapshot, job, arrangedPhotos) => {
   const shown = new Map(snapshot.photos.map((photo) => [photo.id, photo]));
@@ -48,6 +60,7 @@ export const changesSince = (snapshot, job, arrangedPhotos) => {
   const changesTo = (photo, was) =>
     [
       ...differences(was, photo, ['phase', 'caption', 'sha256']),
+      ...damageChanges(was, photo),
       ...pairChanges(was, photo, numberOf),
     ].map((change) => ({ kind: 'photoChanged', photo, shownNumber: was.number, ...change }));
   const shownJob = { ...snapshot.job, ackText: snapshot.ackText };

@@ -1,18 +1,15 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, phaseTones, radius, space, type } from '../../data/theme';
-import StoredImage from '../StoredImage';
 import PhotoPlaceholder from './PhotoPlaceholder';
+import PhotoWithRings from './PhotoWithRings';
 
 /** A square of the small copy, with the photo's number. */
 const PhotoThumbnail = ({ photo, uri = photo.uris?.small, children }) => {
   const tone = phaseTones[photo.phase];
   return (
     <View style={styles.square}>
-      {uri ? (
-        <StoredImage uri={uri} style={StyleSheet.absoluteFill} />
-      ) : (
-        <PhotoPlaceholder photo={photo} />
-      )}
+      {!uri && <PhotoPlaceholder photo={photo} />}
+      <PhotoWithRings photo={photo} uri={uri ?? null} style={StyleSheet.absoluteFill} />
       <Text
         maxFontSizeMultiplier={1.3}
         style={[styles.number, { color: tone.text, backgroundColor: tone.tint }]}

@@ -10,7 +10,9 @@ import PhotoThumbnail from './PhotoThumbnail';
 const PhotoTile = ({ photo, tag, onOpen, onRetryUpload }) => {
   const { t } = useTranslation();
   const { number, caption } = photo;
-  const label = [t('photo.name', { number }), caption, tag].filter(Boolean).join(', ');
+  const label = [t('photo.name', { number }), caption, photo.isDamage && t('photo.damage'), tag]
+    .filter(Boolean)
+    .join(', ');
   return (
     <View style={styles.tile}>
       <Touchable label={label} onPress={() => onOpen(photo)} style={styles.photo}>

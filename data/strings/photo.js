@@ -3,6 +3,7 @@ export default {
   position: '{{number}} · {{index}} of {{total}}',
   previous: 'Previous photo',
   next: 'Next photo',
+  damage: 'Damage',
   noCaption: 'No caption',
   editCaption: 'Edit caption',
   pairedWith: 'Paired with {{number}}',

@@ -1,6 +1,5 @@
-import { PHASES } from '../../rules/forms.js';
 import { isPhotoDeleted, jobStateOf } from '../../rules/jobState.js';
-import { inPhase } from '../../rules/photoOrder.js';
+import { countPhotos } from '../../rules/photoOrder.js';
 import { CHILD_TABLES } from '../../rules/records.js';
 
 const fileKey = (table, kind) =>
@@ -40,6 +39,9 @@ export const storedStateOf = (rows) => {
   const { seal, ...state } = jobStateOf(rows);
   const photos =
     seal?.snapshot.photos ?? rows.photos.filter((photo) => !isPhotoDeleted(photo, rows.seals));
-  const counts = PHASES.map((phase) => [`${phase}Count`, inPhase(photos, phase).length]);
+  const counts = Object.entries(countPhotos(photos)).map(([kind, count]) => [
+    `${kind}Count`,
+    count,
+  ]);
   return { ...state, ...Object.fromEntries(counts) };
 };

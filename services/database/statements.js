@@ -1,5 +1,5 @@
-const FLAG_COLUMNS = ['deleted', 'isDeleteRequested', 'draft', 'rejected'];
-const JSON_COLUMNS = ['snapshot', 'editedAt', 'deletionCovers', 'sealedCounts'];
+const FLAG_COLUMNS = ['deleted', 'isDeleteRequested', 'isDamage', 'draft', 'rejected'];
+const JSON_COLUMNS = ['snapshot', 'editedAt', 'deletionCovers', 'sealedCounts', 'marks'];
 
 /** For a condition on a list, which is bound as one value: `id ${AMONG}`. */
 export const AMONG = 'IN (SELECT value FROM json_each(?))';

@@ -1,8 +1,7 @@
 import { jobDay } from '../../rules/completion';
 import { changedValues } from '../../rules/conflicts';
-import { PHASES } from '../../rules/forms';
 import { isPhotoDeleted, jobStateOf } from '../../rules/jobState';
-import { inPhase } from '../../rules/photoOrder';
+import { countPhotos } from '../../rules/photoOrder';
 import { jobSearchText, searchTerms } from '../../rules/text';
 import { readJobRows } from '../database/jobRows';
 import { SYNC_STATE_COLUMNS } from '../database/outbox';
@@ -26,9 +25,7 @@ const entryOf = ({ job, notes }, { status, seal }) => ({
   status,
   day: jobDay(job),
   searchText: jobSearchText(job, notes),
-  sealedCounts:
-    seal &&
-    Object.fromEntries(PHASES.map((phase) => [phase, inPhase(seal.snapshot.photos, phase).length])),
+  sealedCounts: seal && countPhotos(seal.snapshot.photos),
 });
 
 /**
@@ -64,8 +61,8 @@ export const renewStaleIndex = async (workspace) => {
   });
 };
 
-const countOf = (phase) => `coalesce(sealedCounts ->> '${phase}',
-  (SELECT count(*) FROM photos WHERE jobId = jobs.id AND deleted = 0 AND phase = '${phase}'))`;
+const countOf = (kind, condition = `phase = '${kind}'`) => `coalesce(sealedCounts ->> '${kind}',
+  (SELECT count(*) FROM photos WHERE jobId = jobs.id AND deleted = 0 AND (${condition})))`;
 
 /** One page of the user's jobs, newest first. Every filter is optional; `from` and `to` are days. */
 export const listJobs = async (workspace, { text = '', status, from, to, cursor } = {}) => {
@@ -82,6 +79,7 @@ export const listJobs = async (workspace, { text = '', status, from, to, cursor 
     sql.all(
       `SELECT jobs.*, createdMs, ${SYNC_STATE_COLUMNS},
               ${countOf('before')} AS beforeCount, ${countOf('after')} AS afterCount,
+              ${countOf('damage', "isDamage OR marks <> '[]'")} AS damageCount,
               (SELECT max(version) FROM reports WHERE jobId = jobs.id) AS reportVersion
        FROM (SELECT createdMs, jobId, sealedCounts FROM jobIndex
              WHERE ${conditions.map(([condition]) => condition).join(' AND ')}

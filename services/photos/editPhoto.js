@@ -1,4 +1,5 @@
 import { changedValues } from '../../rules/conflicts';
+import { damageForm } from '../../rules/damage';
 import { validate } from '../../rules/fields';
 import { captionForm } from '../../rules/forms';
 import { Problem } from '../../rules/problems';
@@ -23,6 +24,22 @@ export const setCaption = (workspace, photoId, input) =>
   changePhoto(workspace, photoId, (sql, photo) =>
     editRecord(sql, 'photos', photo, changedValues(photo, validate(captionForm, input))),
   );
+
+const changeDamage = (workspace, photoId, values) =>
+  changePhoto(workspace, photoId, (sql, photo) =>
+    editRecord(
+      sql,
+      'photos',
+      photo,
+      changedValues(photo, validate(damageForm, { ...photo, ...values })),
+    ),
+  );
+
+/** A ring flags its photo, so taking the flag off removes the rings. */
+export const setDamage = (workspace, photoId, isDamage) =>
+  changeDamage(workspace, photoId, isDamage ? { isDamage } : { isDamage, marks: [] });
+
+export const setMarks = (workspace, photoId, marks) => changeDamage(workspace, photoId, { marks });
 
 export const setPhase = (workspace, photoId, phase) =>
   changePhoto(workspace, photoId, async (sql, photo) => {

@@ -38,8 +38,9 @@ const recordShot = async (sql, workspace, shot) => {
  * Makes a shot safe: moves the camera's file out of the cache and records it. This is all that
  * the shutter waits for; the queue makes the copies afterwards.
  */
-export const saveShot = async (workspace, { uri, jobId, phase, takenAt, caption, pairedWith }) => {
-  const shot = { id: newId(), jobId, phase, takenAt, pairedWith };
+export const saveShot = async (workspace, input) => {
+  const { uri, jobId, phase, takenAt, caption, pairedWith, isDamage = false } = input;
+  const shot = { id: newId(), jobId, phase, takenAt, pairedWith, isDamage };
   const keptUri = fileUri(workspace, cameraFilePath(shot));
   try {
     Object.assign(shot, validate(captionForm, { caption }));

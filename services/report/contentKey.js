@@ -12,7 +12,14 @@ export const contentKeyOf = (view) => {
     { ackText: job.ackText, job: takeSnapshot(view).job, photos: [] },
     job.status,
     job.completedAt && Date.parse(job.completedAt),
-    photos.map((photo) => [photo.id, photo.phase, photo.caption, photo.partnerId, photo.isExtra]),
+    photos.map((photo) => [
+      photo.id,
+      photo.phase,
+      photo.caption,
+      photo.partnerId,
+      photo.isExtra,
+      ...(photo.isDamage ? [photo.marks] : []),
+    ]),
     notes.map((note) => note.id).sort(),
     [outcome, ...otherOutcomes].map((each) => each && [each.id, each.isExtra]),
   ];

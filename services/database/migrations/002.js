@@ -27,6 +27,9 @@ const NEW_TABLES = `
 
   ALTER TABLE photos ADD editedAt TEXT;
   ALTER TABLE photos ADD reopenCountAtDeletion INTEGER;
+  ALTER TABLE photos ADD isDamage INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE photos ADD marks TEXT NOT NULL DEFAULT '[]';
+  CREATE INDEX photosWithDamage ON photos (jobId, deleted) WHERE isDamage OR marks <> '[]';
   ALTER TABLE notes ADD reopenCount INTEGER;
   ALTER TABLE notes ADD receipt TEXT;
   ALTER TABLE outcomes ADD reopenCount INTEGER NOT NULL DEFAULT 0;

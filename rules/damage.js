@@ -1,0 +1,67 @@
+// A photo shows damage if it is flagged or has a ring. A ring is `{x, y, radius}`: its centre as
+// fractions of the upright picture's width and height, and its radius as one of the shorter side.
+import { z } from 'zod';
+import { fail } from './fields.js';
+
+export const RING_LIMITS = { perPhoto: 5, smallestRadius: 0.02, largestRadius: 0.5 };
+
+const { perPhoto, smallestRadius, largestRadius } = RING_LIMITS;
+
+const within = (lowest, highest, problem) =>
+  z.number().superRefine((value, context) => {
+    if (value < lowest || value > highest) fail(context, problem, { lowest, highest });
+  });
+
+// Only the centre has to be on the picture, so that damage at its edge can be ringed.
+const onPicture = within(0, 1, 'ringOutside');
+
+const ring = z.object({
+  x: onPicture,
+  y: onPicture,
+  radius: within(smallestRadius, largestRadius, 'ringSize'),
+});
+
+export const damageForm = z.object({
+  isDamage: z.boolean().default(false),
+  marks: z
+    .array(ring)
+    .superRefine((rings, context) => {
+      if (rings.length > perPhoto) fail(context, 'tooManyRings', { limit: perPhoto });
+    })
+    .default([]),
+});
+
+/** The `isDamage` and `marks` that count for a stored photo, or for one in a snapshot of any release. */
+export const damageOf = ({ isDamage, marks }) => ({
+  isDamage: Boolean(isDamage) || marks?.length > 0,
+  marks: marks ?? [],
+});
+
+export const withDamage = (photos) => photos.filter((photo) => damageOf(photo).isDamage);
+
+/** A ring's centre and radius on a picture that is drawn at this place and size, in its units. */
+export const ringOn = ({ x, y, radius }, { left = 0, top = 0, width, height }) => ({
+  x: left + x * width,
+  y: top + y * height,
+  radius: radius * Math.min(width, height),
+});
+
+/**
+ * Where a picture lies in a box that shows all of it (`contain`) or is filled by it (`cover`).
+ * A crop keeps the first of the `marks` in sight.
+ */
+export const placePicture = (picture, box, fit, marks = []) => {
+  const scales = [box.width / picture.width, box.height / picture.height];
+  const scale = fit === 'cover' ? Math.max(...scales) : Math.min(...scales);
+  const [width, height] = [picture.width * scale, picture.height * scale];
+  const start = (side, boxSide, focus = 0.5) =>
+    side > boxSide
+      ? Math.min(0, Math.max(boxSide - side, boxSide / 2 - focus * side))
+      : (boxSide - side) / 2;
+  return {
+    left: start(width, box.width, marks[0]?.x),
+    top: start(height, box.height, marks[0]?.y),
+    width,
+    height,
+  };
+};
