@@ -7,7 +7,8 @@ import { signOutAndErase } from './session';
 
 export const useAccount = () => useWorkspaceQuery([LOCAL, 'account'], loadAccount);
 
-export const useOwnJobCounts = () => useWorkspaceQuery([LOCAL, 'jobCounts'], deletion.countOwnJobs);
+export const useDeletionPreview = () =>
+  useWorkspaceQuery([LOCAL, 'deletionPreview'], deletion.previewDeletion);
 
 export const setDisplayName = inWorkspace(profile.setDisplayName);
 export const setBusinessName = inWorkspace(business.setBusinessName);

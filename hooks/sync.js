@@ -9,6 +9,7 @@ const NO_BACKLOG = {
   waitingJobs: 0,
   waitingRows: 0,
   waitingFiles: 0,
+  jobsAwaitingOtherPhones: 0,
   failedJobs: 0,
   lastError: null,
   lastSyncedAt: null,
@@ -30,10 +31,16 @@ export const useIsSignInExpired = () => useEngineStatus((status) => status.isSig
 
 /**
  * `{isRunning, isOffline, isSignInExpired, lastSyncedAt, lastError}`, the last as text to show, and
- * the counts `waitingJobs`, `waitingRows`, `waitingFiles` and `failedJobs`.
+ * the backlog's counts, which may be out of date while `isCounting`.
  */
 export const useSyncStatus = () => {
-  const { data: backlog = NO_BACKLOG } = useWorkspaceQuery([LOCAL, 'backlog'], readBacklog);
-  const { error, ...status } = useEngineStatus();
-  return { ...backlog, ...status, ...(error && { lastError: describeError(error) }) };
+  const backlog = useWorkspaceQuery([LOCAL, 'backlog'], readBacklog);
+  const status = useEngineStatus();
+  const error = status.error ?? backlog.error;
+  return {
+    ...(backlog.data ?? NO_BACKLOG),
+    ...status,
+    isCounting: backlog.isPending || backlog.isFetching,
+    ...(error && { lastError: describeError(error) }),
+  };
 };

@@ -6,6 +6,7 @@ export const LIMITS = {
   notesPerJob: 500,
   // The server takes more of each kind than one phone makes, so two phones strand nothing.
   storedRowsPerJob: 1000,
+  daysToRestore: 30,
   pushItems: 500,
   customerName: 100,
   personName: 100,

@@ -6,9 +6,10 @@ import Segmented from '../components/Segmented';
 import { space } from '../data/theme';
 import { useAccount } from '../hooks/settings';
 import CrewList from './parts/CrewList';
+import DeletedList from './parts/DeletedList';
 import EvidenceList from './parts/EvidenceList';
 
-const PARTS = ['evidence', 'crew'];
+const PARTS = ['evidence', 'deleted', 'crew'];
 
 const CompanyScreen = () => {
   const { t } = useTranslation();
@@ -24,7 +25,9 @@ const CompanyScreen = () => {
           onChange={setPart}
         />
       </View>
-      {part === 'crew' ? <CrewList account={account} /> : <EvidenceList />}
+      {part === 'evidence' && <EvidenceList onShowDeleted={() => setPart('deleted')} />}
+      {part === 'deleted' && <DeletedList />}
+      {part === 'crew' && <CrewList account={account} />}
     </Screen>
   );
 };

@@ -9,13 +9,14 @@ import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import { type } from '../data/theme';
-import { deleteMyData, useAccount, useOwnJobCounts } from '../hooks/settings';
+import { deleteMyData, useAccount, useDeletionPreview } from '../hooks/settings';
+import { LIMITS } from '../rules/limits';
 import OwnerChoices from './parts/OwnerChoices';
 
 const DeleteDataScreen = ({ navigation }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.deletion' });
   const query = useAccount();
-  const { data: counts } = useOwnJobCounts();
+  const { data: preview } = useDeletionPreview();
   const form = useForm({ word: '' }, deleteMyData);
   const account = query.data;
 
@@ -23,13 +24,13 @@ const DeleteDataScreen = ({ navigation }) => {
     <Screen title={t('title')} onBack={navigation.goBack}>
       <ScrollBody>
         <Text style={type.body}>{t('lead')}</Text>
-        {counts && (
-          <Text style={type.strong}>
-            {t('jobs', { count: counts.jobs })}
-            {counts.companyJobs > 0 &&
-              ` ${t('companyJobs', { count: counts.companyJobs, company: account?.company?.name })}`}
+        {preview && <Text style={type.strong}>{t('jobs', { count: preview.personalJobs })}</Text>}
+        {account?.company && !account.isOwner && (
+          <Text style={type.body}>
+            {t('companyJobs', { company: account.company.name, days: LIMITS.daysToRestore })}
           </Text>
         )}
+        {preview?.hasLeftCompany && <Text style={type.body}>{t('formerCompanyJobs')}</Text>}
         {!account && <LoadState query={query} />}
         {account?.isOwner && <OwnerChoices company={account.company} />}
         {account?.isOwner === false && (

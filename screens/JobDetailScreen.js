@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
 import { useDialog } from '../components/dialog/DialogProvider';
+import HistoryNotices from '../components/job/HistoryNotices';
 import JobSummary from '../components/job/JobSummary';
 import MainActionBar from '../components/job/MainActionBar';
 import NoteList from '../components/job/NoteList';
@@ -13,6 +14,7 @@ import Notice from '../components/Notice';
 import { describeFailedPhotos } from '../components/photo/photoWords';
 import Screen from '../components/Screen';
 import Section from '../components/Section';
+import OtherOutcomes from '../components/signOff/OtherOutcomes';
 import OutcomeSection from '../components/signOff/OutcomeSection';
 import { describeError } from '../data/i18n';
 import { space, tones } from '../data/theme';
@@ -54,6 +56,7 @@ const JobDetailScreen = ({ navigation, view }) => {
   const header = (
     <View style={styles.header}>
       <JobSummary job={job} isOwn={isOwn} />
+      <HistoryNotices view={view} />
       <Notice
         text={describeFailedPhotos(photos)}
         action={{
@@ -82,6 +85,7 @@ const JobDetailScreen = ({ navigation, view }) => {
           {button('refusal')}
         </ButtonRow>
       </OutcomeSection>
+      <OtherOutcomes outcomes={view.otherOutcomes} />
       <NoteList notes={notes} add={actions.note} />
       {reportButtons.some(Boolean) && (
         <Section

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../data/i18n';
 import { space } from '../../data/theme';
+import { withoutExtras } from '../../rules/arrangeJob';
 import { PHASES } from '../../rules/forms';
 import { inPhase } from '../../rules/photoOrder';
 import Button from '../Button';
@@ -27,6 +28,7 @@ const toRows = (photos, canAdd) => {
   // Until the after photos begin, every before photo lacks one, which is no news.
   const isMatching = canAdd && PHASES.every((phase) => inPhase(photos, phase).length > 0);
   const tagOf = (photo) => {
+    if (photo.isExtra) return t('photo.extraTag');
     if (photo.partnerId) return t('photo.pairTag', { number: numbers.get(photo.partnerId) });
     return isMatching && photo.phase === 'before' ? t('photo.needsAfter') : null;
   };
@@ -35,7 +37,7 @@ const toRows = (photos, canAdd) => {
     const shown = inPhase(photos, phase);
     let hint = t(canAdd || shown.length > 0 ? `jobDetail.hint.${phase}` : 'jobDetail.noPhotos');
     if (isMatching && phase === 'before') hint = describeLacking(shown);
-    const rows = [{ key: phase, phase, hint, count: shown.length }];
+    const rows = [{ key: phase, phase, hint, count: withoutExtras(shown).length }];
     for (let start = 0; start < shown.length; start += COLUMNS) {
       const tiles = shown
         .slice(start, start + COLUMNS)

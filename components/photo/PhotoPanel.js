@@ -14,6 +14,7 @@ const PhotoPanel = ({ photo, partner, isComparing, onCompare, edit }) => {
     !edit && t(`common.phase.${photo.phase}`),
     formatMoment(photo.takenAt, { seconds: true }),
     partner && t('photo.pairedWith', { number: partner.number }),
+    photo.isExtra && t('jobDetail.notInCompletedJob'),
   ];
   return (
     <>

@@ -2,6 +2,10 @@ import { t } from '../../data/i18n';
 
 export const photoName = ({ number, caption }) => (caption ? `${number} · ${caption}` : number);
 
+/** A photo that a completion keeps, but whose only file its phone had deleted before uploading it. */
+export const isPictureLost = ({ reopenCountAtDeletion, remoteKey, fileState }) =>
+  reopenCountAtDeletion !== null && !remoteKey && fileState === 'remote';
+
 /** Photos as a ChoiceDialog's options. */
 export const photoOptions = (choices, allPhotos) =>
   choices.map((photo) => {

@@ -6,32 +6,27 @@ import Button from '../Button';
 import Card from '../Card';
 import IconLine from '../IconLine';
 import Notice from '../Notice';
-
-const stateOf = ({ isRunning, isOffline, isSignInExpired, waitingJobs, lastError }) => {
-  if (isSignInExpired) return 'account.expired.notice';
-  if (isRunning) return 'settings.sync.running';
-  if (waitingJobs > 0) return 'settings.sync.waiting';
-  if (isOffline) return 'settings.sync.offline';
-  return lastError ? 'settings.sync.behind' : 'settings.sync.done';
-};
+import { describeSync } from './syncWords';
 
 const SyncCard = ({ status, onSync, onSignIn }) => {
   const { t } = useTranslation();
   const { isRunning, isOffline, isSignInExpired, waitingJobs, failedJobs, lastSyncedAt } = status;
+  const { jobsAwaitingOtherPhones: awaited } = status;
   const time = lastSyncedAt && formatMoment(lastSyncedAt);
   return (
     <Card>
       <Text role="status" aria-live="polite" style={type.strong}>
-        {t(stateOf(status), { count: waitingJobs })}
+        {describeSync(status)}
       </Text>
       <IconLine
-        icon="cloud-offline-outline"
-        text={isOffline && waitingJobs > 0 && t('settings.sync.offline')}
+        icon="phone-portrait-outline"
+        text={awaited > 0 && t('settings.sync.awaited', { count: awaited })}
       />
       <IconLine
-        icon="time-outline"
-        text={t(time ? 'settings.sync.last' : 'settings.sync.never', { time })}
+        icon="cloud-offline-outline"
+        text={isOffline && waitingJobs + awaited > 0 && t('settings.sync.offline')}
       />
+      <IconLine icon="time-outline" text={time && t('settings.sync.last', { time })} />
       <Notice
         text={
           failedJobs > 0

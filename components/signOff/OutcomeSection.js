@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, radius, space, tones, type } from '../../data/theme';
+import { colors, tones, type } from '../../data/theme';
+import { withoutExtras } from '../../rules/arrangeJob';
 import { changesSince } from '../../rules/signOff';
-import { formatMoment } from '../../utils/time';
 import Card from '../Card';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
 import Pill from '../Pill';
 import Section from '../Section';
-import StoredImage from '../StoredImage';
+import OutcomeRecord from './OutcomeRecord';
 
 const PILLS = {
   pending: { tone: tones.waiting, icon: 'time-outline' },
@@ -20,8 +20,9 @@ const PILLS = {
 const OutcomeSection = ({ view: { job, photos, outcome }, onEditAcknowledgement, children }) => {
   const { t } = useTranslation();
   const state = outcome?.type ?? 'pending';
-  const changeCount = outcome?.snapshot ? changesSince(outcome.snapshot, job, photos).length : 0;
-  const signer = { name: outcome?.signerName };
+  const changeCount = outcome?.snapshot
+    ? changesSince(outcome.snapshot, job, withoutExtras(photos)).length
+    : 0;
   return (
     <Section
       title={t('signOff.section')}
@@ -39,21 +40,7 @@ const OutcomeSection = ({ view: { job, photos, outcome }, onEditAcknowledgement,
             />
           )}
         </View>
-        {outcome?.signatureUri && (
-          <StoredImage
-            uri={outcome.signatureUri}
-            label={t('signOff.signatureOf', signer)}
-            fit="contain"
-            style={styles.signature}
-          />
-        )}
-        {outcome?.refusalReason && <Text style={styles.reason}>{outcome.refusalReason}</Text>}
-        {outcome && (
-          <View>
-            <Text style={type.label}>{t(`signOff.${state}By`, signer)}</Text>
-            <Text style={type.hint}>{formatMoment(outcome.recordedAt)}</Text>
-          </View>
-        )}
+        {outcome && <OutcomeRecord outcome={outcome} />}
       </Card>
       <Notice
         tone={tones.waiting}
@@ -68,19 +55,6 @@ const OutcomeSection = ({ view: { job, photos, outcome }, onEditAcknowledgement,
 const styles = StyleSheet.create({
   acknowledgement: { flexDirection: 'row', alignItems: 'flex-start' },
   words: { ...type.hint, flex: 1, color: colors.text },
-  signature: {
-    height: 112,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.thumbnail,
-  },
-  reason: {
-    ...type.body,
-    padding: space.gap,
-    borderRadius: radius.thumbnail,
-    color: tones.danger.text,
-    backgroundColor: tones.danger.tint,
-  },
 });
 
 export default OutcomeSection;

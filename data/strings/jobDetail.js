@@ -31,6 +31,43 @@ export default {
   delete: 'Delete job',
   deleteTitle: 'Delete this job?',
   deleteMessage: 'Its photos, sign-off and reports go with it, on all your phones.',
+  deleteCompanyJobMessage:
+    'It leaves all your phones. The company keeps it under Deleted for {{days}} days, and an admin can restore it.',
+  reopen: 'Reopen job',
+  reopenTitle: 'Reopen this job?',
+  reopenMessage: {
+    own: 'You can then change its photos and sign-off. A note and the report record the reopening.',
+    crew: 'Its worker can then change its photos and sign-off. A note and the report record the reopening.',
+  },
+  reopenReason: 'Reason (optional)',
+  reopenYes: 'Reopen',
+  reopened: '{{time}}: {{note}}',
+  back: {
+    restored: 'This job was deleted, and a company admin restored it.',
+    edited: 'This job was deleted, and is back because another phone edited it afterwards.',
+    hasMore:
+      'This job was deleted, and is back because it holds work that the deleting phone had not seen: {{kinds}}.',
+    kinds: {
+      photos: 'photos',
+      notes: 'notes',
+      outcomes: 'a sign-off',
+      reports: 'a report',
+      seals: 'its completion',
+    },
+  },
+  purgedFrom: {
+    company:
+      'This is now your personal job, because the company, or its copy of the job, was deleted before all your work had been sent.',
+    account:
+      'This job was deleted and then removed from the server, but is back because a phone still held unsent work of it.',
+  },
+  lostPhotos_one:
+    'Photo {{numbers}} is part of the completed job, but its picture is missing: a phone deleted it before it was uploaded.',
+  lostPhotos_other:
+    'Photos {{numbers}} are part of the completed job, but their pictures are missing: a phone deleted them before they were uploaded.',
+  extraPhotos_one: 'Photo {{numbers}} is kept, but is not part of the completed job.',
+  extraPhotos_other: 'Photos {{numbers}} are kept, but are not part of the completed job.',
+  notInCompletedJob: 'Not part of the completed job',
   photosFailed: '{{cause}} ({{numbers}}). The shot itself is kept.',
   retrySync: 'Retry sync',
   fetchFailed: 'Some of this job’s pictures are not on this phone yet. {{cause}}',

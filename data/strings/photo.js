@@ -9,6 +9,7 @@ export default {
   pairedWith: 'Paired with {{number}}',
   pairTag: 'with {{number}}',
   needsAfter: 'No after',
+  extraTag: 'Extra',
   pair: 'Pair',
   changePair: 'Change pair',
   unpair: 'No pair',
@@ -22,6 +23,7 @@ export default {
   state: {
     captured: 'Preparing the photo',
     failed: 'Not processed',
+    lost: 'Deleted before it was uploaded',
     remote: 'Not on this phone yet',
   },
   retryUpload: 'Upload of {{number}} failed. Retry',

@@ -2,6 +2,7 @@ export default {
   defaultAcknowledgement:
     'I have seen the work and the photos recorded for this job, and I agree that they show its condition before and after.',
   section: 'Sign-off',
+  others: 'Other sign-offs',
   pending: 'Pending',
   signed: 'Signed',
   refused: 'Refused',

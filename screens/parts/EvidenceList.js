@@ -7,14 +7,16 @@ import { memberOption } from '../../components/company/memberWords';
 import { useDialog } from '../../components/dialog/DialogProvider';
 import { useAction } from '../../components/form/useAction';
 import ListHeader from '../../components/ListHeader';
+import Notice from '../../components/Notice';
 import PagedList from '../../components/PagedList';
 import DateRange, { ANY_DATE } from '../../components/search/DateRange';
 import FoundJob from '../../components/search/FoundJob';
+import { tones } from '../../data/theme';
 import { shareFile } from '../../device/viewer';
 import { exportCompanyJobs, useCompanyJobs, useMembers } from '../../hooks/company';
 
 /** Company > Evidence. */
-const EvidenceList = () => {
+const EvidenceList = ({ onShowDeleted }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dialog = useDialog();
@@ -25,6 +27,7 @@ const EvidenceList = () => {
   const filters = { member: member.userId, ...dates };
   const isFiltered = Object.values(filters).some(Boolean);
   const { query, jobs } = useCompanyJobs(filters);
+  const deletedCount = query.data?.pages[0].deletedCount;
 
   const chooseMember = () =>
     dialog.attempt(async () => {
@@ -45,6 +48,12 @@ const EvidenceList = () => {
       renderItem={(job) => <FoundJob job={job} onOpen={navigation.navigate} />}
       ListHeaderComponent={
         <ListHeader>
+          <Notice
+            tone={tones.waiting}
+            icon="trash-outline"
+            text={deletedCount > 0 && t('company.deleted.notice', { count: deletedCount })}
+            action={{ title: t('company.deleted.show'), onPress: onShowDeleted }}
+          />
           <DateRange value={dates} onChange={setDates}>
             <Chip
               icon="people-outline"

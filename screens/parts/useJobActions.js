@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../components/dialog/DialogProvider';
 import { useAction } from '../../components/form/useAction';
 import { reopenJob } from '../../hooks/company';
-import { addNote, completeJob, deleteJob, setAcknowledgement } from '../../hooks/jobs';
+import {
+  addNote,
+  completeJob,
+  deleteJob,
+  reopenPersonalJob,
+  setAcknowledgement,
+} from '../../hooks/jobs';
 import { missingForCompletion } from '../../rules/completion';
 import { LIMITS } from '../../rules/limits';
 
@@ -55,7 +61,9 @@ export const useJobActions = (navigation, view) => {
   const remove = async () => {
     const isSure = await dialog.confirm({
       title: t('jobDetail.deleteTitle'),
-      message: t('jobDetail.deleteMessage'),
+      message: job.orgId
+        ? t('jobDetail.deleteCompanyJobMessage', { days: LIMITS.daysToRestore })
+        : t('jobDetail.deleteMessage'),
       yes: t('common.delete'),
       isDanger: true,
     });
@@ -66,14 +74,17 @@ export const useJobActions = (navigation, view) => {
     });
   };
 
-  const reopening = useAction(async () => {
-    const isSure = await dialog.confirm({
-      title: t('company.reopenTitle'),
-      message: t('company.reopenMessage'),
-      yes: t('company.reopenYes'),
+  const reopen = () =>
+    dialog.prompt({
+      title: t('jobDetail.reopenTitle'),
+      message: t(`jobDetail.reopenMessage.${isOwn ? 'own' : 'crew'}`),
+      name: 'reason',
+      label: t('jobDetail.reopenReason'),
+      limit: LIMITS.reopeningReason,
+      multiline: true,
+      yes: t('jobDetail.reopenYes'),
+      save: (values) => (job.orgId ? reopenJob : reopenPersonalJob)(job.id, values),
     });
-    if (isSure) await dialog.attempt(() => reopenJob(job.id));
-  });
 
   const isOpen = isOwn && job.status === 'open';
   const action = (isOffered, title, icon, onPress, more) =>
@@ -104,9 +115,7 @@ export const useJobActions = (navigation, view) => {
     reports: action(reports.length > 0, 'jobDetail.reports', 'folder-open-outline', () =>
       open('Report'),
     ),
-    reopen: action(view.canReopen, 'company.reopen', 'lock-open-outline', reopening.run, {
-      busy: reopening.isBusy,
-    }),
+    reopen: action(view.canReopen, 'jobDetail.reopen', 'lock-open-outline', reopen),
     remove: action(isOwn, 'jobDetail.delete', 'trash-outline', remove, { isDanger: true }),
   };
 };

@@ -1,9 +1,10 @@
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { LIMITS } from '../../rules/limits.js';
 import { removeDiscardedFiles } from './media/discards.js';
 
 const HOUR_MS = 60 * 60 * 1000;
-const DUE = "deleted_at < now() - interval '30 days'";
+const DUE = `deleted_at < now() - interval '${LIMITS.daysToRestore} days'`;
 
 const purgeOwner = async (sql, ownerId) => {
   await sql.run('SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE', ownerId);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { formatted, line, validate } from '../../rules/fields';
 import { Problem } from '../../rules/problems';
+import { readMemberships } from '../account/membership';
 import { refreshAccount } from '../account/profile';
 import { readSetting, writeSetting } from '../database/settings';
 
@@ -13,12 +14,14 @@ const deletionForm = z.object({
 
 export const requireDeleteWord = (input) => void validate(deletionForm, input);
 
-export const countOwnJobs = (workspace) =>
-  workspace.db.read((sql) =>
-    sql.first(
-      'SELECT count(*) AS jobs, count(orgId) AS companyJobs FROM jobIndex JOIN jobs ON id = jobId',
-    ),
-  );
+/** What Delete my data says of the user's jobs before it asks. */
+export const previewDeletion = (workspace) =>
+  workspace.db.read(async (sql) => ({
+    ...(await sql.first(
+      'SELECT count(*) AS personalJobs FROM jobIndex JOIN jobs ON id = jobId WHERE orgId IS NULL',
+    )),
+    hasLeftCompany: (await readMemberships(sql)).removedOrgIds.length > 0,
+  }));
 
 const noteUnanswered = (workspace, time) =>
   workspace.db.write((sql) => writeSetting(sql, 'unansweredDeletionMs', time));

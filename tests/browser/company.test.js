@@ -63,11 +63,32 @@ test('acceptance 10: an admin sees crew jobs read-only, and crew do not see the 
 
   await t.test('the admin reopens it, and the worker sees why', async () => {
     await admin.tap('Reopen job');
+    await admin.field('Reason (optional)').fill('Wrong room');
     await admin.tap('Reopen');
-    await admin.see('Reopened by a company admin.');
+    await admin.see(/\d: Reopened by a company admin. Reason: Wrong room$/);
     await admin.tap('Back');
     await syncNow(crew);
     await card(crew, /Open.*Crew’s Customer/).waitFor();
+  });
+
+  await t.test('the worker deletes it, and the admin restores it', async () => {
+    await crew.tap(card(crew, 'Crew’s Customer'));
+    await crew.tap('All actions');
+    await crew.tap(crew.page.getByRole('dialog').getByText('Delete job'));
+    await crew.see(/The company keeps it under Deleted for 30 days/);
+    await crew.tap('Delete');
+    await syncNow(crew);
+    await admin.tap('Crew');
+    await admin.tap('Evidence');
+    await admin.see('1 deleted job can still be restored.');
+    await admin.tap('Show deleted');
+    await admin.tap('Restore');
+    await admin.see('No deleted jobs');
+    await admin.tap('Evidence');
+    await syncNow(crew);
+    await crew.tap(card(crew, 'Crew’s Customer'));
+    await crew.see('This job was deleted, and a company admin restored it.');
+    await crew.tap('Back');
   });
 
   await t.test('the admin filters by member and exports', async () => {

@@ -1,0 +1,37 @@
+import { t } from '../../data/i18n';
+import { formatMoment } from '../../utils/time';
+import { isPictureLost } from '../photo/photoWords';
+
+const describeReturn = ({ job, notes, backBecauseOf }) => {
+  if (!backBecauseOf) return null;
+  // Of an admin's two kinds of note, the one that is not a reopening.
+  const isRestored = notes.some(
+    ({ id, receipt, reopenCount }) => receipt && !reopenCount && !job.deletionCovers.includes(id),
+  );
+  if (isRestored) return t('jobDetail.back.restored');
+  if (backBecauseOf.length === 0) return t('jobDetail.back.edited');
+  const kinds = backBecauseOf.map((table) => t(`jobDetail.back.kinds.${table}`));
+  return t('jobDetail.back.hasMore', { kinds: kinds.join(', ') });
+};
+
+const describeReopening = (note) =>
+  note && t('jobDetail.reopened', { time: formatMoment(note.createdAt), note: note.text });
+
+const describePhotos = (key, photos) =>
+  photos.length > 0 &&
+  t(key, { count: photos.length, numbers: photos.map(({ number }) => number).join(', ') });
+
+/** A sentence for each thing that has happened to a job and would otherwise be a surprise. */
+export const describeHistory = (view) => {
+  const { job, photos, reopenings } = view;
+  return [
+    describeReopening(reopenings.at(-1)),
+    describeReturn(view),
+    job.purgedFrom && t(`jobDetail.purgedFrom.${job.purgedFrom}`),
+    describePhotos('jobDetail.lostPhotos', photos.filter(isPictureLost)),
+    describePhotos(
+      'jobDetail.extraPhotos',
+      photos.filter((photo) => photo.isExtra),
+    ),
+  ].filter(Boolean);
+};
