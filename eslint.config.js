@@ -14,7 +14,7 @@ const MAY_IMPORT = {
   services: ['device', ...BASE],
   device: BASE,
   data: ['rules'],
-  utils: [],
+  utils: ['device/region.js', 'device/region.web.js'],
   rules: [],
   server: ['rules'],
 };

@@ -12,6 +12,7 @@ export const useDeletionPreview = () =>
 
 export const setDisplayName = inWorkspace(profile.setDisplayName);
 export const setBusinessName = inWorkspace(business.setBusinessName);
+export const setContactLine = inWorkspace(business.setContactLine);
 export const setLogo = inWorkspace(business.setLogo);
 export const removeLogo = inWorkspace(business.removeLogo);
 export const setDefaultAcknowledgement = inWorkspace(business.setDefaultAcknowledgement);

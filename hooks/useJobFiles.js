@@ -1,9 +1,11 @@
+import { signOffsOf } from '../rules/arrangeJob';
 import { fetchJobFiles } from '../services/sync/remoteFiles';
 import { useWorkspaceQuery } from './queries';
 
 /** Fetches a job's pictures that are not on this device, again whenever more reach the server. */
-export const useJobFiles = ({ job, photos, outcome, otherOutcomes }) => {
-  const records = [...photos, ...otherOutcomes, ...(outcome ? [outcome] : [])];
+export const useJobFiles = (view) => {
+  const { job, photos } = view;
+  const records = [...photos, ...signOffsOf(view)];
   const isAnyMissing = records.some(
     ({ fileState, type }) => fileState === 'remote' && type !== 'refused',
   );

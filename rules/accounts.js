@@ -68,4 +68,6 @@ export const companyForm = z.object({ name: line(LIMITS.businessName, 'companyNa
 
 export const letterheadForm = z.object({ name: line(LIMITS.businessName) });
 
+export const contactLineForm = z.object({ contactLine: line(LIMITS.contactLine) });
+
 export const inviteForm = z.object({ inviteCode: code });

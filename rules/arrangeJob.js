@@ -27,23 +27,52 @@ const byRecordedOrder = (a, b) =>
   Date.parse(a.recordedAt) - Date.parse(b.recordedAt) ||
   (a.id < b.id ? -1 : 1);
 
-// A sealed outcome stays the job's after a reopening too, until somebody records another.
-const arrangeOutcomes = (rows, seal) => {
+export const isBeforeWork = (signOff) => signOff.stage === 'beforeWork';
+
+/** The `outcome`, `acknowledgement` and `otherOutcomes` of a job whose present `seal` may be null. */
+export const arrangeOutcomes = (rows, seal) => {
   const ordered = [...rows.outcomes].sort(byRecordedOrder).map((outcome) => ({
     ...outcome,
     isExtra: seal !== null && !seal.snapshot.outcomeIds.includes(outcome.id),
   }));
   const latest = latestSeal(rows.seals);
-  const since = ordered.filter((each) => !latest || each.reopenCount > latest.reopenCount);
-  const outcome =
-    (!seal && since.at(-1)) || (ordered.find(({ id }) => id === latest?.outcomeId) ?? null);
-  return { outcome, otherOutcomes: ordered.filter((other) => other !== outcome) };
+  // What was sealed stays the job's after a reopening too, until somebody records another.
+  const current = (signOffs, isSealed) =>
+    signOffs.findLast((each) => !latest || (!seal && each.reopenCount > latest.reopenCount)) ??
+    signOffs.findLast(isSealed) ??
+    null;
+  const outcome = current(
+    ordered.filter((each) => !isBeforeWork(each)),
+    ({ id }) => id === latest.outcomeId,
+  );
+  const acknowledgement = current(ordered.filter(isBeforeWork), ({ id }) =>
+    latest.snapshot.outcomeIds.includes(id),
+  );
+  const otherOutcomes = ordered.filter((other) => other !== outcome && other !== acknowledgement);
+  return { outcome, acknowledgement, otherOutcomes };
 };
+
+/** 'signed', 'refused', 'unattended' or 'deliveryRefused', and null for no outcome. */
+export const outcomeKindOf = (outcome) => outcome?.refusalKind ?? outcome?.type ?? null;
+
+/** Every signature and refusal of an arranged job. */
+export const signOffsOf = ({ otherOutcomes, acknowledgement, outcome }) =>
+  [...otherOutcomes, acknowledgement, outcome].filter(Boolean);
 
 /**
  * A job's rows as every screen, report and export shows them. A completed job's photos,
  * acknowledgement and outcome are the seal's. A photo or sign-off from another phone that the seal
  * does not name comes after them, marked `isExtra`.
+ *
+ * - `outcome` is the signature or refusal that completion needs, or null. One whose `refusalKind`
+ *   is 'unattended' has no `signerName`. With any kind, `refusalReason` may be null.
+ * - `acknowledgement` is the latest signature before work, or null. Its snapshot has its own
+ *   wording, and only the before photos.
+ * - `otherOutcomes` are the replaced and extra ones of both stages, oldest first.
+ * - `notes` leaves out the `deletedNotes`. A report prints only those of `notesInReport`.
+ * - `job.privateNote` is for the worker's screens only.
+ *
+ * What has changed since a sign-off is in signOff.js: `changesSinceSignOff` and `noteChangesSince`.
  */
 export const arrangeJob = (rows) => {
   const { seal, ...state } = jobStateOf(rows);
@@ -60,7 +89,8 @@ export const arrangeJob = (rows) => {
     job: { ...rows.job, ...state, ackText: seal?.snapshot.ackText ?? rows.job.ackText },
     seal,
     photos: seal ? sealedPhotos(seal, livePhotos) : livePhotos,
-    notes,
+    notes: notes.filter((note) => note.text),
+    deletedNotes: notes.filter((note) => !note.text),
     /** The notes that log the job's reopenings, oldest first. */
     reopenings: notes
       .filter((note) => note.reopenCount)
@@ -73,3 +103,6 @@ export const arrangeJob = (rows) => {
 
 /** The photos that are part of the job, without the extra ones. */
 export const withoutExtras = (photos) => photos.filter((photo) => !photo.isExtra);
+
+/** A note that 1.0.0 left on the server has no `inReport`, and is printed. */
+export const notesInReport = (notes) => notes.filter((note) => note.inReport !== false);

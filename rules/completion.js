@@ -20,3 +20,6 @@ const REOPENED_BY = { admin: 'Reopened by a company admin.', worker: 'Reopened b
 /** The text of the note that logs a reopening. It names no one, so no name outlives its account. */
 export const reopeningText = (role, reason) =>
   reason ? `${REOPENED_BY[role]} Reason: ${reason}` : REOPENED_BY[role];
+
+/** Whether a worker wrote this note, as opposed to one that logs a reopening or an admin's act. */
+export const isOwnWords = (note) => !note.reopenCount && !note.receipt;

@@ -1,11 +1,12 @@
 // Server and device merge with the same functions. The order in which versions meet makes no
 // difference to the result, so every device ends with the same record.
-import { jobForm } from './forms.js';
+import { editJobForm } from './forms.js';
 
 /** The fields that an edit can change. A record's `editedAt` has the time of each one's last edit. */
 export const EDITABLE_FIELDS = {
-  jobs: [...Object.keys(jobForm.shape), 'ackText', 'isDeleteRequested'],
+  jobs: [...Object.keys(editJobForm.shape), 'ackText', 'isDeleteRequested'],
   photos: ['caption', 'phase', 'pairedWith', 'isDamage', 'marks'],
+  notes: ['text', 'editId', 'inReport'],
 };
 
 const union = (a, b) => [...new Set([...a, ...b])].sort();

@@ -3,8 +3,10 @@ import { LIMITS } from './limits.js';
 import { Problem, problemMessage } from './problems.js';
 import { cleanLine, cleanText, countCharacters } from './text.js';
 
-export const fail = (context, problem, details = {}) =>
+/** A rule on a whole form names the `field` to show its problem at. */
+export const fail = (context, problem, details = {}, field = null) =>
   context.addIssue({
+    ...(field && { path: [field] }),
     code: 'custom',
     message: problemMessage(problem, details),
     params: { problem, details },

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { EDITABLE_FIELDS } from './conflicts.js';
 import { damageForm } from './damage.js';
-import { id, line, moment, optional, paragraph, sha256 } from './fields.js';
-import { captionForm, jobForm, noteForm, PHASES, signerForm } from './forms.js';
+import { fail, id, line, moment, optional, paragraph, sha256 } from './fields.js';
+import { captionForm, editJobForm, jobForm, PHASES, REFUSAL_KINDS } from './forms.js';
 import { LIMITS, UPLOAD_BYTE_LIMITS } from './limits.js';
 
 const count = z.int32().min(0);
 const byteSize = (kind) => optional(count.max(UPLOAD_BYTE_LIMITS[kind]));
 const flag = z.boolean().default(false);
-const ackText = paragraph(LIMITS.acknowledgement).transform((text) => text ?? '');
+const orEmpty = (field) => field.transform((text) => text ?? '');
+const ackText = orEmpty(paragraph(LIMITS.acknowledgement));
 
 const ids = (limit) => z.array(id).max(limit);
 const editedAt = (table) =>
@@ -17,7 +18,7 @@ const editedAt = (table) =>
 // The server's proof that it has taken this very record before. See server/services/receipts.js.
 const receipt = optional(sha256);
 
-const job = jobForm.extend({
+const job = editJobForm.extend({
   id,
   ownerId: optional(id),
   orgId: optional(id),
@@ -51,14 +52,26 @@ const photo = captionForm.extend({
   reopenCountAtDeletion: optional(count),
 });
 
-const note = noteForm.extend({
+const noteFields = z.object({
   id,
   jobId: id,
   authorId: optional(id),
+  // Deleting a note empties its text.
+  text: orEmpty(paragraph(LIMITS.note)),
+  // New with each change of the text, so that a snapshot can tell of one without a clock.
+  editId: optional(id),
+  inReport: z.boolean().default(true),
   createdAt: moment,
+  updatedAt: optional(moment),
+  editedAt: editedAt('notes'),
   // A note with this is a reopening: the job's first, second, and so on.
   reopenCount: optional(count.min(1)),
   receipt,
+});
+
+const note = noteFields.superRefine(({ text, editId, inReport, reopenCount }, context) => {
+  if (!text && !editId) fail(context, 'noteRequired', {}, 'text');
+  if (reopenCount && (editId || !inReport)) fail(context, 'noteFixed');
 });
 
 const snapshot = z.object({
@@ -72,12 +85,18 @@ const snapshot = z.object({
     )
     .max(LIMITS.storedRowsPerJob),
   outcomeIds: ids(LIMITS.storedRowsPerJob).default([]),
+  // Never their text, which can be deleted. A snapshot of 1.0.0 has null.
+  notes: optional(z.array(z.object({ id, editId: optional(id) })).max(LIMITS.storedRowsPerJob)),
 });
 
-const outcome = signerForm.extend({
+const outcomeFields = z.object({
   id,
   jobId: id,
   type: z.enum(['signed', 'refused']),
+  // A signature before work acknowledges the before photos. It is never the job's outcome.
+  stage: z.enum(['beforeWork', 'afterWork']).default('afterWork'),
+  refusalKind: optional(z.enum(REFUSAL_KINDS)),
+  signerName: orEmpty(line(LIMITS.personName)),
   refusalReason: paragraph(LIMITS.refusalReason),
   recordedAt: moment,
   // Outcomes are only added. The highest position is the job's outcome; the rest are its history.
@@ -86,6 +105,13 @@ const outcome = signerForm.extend({
   snapshot: optional(snapshot),
   sha256: optional(sha256),
   byteSize: byteSize('signature'),
+});
+
+const outcome = outcomeFields.superRefine(({ type, stage, refusalKind, signerName }, context) => {
+  const isUnattended = refusalKind === 'unattended';
+  if (!isUnattended && !signerName) fail(context, 'nameRequired', {}, 'signerName');
+  const isAtOdds = type === 'signed' ? refusalKind : stage === 'beforeWork';
+  if (isAtOdds || (isUnattended && signerName)) fail(context, 'badSignOff');
 });
 
 const report = z.object({

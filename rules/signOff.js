@@ -1,3 +1,4 @@
+import { isBeforeWork, notesInReport, signOffsOf, withoutExtras } from './arrangeJob.js';
 import { damageOf } from './damage.js';
 import { jobForm } from './forms.js';
 
@@ -7,11 +8,19 @@ const PHOTO_FIELDS = ['id', 'number', 'phase', 'caption', 'partnerId', 'takenAt'
 const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
 
 /** What is in front of the customer at a sign-off, or of the worker at a completion. */
-export const takeSnapshot = ({ job, photos, outcome, otherOutcomes }) => ({
-  ackText: job.ackText,
-  job: pick(job, JOB_FIELDS),
-  photos: photos.map((photo) => ({ ...pick(photo, PHOTO_FIELDS), ...damageOf(photo) })),
-  outcomeIds: [...otherOutcomes, outcome].filter(Boolean).map(({ id }) => id),
+export const takeSnapshot = (view) => ({
+  ackText: view.job.ackText,
+  job: pick(view.job, JOB_FIELDS),
+  photos: view.photos.map((photo) => ({ ...pick(photo, PHOTO_FIELDS), ...damageOf(photo) })),
+  outcomeIds: signOffsOf(view).map(({ id }) => id),
+  notes: view.notes.map(({ id, editId = null }) => ({ id, editId })),
+});
+
+/** An arranged job as the customer sees it before work: its before photos, under `ackText`. */
+export const asBeforeWork = (view, ackText) => ({
+  ...view,
+  job: { ...view.job, ackText },
+  photos: view.photos.filter((photo) => photo.phase === 'before'),
 });
 
 /** The record of completing an arranged job now. */
@@ -62,7 +71,10 @@ export const changesSince = (snapshot, job, arrangedPhotos) => {
       ...differences(was, photo, ['phase', 'caption', 'sha256']),
       ...damageChanges(was, photo),
       ...pairChanges(was, photo, numberOf),
-    ].map((change) => ({ kind: 'photoChanged', photo, shownNumber: was.number, ...change }));
+    ]
+      // A photo that was still in the queue had no hash yet.
+      .filter((change) => change.field !== 'sha256' || change.was)
+      .map((change) => ({ kind: 'photoChanged', photo, shownNumber: was.number, ...change }));
   const shownJob = { ...snapshot.job, ackText: snapshot.ackText };
   return [
     ...differences(shownJob, job, [...JOB_FIELDS, 'ackText']).map((change) => ({
@@ -76,6 +88,44 @@ export const changesSince = (snapshot, job, arrangedPhotos) => {
       .filter((photo) => !kept.has(photo.id))
       .map((photo) => ({ kind: 'photoRemoved', photo })),
   ];
+};
+
+const isLater = (moment, signOff) => Date.parse(moment) > Date.parse(signOff.recordedAt);
+
+/**
+ * The changes to an arranged job since any one of its sign-offs, in the form of `changesSince`.
+ * The after photos that follow a signature before work are none, nor is the job's own wording.
+ */
+export const changesSinceSignOff = (signOff, view) => {
+  const { snapshot } = signOff;
+  const photos = withoutExtras(view.photos);
+  if (!snapshot) {
+    // With no snapshot, only the clock can tell that a photo came later.
+    const added = photos.filter((photo) => isLater(photo.takenAt, signOff));
+    return added.map((photo) => ({ kind: 'photoAdded', photo }));
+  }
+  const isWork = ({ kind, field, photo }) =>
+    field === 'ackText' || field === 'pair' || (kind === 'photoAdded' && photo.phase === 'after');
+  const changes = changesSince(snapshot, view.job, photos);
+  return isBeforeWork(signOff) ? changes.filter((change) => !isWork(change)) : changes;
+};
+
+/**
+ * What became of the report's notes since a sign-off, each as `{kind, note}` with a kind of
+ * 'noteAdded', 'noteEdited' or 'noteDeleted'. Only a sign-off of 1.0.0 needs the clock for this.
+ */
+export const noteChangesSince = (signOff, { notes, deletedNotes }) => {
+  const known = signOff.snapshot?.notes;
+  const editIds = new Map(known?.map(({ id, editId }) => [id, editId]));
+  const wasThere = (note) => (known ? editIds.has(note.id) : !isLater(note.createdAt, signOff));
+  const kindOf = (note) => {
+    if (!note.text) return wasThere(note) && 'noteDeleted';
+    if (!wasThere(note)) return 'noteAdded';
+    return (note.editId ?? null) !== (editIds.get(note.id) ?? null) && 'noteEdited';
+  };
+  return notesInReport([...notes, ...deletedNotes])
+    .map((note) => ({ kind: kindOf(note), note }))
+    .filter(({ kind }) => kind);
 };
 
 const SHORTEST_SIGNATURE = 40;

@@ -39,7 +39,9 @@ const sealCompletion = ({ job, photos, outcomes }) => {
   // The id follows from the job's, so the phones and the server make one seal between them.
   const id = job.id.slice(0, -4) + job.reopenCount.toString(16).padStart(4, '0');
   const completedAt = job.completedAt ?? job.updatedAt;
-  return { ...sealOf(view, { id, completedAt }), reopenCount: job.reopenCount };
+  const seal = sealOf(view, { id, completedAt });
+  // Which notes the job had at its completion was not recorded.
+  return { ...seal, reopenCount: job.reopenCount, snapshot: { ...seal.snapshot, notes: null } };
 };
 
 /** Takes one job's rows as 1.0.0 stored them, and gives those that are new or changed, by table. */

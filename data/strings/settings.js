@@ -13,15 +13,20 @@ export default {
   reports: 'On your reports',
   reportsHint: {
     alone: 'Saved on this phone.',
-    admin: 'The name and logo are the company’s, and your crew’s reports use them too.',
-    crew: 'Company jobs carry the company’s name and logo, unless you set your own.',
+    admin:
+      'The name, contact line and logo are the company’s, and your crew’s reports use them too.',
+    crew: 'Company jobs carry the company’s name, contact line and logo, unless you set your own.',
   },
   businessName: 'Business name',
+  contactLine: 'Contact line',
+  contactLineHint: 'One line under the name, such as your phone number and website.',
   logo: 'Logo',
   chooseLogo: 'Choose a picture',
   removeLogo: 'Remove logo',
   defaultAcknowledgement: 'Default acknowledgement',
-  defaultAcknowledgementHint: 'New jobs start with this text. Existing jobs keep theirs.',
+  standardWording: 'Standard wording for each service',
+  defaultAcknowledgementHint:
+    'New jobs of every service start with this text. Leave it blank for the standard wording. Existing jobs keep theirs.',
   sync: {
     now: 'Sync now',
     running: 'Syncing…',

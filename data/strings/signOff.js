@@ -1,6 +1,18 @@
 export default {
-  defaultAcknowledgement:
-    'I have seen the work and the photos recorded for this job, and I agree that they show its condition before and after.',
+  wording: {
+    delivery:
+      'I have received the goods, and I agree that the photos show their condition on delivery.',
+    installation:
+      'I have seen the installation, and I agree that the photos show the site before and after the work.',
+    detailing:
+      'I have inspected the vehicle, and I agree that the photos show its condition before and after the work.',
+    cleaning:
+      'I have seen the cleaning, and I agree that the photos show the condition before and after it.',
+    other:
+      'I have seen the work and the photos recorded for this job, and I agree that they show its condition before and after.',
+  },
+  beforeWorkWording:
+    'I agree that these photos show the condition before work begins, including any damage marked in them.',
   section: 'Sign-off',
   others: 'Other sign-offs',
   pending: 'Pending',

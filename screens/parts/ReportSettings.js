@@ -11,6 +11,7 @@ import { pickPicture } from '../../device/pickPicture';
 import {
   removeLogo,
   setBusinessName,
+  setContactLine,
   setDefaultAcknowledgement,
   setLogo,
 } from '../../hooks/settings';
@@ -30,6 +31,17 @@ const ReportSettings = ({ account: { business, defaultAckText, company, isAdmin 
       value: business.businessName ?? '',
       limit: LIMITS.businessName,
       save: setBusinessName,
+    });
+
+  const editContactLine = () =>
+    dialog.prompt({
+      title: t('settings.contactLine'),
+      message: t('settings.contactLineHint'),
+      label: t('settings.contactLine'),
+      name: 'contactLine',
+      value: business.contactLine ?? '',
+      limit: LIMITS.contactLine,
+      save: setContactLine,
     });
 
   const saving = useAction((task) => dialog.attempt(task));
@@ -55,7 +67,7 @@ const ReportSettings = ({ account: { business, defaultAckText, company, isAdmin 
       message: t('settings.defaultAcknowledgementHint'),
       label: t('common.field.ackText'),
       name: 'ackText',
-      value: defaultAckText,
+      value: defaultAckText ?? '',
       limit: LIMITS.acknowledgement,
       multiline: true,
       save: setDefaultAcknowledgement,
@@ -69,6 +81,12 @@ const ReportSettings = ({ account: { business, defaultAckText, company, isAdmin 
           title={t('settings.businessName')}
           value={business.businessName ?? t('settings.notSet')}
           onPress={editName}
+        />
+        <SettingRow
+          icon="call-outline"
+          title={t('settings.contactLine')}
+          value={business.contactLine ?? t('settings.notSet')}
+          onPress={editContactLine}
         />
         <SettingRow
           icon="image-outline"
@@ -86,7 +104,7 @@ const ReportSettings = ({ account: { business, defaultAckText, company, isAdmin 
         <SettingRow
           icon="document-text-outline"
           title={t('settings.defaultAcknowledgement')}
-          value={defaultAckText}
+          value={defaultAckText ?? t('settings.standardWording')}
           onPress={editAcknowledgement}
         />
       </Card>

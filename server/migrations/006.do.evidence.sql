@@ -39,6 +39,11 @@ BEGIN
   END LOOP;
 END $$;
 
+GRANT UPDATE (record, search_text) ON notes TO job_photo_user;
+
+ALTER TABLE orgs ADD contact_line text;
+GRANT UPDATE (contact_line) ON orgs TO job_photo_user;
+
 CREATE INDEX ON jobs (org_id) WHERE deleted_at IS NOT NULL;
 
 -- The key of the receipts. It is in every backup, so a receipt holds after a restore.

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { companyForm, inviteForm } from '../../rules/accounts.js';
+import { companyForm, contactLineForm, inviteForm } from '../../rules/accounts.js';
 import { id, validate } from '../../rules/fields.js';
 import { startRemovingFiles } from '../services/media/discards.js';
 import * as orgs from '../services/orgs.js';
@@ -30,6 +30,14 @@ export const orgRoutes = async (app, { context }) => {
   app.patch(
     '/orgs/:orgId',
     inOrg((sql, { orgId }, { name }) => orgs.renameOrg(sql, orgId, name), companyForm),
+  );
+
+  app.put(
+    '/orgs/:orgId/contact-line',
+    inOrg(
+      (sql, { orgId }, body) => orgs.setContactLine(sql, orgId, body.contactLine),
+      contactLineForm,
+    ),
   );
 
   app.post(

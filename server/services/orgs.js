@@ -8,7 +8,7 @@ const INVITE_COLUMNS = `
 
 export const readOrg = (sql, orgId) =>
   sql.first(
-    `SELECT id, name, owner_id AS "ownerId", created_at AS "createdAt",
+    `SELECT id, name, contact_line AS "contactLine", owner_id AS "ownerId", created_at AS "createdAt",
             (SELECT key FROM media WHERE record_id = orgs.id AND kind = 'logo') AS "logoKey"
      FROM orgs WHERE id = $1`,
     orgId,
@@ -45,6 +45,12 @@ export const renameOrg = async (sql, orgId, name) => {
   return readOrg(sql, orgId);
 };
 
+export const setContactLine = async (sql, orgId, contactLine) => {
+  await requireAdmin(sql, orgId);
+  await sql.run('UPDATE orgs SET contact_line = $2 WHERE id = $1', orgId, contactLine);
+  return readOrg(sql, orgId);
+};
+
 export const removeLogo = async (sql, orgId) => {
   await requireAdmin(sql, orgId);
   await sql.run("DELETE FROM media WHERE record_id = $1 AND kind = 'logo'", orgId);
@@ -55,7 +61,10 @@ export const transferOrg = async (sql, orgId, userId) => {
   return readOrg(sql, orgId);
 };
 
-export const deleteOrg = (sql, orgId) => sql.run('SELECT delete_org($1)', orgId);
+export const deleteOrg = async (sql, orgId) => {
+  await setContactLine(sql, orgId, null);
+  await sql.run('SELECT delete_org($1)', orgId);
+};
 
 export const createInvite = async (sql, orgId) => {
   await requireAdmin(sql, orgId);

@@ -1,3 +1,4 @@
+import { arrangeOutcomes, outcomeKindOf } from '../../rules/arrangeJob.js';
 import { isPhotoDeleted, jobStateOf } from '../../rules/jobState.js';
 import { countPhotos } from '../../rules/photoOrder.js';
 import { CHILD_TABLES } from '../../rules/records.js';
@@ -43,5 +44,6 @@ export const storedStateOf = (rows) => {
     `${kind}Count`,
     count,
   ]);
-  return { ...state, ...Object.fromEntries(counts) };
+  const outcomeKind = outcomeKindOf(arrangeOutcomes(rows, seal).outcome);
+  return { ...state, outcomeKind, ...Object.fromEntries(counts) };
 };

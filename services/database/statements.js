@@ -1,4 +1,4 @@
-const FLAG_COLUMNS = ['deleted', 'isDeleteRequested', 'isDamage', 'draft', 'rejected'];
+const FLAG_COLUMNS = ['deleted', 'isDeleteRequested', 'isDamage', 'draft', 'inReport', 'rejected'];
 const JSON_COLUMNS = ['snapshot', 'editedAt', 'deletionCovers', 'sealedCounts', 'marks'];
 
 /** For a condition on a list, which is bound as one value: `id ${AMONG}`. */

@@ -1,7 +1,8 @@
+import { t } from '../../data/i18n';
 import { newId } from '../../device/crypto';
 import { changedValues } from '../../rules/conflicts';
 import { validate } from '../../rules/fields';
-import { acknowledgementForm, jobForm, newJobForm, SERVICE_TYPES } from '../../rules/forms';
+import { acknowledgementForm, editJobForm, newJobForm, SERVICE_TYPES } from '../../rules/forms';
 import { localNow, stampAfter, toDay } from '../../utils/time';
 import { readActiveMembership } from '../account/membership';
 import { addRecord, editRecord } from '../database/outbox';
@@ -9,6 +10,8 @@ import { readDefaultAcknowledgement } from '../letterhead/business';
 import { requireOpenJob, requireOwnJob } from './guards';
 import { indexJobs } from './jobIndex';
 import { insertNote } from './notes';
+
+const standardWording = (serviceType) => t(`signOff.wording.${serviceType}`);
 
 const nextReference = async (sql, ownerId) => {
   const prefix = `JOB-${toDay(new Date()).replaceAll('-', '')}-`;
@@ -45,7 +48,7 @@ export const createJob = (workspace, input) =>
       ownerId: workspace.userId,
       orgId: membership?.orgId ?? null,
       status: 'open',
-      ackText: await readDefaultAcknowledgement(sql),
+      ackText: (await readDefaultAcknowledgement(sql)) ?? standardWording(fields.serviceType),
       createdAt: localNow(),
       updatedAt: stampAfter(),
     };
@@ -55,6 +58,16 @@ export const createJob = (workspace, input) =>
     return job;
   });
 
+// The new wording only just outranks the old, so any words that were typed on another phone stand.
+const followService = async (sql, job) => {
+  const isStandard = SERVICE_TYPES.some((service) => standardWording(service) === job.ackText);
+  if (!isStandard || job.status !== 'open') return;
+  await sql.update('jobs', job.id, {
+    ackText: standardWording(job.serviceType),
+    editedAt: { ...job.editedAt, ackText: (job.editedAt.ackText ?? 0) + 1 },
+  });
+};
+
 // An edit also takes back a deletion that another phone made before it.
 const changeJob = (workspace, jobId, requireJob, validateValues) =>
   workspace.db.write(async (sql) => {
@@ -62,13 +75,14 @@ const changeJob = (workspace, jobId, requireJob, validateValues) =>
     const changes = changedValues(job, validateValues(job));
     if (Object.keys(changes).length === 0) return job;
     const edited = await editRecord(sql, 'jobs', job, { ...changes, isDeleteRequested: false });
+    if (changes.serviceType) await followService(sql, edited);
     await indexJobs(sql, workspace, [jobId]);
-    return edited;
+    return sql.find('jobs', jobId);
   });
 
 /** `input` has only the fields that the user touched, so that another phone's edits to the rest stand. */
 export const updateJob = (workspace, jobId, input) =>
-  changeJob(workspace, jobId, requireOwnJob, (job) => validate(jobForm, { ...job, ...input }));
+  changeJob(workspace, jobId, requireOwnJob, (job) => validate(editJobForm, { ...job, ...input }));
 
 export const setAcknowledgement = (workspace, jobId, input) =>
   changeJob(workspace, jobId, requireOpenJob, () => validate(acknowledgementForm, input));

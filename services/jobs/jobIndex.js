@@ -1,3 +1,4 @@
+import { arrangeOutcomes, outcomeKindOf } from '../../rules/arrangeJob';
 import { jobDay } from '../../rules/completion';
 import { changedValues } from '../../rules/conflicts';
 import { isPhotoDeleted, jobStateOf } from '../../rules/jobState';
@@ -12,19 +13,28 @@ const PAGE_SIZE = 30;
 const JOBS_AT_ONCE = 200;
 
 const STATE_COLUMNS = ['status', 'completedAt', 'reopenCount', 'deleted'];
-const ENTRY_COLUMNS = ['createdMs', 'jobId', 'status', 'day', 'searchText', 'sealedCounts'];
+const ENTRY_COLUMNS = [
+  'createdMs',
+  'jobId',
+  'status',
+  'day',
+  'searchText',
+  'outcomeKind',
+  'sealedCounts',
+];
 const NEEDED_COLUMNS = {
   photos: 'id, jobId, deleted, reopenCountAtDeletion',
-  outcomes: 'id, jobId',
+  outcomes: 'id, jobId, type, stage, refusalKind, position, reopenCount, recordedAt',
   reports: 'id, jobId',
 };
 
-const entryOf = ({ job, notes }, { status, seal }) => ({
+const entryOf = ({ job, notes, outcomes, seals }, { status, seal }) => ({
   createdMs: Date.parse(job.createdAt ?? job.updatedAt),
   jobId: job.id,
   status,
   day: jobDay(job),
   searchText: jobSearchText(job, notes),
+  outcomeKind: outcomeKindOf(arrangeOutcomes({ outcomes, seals }, seal).outcome),
   sealedCounts: seal && countPhotos(seal.snapshot.photos),
 });
 
@@ -77,11 +87,11 @@ export const listJobs = async (workspace, { text = '', status, from, to, cursor 
 
   const jobs = await workspace.db.read((sql) =>
     sql.all(
-      `SELECT jobs.*, createdMs, ${SYNC_STATE_COLUMNS},
+      `SELECT jobs.*, createdMs, outcomeKind, ${SYNC_STATE_COLUMNS},
               ${countOf('before')} AS beforeCount, ${countOf('after')} AS afterCount,
               ${countOf('damage', "isDamage OR marks <> '[]'")} AS damageCount,
               (SELECT max(version) FROM reports WHERE jobId = jobs.id) AS reportVersion
-       FROM (SELECT createdMs, jobId, sealedCounts FROM jobIndex
+       FROM (SELECT createdMs, jobId, outcomeKind, sealedCounts FROM jobIndex
              WHERE ${conditions.map(([condition]) => condition).join(' AND ')}
              ORDER BY createdMs DESC, jobId DESC LIMIT ${PAGE_SIZE}) AS page
        JOIN jobs ON jobs.id = page.jobId

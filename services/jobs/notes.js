@@ -1,10 +1,11 @@
 import { newId } from '../../device/crypto';
+import { isOwnWords } from '../../rules/completion';
 import { validate } from '../../rules/fields';
 import { noteForm } from '../../rules/forms';
 import { LIMITS } from '../../rules/limits';
 import { Problem } from '../../rules/problems';
 import { localNow } from '../../utils/time';
-import { addRecord } from '../database/outbox';
+import { addRecord, editRecord } from '../database/outbox';
 import { requireOwnJob } from './guards';
 import { indexJobs } from './jobIndex';
 
@@ -18,6 +19,7 @@ export const insertNote = (sql, workspace, jobId, text, fields) =>
     ...fields,
   });
 
+/** `input` is `{text, inReport}`. */
 export const addNote = (workspace, jobId, input) =>
   workspace.db.write(async (sql) => {
     const { text } = validate(noteForm, input);
@@ -25,6 +27,38 @@ export const addNote = (workspace, jobId, input) =>
     const { count } = await sql.first('SELECT count(*) AS count FROM notes WHERE jobId = ?', jobId);
     if (count >= LIMITS.notesPerJob)
       throw new Problem('tooManyNotes', { limit: LIMITS.notesPerJob });
-    await insertNote(sql, workspace, jobId, text);
+    await insertNote(sql, workspace, jobId, text, { inReport: input.inReport !== false });
     await indexJobs(sql, workspace, [jobId]);
   });
+
+const requireNote = async (sql, workspace, noteId) => {
+  const note = await sql.find('notes', noteId);
+  if (!note?.text) throw new Problem('noteNotFound');
+  return { note, job: await requireOwnJob(sql, workspace, note.jobId) };
+};
+
+/** Works on a completed job too. */
+export const setNoteInReport = (workspace, noteId, inReport) =>
+  workspace.db.write(async (sql) => {
+    const { note } = await requireNote(sql, workspace, noteId);
+    if (note.reopenCount) throw new Problem('noteFixed');
+    await editRecord(sql, 'notes', note, { inReport });
+  });
+
+const replaceText = async (workspace, noteId, text) => {
+  await workspace.db.write(async (sql) => {
+    const { note, job } = await requireNote(sql, workspace, noteId);
+    if (!isOwnWords(note)) throw new Problem('noteFixed');
+    if (job.status !== 'open') throw new Problem('notesLocked');
+    if (text === note.text) return;
+    await editRecord(sql, 'notes', note, { text, editId: newId() });
+    await indexJobs(sql, workspace, [job.id]);
+  });
+  // SQLite's log holds the pages with the old text until it is emptied.
+  await workspace.db.read((sql) => sql.script('PRAGMA wal_checkpoint(TRUNCATE)'));
+};
+
+export const editNote = async (workspace, noteId, input) =>
+  replaceText(workspace, noteId, validate(noteForm, input).text);
+
+export const deleteNote = (workspace, noteId) => replaceText(workspace, noteId, '');

@@ -1,9 +1,8 @@
 // The name, logo and acknowledgement that a user's jobs start from.
-import { t } from '../../data/i18n';
 import { removePath } from '../../device/files';
-import { companyForm, letterheadForm } from '../../rules/accounts';
+import { companyForm, contactLineForm, letterheadForm } from '../../rules/accounts';
 import { validate } from '../../rules/fields';
-import { acknowledgementForm } from '../../rules/forms';
+import { defaultAcknowledgementForm } from '../../rules/forms';
 import { companyPath, isAdmin, readActiveMembership } from '../account/membership';
 import { readProfile, refreshAccount } from '../account/profile';
 import { readSetting, writeSetting } from '../database/settings';
@@ -19,11 +18,14 @@ const amend = (workspace, name, changes) =>
     writeSetting(sql, name, { ...(await readSetting(sql, name)), ...changes }),
   );
 
+/** The user's own wording for every service, or null. */
 export const readDefaultAcknowledgement = async (sql) =>
-  (await readSetting(sql, 'business'))?.defaultAckText ?? t('signOff.defaultAcknowledgement');
+  (await readSetting(sql, 'business'))?.defaultAckText ?? null;
 
 export const setDefaultAcknowledgement = async (workspace, input) =>
-  amend(workspace, 'business', { defaultAckText: validate(acknowledgementForm, input).ackText });
+  amend(workspace, 'business', {
+    defaultAckText: validate(defaultAcknowledgementForm, input).ackText,
+  });
 
 /** What heads the jobs of a membership, or with null the personal ones. */
 export const readBusiness = async (sql, workspace, membership) => {
@@ -31,6 +33,7 @@ export const readBusiness = async (sql, workspace, membership) => {
   const logoPath = own?.logoPath ?? (membership && (await readCompanyLogoPath(sql, membership)));
   return {
     businessName: own?.reportName ?? membership?.org.name ?? null,
+    contactLine: own?.contactLine ?? membership?.org.contactLine ?? null,
     logoUri: logoPath ? fileUri(workspace, logoPath) : null,
     canRemoveLogo: Boolean(isAdmin(membership) ? logoPath : own?.logoPath),
   };
@@ -39,9 +42,9 @@ export const readBusiness = async (sql, workspace, membership) => {
 /** Whose name and logo stand on the sign-off screen and on the report. */
 export const readLetterhead = async (sql, workspace, job) => {
   const membership = job.orgId ? await readActiveMembership(sql) : null;
-  const { businessName, logoUri } = await readBusiness(sql, workspace, membership);
+  const { businessName, contactLine, logoUri } = await readBusiness(sql, workspace, membership);
   const profile = await readProfile(sql);
-  return { businessName, logoUri, workerName: profile?.displayName ?? null };
+  return { businessName, contactLine, logoUri, workerName: profile?.displayName ?? null };
 };
 
 /** An admin renames the company. For anyone else, a blank name goes back to the default. */
@@ -53,6 +56,19 @@ export const setBusinessName = async (workspace, input) => {
   } else {
     const reportName = validate(letterheadForm, input).name;
     await amend(workspace, settingFor(membership), { reportName });
+  }
+};
+
+/** An admin sets the company's. Crew who leave theirs blank, or as the company's, follow that. */
+export const setContactLine = async (workspace, input) => {
+  const { contactLine } = validate(contactLineForm, input);
+  const membership = await workspace.db.read(readActiveMembership);
+  if (isAdmin(membership)) {
+    await workspace.server.put(`${await companyPath(workspace)}/contact-line`, { contactLine });
+    await refreshAccount(workspace);
+  } else {
+    const own = contactLine === membership?.org.contactLine ? null : contactLine;
+    await amend(workspace, settingFor(membership), { contactLine: own });
   }
 };
 

@@ -1,4 +1,5 @@
 import { fileSize, readBase64, readRange } from '../../device/files';
+import { signOffsOf } from '../../rules/arrangeJob';
 import { Problem } from '../../rules/problems';
 import { pngSize } from './pngSize';
 
@@ -19,9 +20,10 @@ const readPng = async (uri) => {
 };
 
 /** The logo, and each signature by its outcome's id. A lost logo is no reason to stop a report. */
-export const readArtwork = async ({ letterhead, outcome, otherOutcomes }) => {
+export const readArtwork = async (view) => {
+  const { letterhead } = view;
   const signatures = new Map();
-  for (const signed of [outcome, ...otherOutcomes].filter((each) => each?.type === 'signed')) {
+  for (const signed of signOffsOf(view).filter((each) => each.type === 'signed')) {
     const signature = await readPng(signed.signatureUri);
     if (!signature) throw new Problem('signatureMissing', { name: signed.signerName });
     signatures.set(signed.id, signature);

@@ -1,4 +1,5 @@
 import { sha256Hex } from '../../device/crypto';
+import { notesInReport } from '../../rules/arrangeJob';
 import { takeSnapshot } from '../../rules/signOff';
 
 /**
@@ -7,7 +8,7 @@ import { takeSnapshot } from '../../rules/signOff';
  * Saved reports carry it, so a job that has not changed must keep its digest from release to release.
  */
 export const contentKeyOf = (view) => {
-  const { job, photos, notes, outcome, otherOutcomes } = view;
+  const { job, photos, notes, deletedNotes, outcome, acknowledgement, otherOutcomes } = view;
   const content = [
     { ackText: job.ackText, job: takeSnapshot(view).job, photos: [] },
     job.status,
@@ -20,8 +21,11 @@ export const contentKeyOf = (view) => {
       photo.isExtra,
       ...(photo.isDamage ? [photo.marks] : []),
     ]),
-    notes.map((note) => note.id).sort(),
+    notesInReport([...notes, ...deletedNotes])
+      .map((note) => note.id + (note.editId ?? ''))
+      .sort(),
     [outcome, ...otherOutcomes].map((each) => each && [each.id, each.isExtra]),
+    ...(acknowledgement ? [acknowledgement.id] : []),
   ];
   return sha256Hex(new TextEncoder().encode(JSON.stringify(content)));
 };

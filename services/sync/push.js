@@ -26,12 +26,14 @@ export const notePushFailure = (sql, error) =>
   );
 
 // The oldest job goes first, and each of its rows after those that it names. Seals go in the order
-// of their arrival, so that a server which has lost them lets the same one stand.
+// of their arrival, so that a server which has lost them lets the same one stand. A reopening goes
+// before the edits to other notes that it made possible.
 const listQueued = (sql, condition) =>
   sql.all(
     `SELECT id FROM outbox WHERE ${condition}
      ORDER BY min(id) OVER (PARTITION BY jobId), instr('${TABLES}', tableName),
-       (SELECT receivedAt FROM seals WHERE seals.id = recordId) NULLS LAST, id`,
+       (SELECT receivedAt FROM seals WHERE seals.id = recordId) NULLS LAST,
+       (SELECT reopenCount FROM notes WHERE notes.id = recordId) NULLS LAST, id`,
   );
 
 const takeBatch = async (sql, entryIds) => {

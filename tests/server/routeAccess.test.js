@@ -32,6 +32,7 @@ const ROUTES = [
   ['POST /org/jobs/:jobId/restore', [403, 403, 200, 404, 403, 401]],
   ['GET /orgs/:orgId/members', ADMIN_ONLY],
   ['PATCH /orgs/:orgId', ADMIN_ONLY, () => ({ name: 'Renamed' })],
+  ['PUT /orgs/:orgId/contact-line', ADMIN_ONLY, () => ({ contactLine: 'example.com' })],
   ['POST /orgs/:orgId/invites', ADMIN_ONLY, () => ({})],
   ['POST /invites/accept', [404, 404, 404, 404, 404, 401], () => ({ inviteCode: '00000000' })],
   ['POST /orgs/:orgId/transfer', ADMIN_ONLY, () => ({ userId: cast.callers.admin.id })],

@@ -4,3 +4,7 @@ export const locale = {
 };
 
 export const getLocales = () => [locale];
+
+export const getCalendars = () => [
+  { uses24hourClock: locale.uses24hourClock ?? locale.regionCode !== 'US' },
+];

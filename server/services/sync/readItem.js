@@ -14,6 +14,7 @@ const itemSchema = z.object({
 const withDeletion = (table, record) => {
   if (table === 'photos')
     return { ...record, reopenCountAtDeletion: record.reopenCountAtDeletion ?? 0 };
+  if (table === 'notes') return { ...record, text: '' };
   if (table !== 'jobs') throw new Problem('onlyAdded');
   // A deletion that does not say what it knew could take another phone's work with it.
   if (!record.deletionCovers) throw new Problem('appTooOld');

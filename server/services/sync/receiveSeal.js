@@ -1,3 +1,4 @@
+import { isBeforeWork } from '../../../rules/arrangeJob.js';
 import { missingForCompletion } from '../../../rules/completion.js';
 import { jobStateOf } from '../../../rules/jobState.js';
 import { Problem } from '../../../rules/problems.js';
@@ -31,6 +32,9 @@ export const receiveSeal = async ({ sql, receiptFor }, pushed) => {
   const rows = await readStateRows(sql, pushed.jobId);
   requireNamedRows(rows, pushed);
   if (isReturning) return pushed;
+  if (isBeforeWork(byId(rows.outcomes).get(pushed.outcomeId))) {
+    throw new Problem('jobIncomplete', { missing: ['outcome'] });
+  }
 
   // Later than the job's other seals, even if the server's clock has been set back.
   const arrivals = rows.seals.map(({ receivedAt }) => Date.parse(receivedAt) + 1);

@@ -4,6 +4,7 @@ import { LIMITS } from '../../../rules/limits.js';
 import { Problem } from '../../../rules/problems.js';
 import { RECORD_SCHEMAS } from '../../../rules/records.js';
 import { foldForSearch } from '../../../rules/text.js';
+import { editNote } from './editNote.js';
 import { applyEdit, findJob, isPurged } from './pushedJob.js';
 import { receiveSeal } from './receiveSeal.js';
 
@@ -67,6 +68,8 @@ export const saveChild = async (batch, table, { authorId, ...pushed }) => {
   const kept = (await sql.first(`SELECT record FROM ${table} WHERE id = $1`, id))?.record;
   if (!kept) return withinLimit(batch, table, jobId, () => addChild(batch, job, table, pushed));
   if (kept.jobId !== jobId) throw new Problem('recordTaken');
+
+  if (table === 'notes') return editNote(batch, job, kept, pushed);
 
   // Written even if nothing changed, because a phone waits for the pull to bring its row back.
   if (EDITABLE_FIELDS[table]) {

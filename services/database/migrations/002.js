@@ -23,6 +23,8 @@ const NEW_TABLES = `
   ALTER TABLE jobs RENAME isFreed TO areFilesErased;
   ALTER TABLE jobs RENAME isWithheld TO isHandingOver;
   CREATE INDEX jobsByCompany ON jobs (orgId, isHandingOver) WHERE orgId IS NOT NULL;
+  ALTER TABLE jobs ADD privateNote TEXT;
+  ALTER TABLE jobIndex ADD outcomeKind TEXT;
   ALTER TABLE jobIndex ADD sealedCounts TEXT;
 
   ALTER TABLE photos ADD editedAt TEXT;
@@ -32,6 +34,12 @@ const NEW_TABLES = `
   CREATE INDEX photosWithDamage ON photos (jobId, deleted) WHERE isDamage OR marks <> '[]';
   ALTER TABLE notes ADD reopenCount INTEGER;
   ALTER TABLE notes ADD receipt TEXT;
+  ALTER TABLE notes ADD editId TEXT;
+  ALTER TABLE notes ADD inReport INTEGER NOT NULL DEFAULT 1;
+  ALTER TABLE notes ADD updatedAt TEXT;
+  ALTER TABLE notes ADD editedAt TEXT;
+  ALTER TABLE outcomes ADD stage TEXT NOT NULL DEFAULT 'afterWork';
+  ALTER TABLE outcomes ADD refusalKind TEXT;
   ALTER TABLE outcomes ADD reopenCount INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE reports ADD fileState TEXT NOT NULL DEFAULT 'ready'
     CHECK (fileState IN ('ready', 'remote'));

@@ -1,4 +1,5 @@
 import { t } from '../../../data/i18n';
+import { notesInReport } from '../../../rules/arrangeJob';
 import { formatDay } from '../../../utils/time';
 import { html, typed, typedInline } from './html';
 import { sum, textHeight } from './measure';
@@ -15,7 +16,7 @@ const entry = (markup, texts, { paper }) => ({
 const notes = (context) => {
   const { view, clock, event, isAfterOutcome } = context;
   const flag = html` · <span class="flag">${t('pdf.signOff.addedAfter', { event })}</span>`;
-  const entries = view.notes.map(({ text, createdAt }) => {
+  const entries = notesInReport(view.notes).map(({ text, createdAt }) => {
     const when = html`${clock.time(createdAt)}${isAfterOutcome(createdAt) && flag}`;
     return entry(
       html`<div class="small lead">${when}</div>
