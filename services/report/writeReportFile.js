@@ -15,7 +15,7 @@ const finishedSize = (printedBytes) => printedBytes * 1.1 + 80_000;
 
 /**
  * Prints the report with a tiny placeholder for each picture, and writes it to `uri` with the
- * pictures in their place, one in memory at a time. Returns `{pageCount, byteSize}`.
+ * pictures in their place, a few in memory at a time. Returns `{pageCount, byteSize}`.
  */
 export const writeReportFile = async (uri, { workspace, view, report, monitor }) => {
   await monitor.reach('layout', 0);

@@ -1,7 +1,10 @@
 import { openWriter } from '../../../device/files';
 import { pdfLibrary } from '../../../utils/pdfLibrary.cjs';
+import { inGroupsOf } from '../template/measure';
 
 const BUFFER_BYTES = 64 * 1024;
+// Each read waits for another thread. Eight photos share that wait, in little memory.
+const READ_TOGETHER = 8;
 // The comment's high bytes tell mail and transfer programs that the file is binary.
 const HEADER = '%PDF-1.7\n%\xe2\xe3\xcf\xd3\n';
 
@@ -44,6 +47,9 @@ const toImage = async (jpeg) => {
   return context.lookup(await (await JpegEmbedder.for(jpeg)).embedIntoContext(context));
 };
 
+const entryFor = ({ generationNumber }, offset) =>
+  `${String(offset).padStart(10, '0')} ${String(generationNumber).padStart(5, '0')} n \n`;
+
 const crossReferences = (entries) => {
   const lines = Array.from(entries, (entry) => entry ?? '0000000000 65535 f \n');
   return `xref\n0 ${lines.length}\n${lines.join('')}`;
@@ -62,11 +68,12 @@ export const writePdf = async (uri, pdf, jpegFor) => {
     const output = createOutput(writer);
     const entries = [];
     await output.write(HEADER);
-    for (const [ref, object] of context.enumerateIndirectObjects()) {
-      const jpeg = await jpegFor(ref);
-      const offset = String(output.size()).padStart(10, '0');
-      entries[ref.objectNumber] = `${offset} ${String(ref.generationNumber).padStart(5, '0')} n \n`;
-      await writeObject(output, ref, jpeg ? await toImage(jpeg) : object);
+    for (const objects of inGroupsOf(READ_TOGETHER, context.enumerateIndirectObjects())) {
+      const jpegs = await Promise.all(objects.map(([ref]) => jpegFor(ref)));
+      for (const [index, [ref, object]] of objects.entries()) {
+        entries[ref.objectNumber] = entryFor(ref, output.size());
+        await writeObject(output, ref, jpegs[index] ? await toImage(jpegs[index]) : object);
+      }
     }
     const { Root, Info } = context.trailerInfo;
     const trailer = context.obj({ Size: entries.length, Root, Info });
