@@ -15,6 +15,7 @@ const projectFor = (platform) => ({
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.js'],
+  transform: { '\\.[jt]sx?$': ['<rootDir>/scripts/jestTransform.cjs', { platform }] },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation))',
     '/node_modules/@react-native/babel-preset/',
