@@ -50,30 +50,6 @@ test('every page gives a job before its rows, though the job changed after them'
   assert.equal(seen.size, 602);
 });
 
-test('a device that pulls while four others push misses nothing', async () => {
-  const worker = await server.signUp();
-  const pushed = [];
-  const pushMany = async () => {
-    for (let count = 0; count < 20; count += 1) {
-      const job = aJob();
-      const note = aNote(job);
-      await worker.push(['jobs', job], ['notes', note]);
-      pushed.push(job.id, note.id);
-    }
-  };
-  let finished = false;
-  const writers = Promise.all(Array.from({ length: 4 }, pushMany)).finally(() => (finished = true));
-  const pulled = new Set();
-  for (let since, wasFinished = false; !wasFinished;) {
-    wasFinished = finished;
-    const page = await worker.pull(since);
-    for (const { record } of page.changes) pulled.add(record.id);
-    since = page.since;
-  }
-  await writers;
-  assert.deepEqual(pulled, new Set(pushed));
-});
-
 test('a deleted job is purged 30 days after the server heard of it, and no edit brings it back', async () => {
   const worker = await server.signUp();
   const [doomed, kept] = [await syncWholeJob(worker), await syncWholeJob(worker)];

@@ -1,0 +1,33 @@
+// PGlite runs one transaction at a time, so only PostgreSQL can show changes out of order.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startTestServer } from '../support/server.js';
+import { aJob, aNote } from '../support/serverRecords.js';
+
+const skip = !process.env.TEST_DATABASE_URL && 'run through scripts/ci/with-services.sh';
+
+test('a device that pulls while four others push misses nothing', { skip }, async (t) => {
+  const server = await startTestServer();
+  t.after(server.close);
+  const worker = await server.signUp();
+  const pushed = [];
+  const pushMany = async () => {
+    for (let count = 0; count < 20; count += 1) {
+      const job = aJob();
+      const note = aNote(job);
+      await worker.push(['jobs', job], ['notes', note]);
+      pushed.push(job.id, note.id);
+    }
+  };
+  let finished = false;
+  const writers = Promise.all(Array.from({ length: 4 }, pushMany)).finally(() => (finished = true));
+  const pulled = new Set();
+  for (let since, wasFinished = false; !wasFinished;) {
+    wasFinished = finished;
+    const page = await worker.pull(since);
+    for (const { record } of page.changes) pulled.add(record.id);
+    since = page.since;
+  }
+  await writers;
+  assert.deepEqual(pulled, new Set(pushed));
+});
