@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { lstatSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -16,7 +16,16 @@ import { createJob, doWholeJob, generateAndRead } from '../support/browserJob.js
 const npm = (cwd, ...args) =>
   execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
 
-/** Installs `sourceFor(folder)`, starts the command, and gives the address that it prints. */
+const MAX_MEGABYTES = 100;
+
+// In whole blocks, as the disk spends them.
+const megabytesIn = (folder) =>
+  readdirSync(folder, { recursive: true }).reduce(
+    (sum, name) => sum + (lstatSync(join(folder, name)).blocks * 512) / 1e6,
+    0,
+  );
+
+/** Installs `sourceFor(folder)`, weighs it, starts the command, and gives the address that it prints. */
 const installAndStart = async (t, sourceFor) => {
   const folder = mkdtempSync(join(tmpdir(), 'job-photo-install-'));
   let program;
@@ -25,6 +34,9 @@ const installAndStart = async (t, sourceFor) => {
     rmSync(folder, { recursive: true, force: true });
   });
   npm(folder, 'install', '--prefix', folder, sourceFor(folder));
+  const megabytes = megabytesIn(folder);
+  t.diagnostic(`${Math.round(megabytes)} MB installed`);
+  assert.ok(megabytes < MAX_MEGABYTES, `${megabytes} MB`);
   program = spawn(join(folder, 'node_modules/.bin/job-photo-evidence'), {
     cwd: folder,
     env: { PATH: process.env.PATH, PORT: '0' },
