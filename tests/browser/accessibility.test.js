@@ -12,7 +12,7 @@ const SETTLE_MS = 400;
 const LONG_NAME = 'Sample Customer With A Very Long Double-Barrelled-Name-That-Has-No-Spaces-In-It';
 
 const findFaults = async (smallest) => {
-  const { violations } = await window.axe.run();
+  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
   const serious = violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));

@@ -23,39 +23,108 @@ const addTorchAndFocus = () => {
   };
 };
 
-test('acceptance 3: two before shots and one after show as 2 and 1, and B2/A1', async (t) => {
+test('acceptance 3: a job with three photos', async (t) => {
   const phone = await openSignedInPhone(t);
-  await createJob(phone);
-  await photographJob(phone, { before: 2, after: 1 });
-  await phone.see('Before (2)');
-  await phone.see('After (1)');
-  await phone.see('No after photo yet for B2.');
-  await phone.tap('Back');
-  await phone.see('B2/A1');
 
-  await phone.page.reload();
-  await phone.tap(phone.text('B2/A1'));
-  const picture = tile(phone, 'A1').locator('img');
-  assert.equal(
-    await picture.evaluate((image) => image.decode().then(() => image.naturalHeight)),
-    640,
+  await t.test(
+    'acceptance 3: two before shots and one after show as 2 and 1, and B2/A1',
+    async () => {
+      await createJob(phone);
+      await photographJob(phone, { before: 2, after: 1 });
+      await phone.see('Before (2)');
+      await phone.see('After (1)');
+      await phone.see('No after photo yet for B2.');
+      await phone.tap('Back');
+      await phone.see('B2/A1');
+
+      await phone.page.reload();
+      await phone.tap(phone.text('B2/A1'));
+      const picture = tile(phone, 'A1').locator('img');
+      assert.equal(
+        await picture.evaluate((image) => image.decode().then(() => image.naturalHeight)),
+        640,
+      );
+    },
+  );
+
+  await t.test(
+    'the viewer swipes, zooms, shares, captions, pairs, re-phases and deletes',
+    async () => {
+      // The viewer swaps the camera's file for the original once the queue is done.
+      await tile(phone, 'B2').locator('img').waitFor();
+      await phone.tap(tile(phone, 'B1'));
+      const picture = (name) => phone.page.getByRole('img', { name: `Photo ${name}` });
+      await drag(
+        phone,
+        picture('B1'),
+        // The finger comes to rest before it lifts, or Chrome would spend the next tap stopping a fling.
+        [0.8, 0.7, 0.5, ...Array(10).fill(0.3)].map((across) => [across, 0.5]),
+      );
+      await phone.see('B2 · 2 of 3');
+
+      await picture('B2').waitFor();
+      await phone.page.mouse.dblclick(200, 300, { delay: 30 });
+      await phone.page.waitForFunction(
+        (image) => Math.round(image.getBoundingClientRect().width / window.innerWidth) === 3,
+        await picture('B2').elementHandle(),
+      );
+      assert.match((await download(phone)).name, /^JOB-\d+-001 B2\.jpg$/);
+
+      await phone.tap('Edit caption');
+      await phone.field('Caption').fill('x'.repeat(201));
+      await phone.tap('Save');
+      await phone.see('Use at most 200 characters. This has 201.');
+      await phone.field('Caption').fill('<b>5 < 6 & "so"</b>');
+      await phone.tap('Save');
+      await phone.see('<b>5 < 6 & "so"</b>');
+
+      await phone.tap('Pair');
+      await phone.tap(phone.page.getByRole('button', { name: /^A1/ }));
+      await phone.tap('Side by side');
+      await picture('A1').waitFor();
+      await phone.tap('After');
+      await phone.see('A1 · 2 of 3');
+      await phone.tap('Delete photo');
+      await phone.tap('Delete');
+      await phone.see('A1 · 2 of 2');
+      await phone.tap('Close');
+      await phone.see('Before (1)');
+      assert.deepEqual(await tileNames(phone), [
+        'Photo A1, <b>5 < 6 & "so"</b>',
+        'Photo B1, No after',
+      ]);
+    },
   );
 });
 
-test('acceptance 4: the flashlight turns on and shows it; a tap focuses where it lands', async (t) => {
-  const phone = await openSignedInPhone(t, { initScript: addTorchAndFocus });
-  await createJob(phone);
-  await phone.tap('Add before');
-  const iconWhenOff = await phone.button('Flashlight').innerText();
-  await phone.tap('Flashlight');
-  await takePhotos(phone, 1);
-  assert.equal(await phone.button('Flashlight').getAttribute('aria-pressed'), 'true');
-  assert.notEqual((await phone.button('Flashlight').innerText())[0], iconWhenOff[0]);
-  assert.deepEqual(await phone.page.evaluate(() => window.asked.at(-1)), { torch: true });
+test('acceptance 4: a camera that is denied at first', async (t) => {
+  const phone = await openSignedInPhone(t, { allowsCamera: false, initScript: addTorchAndFocus });
 
-  await phone.button('Refocus').tap({ position: { x: 39, y: 260 } });
-  const [{ x, y }] = await phone.page.evaluate(() => window.asked.at(-1).pointsOfInterest);
-  assert.deepEqual([x.toFixed(1), y.toFixed(1)], ['0.1', '0.5']);
+  await t.test('a denied camera explains why, and works once it is allowed', async () => {
+    await createJob(phone);
+    await phone.tap('Add before');
+    await phone.see('The camera is switched off for this app');
+    await phone.context.grantPermissions(['camera']);
+    await phone.tap('Try again');
+    await takePhotos(phone, 1);
+    await phone.see('B1/A0');
+  });
+
+  await t.test(
+    'acceptance 4: the flashlight turns on and shows it; a tap focuses where it lands',
+    async () => {
+      const iconWhenOff = await phone.button('Flashlight').innerText();
+      await phone.tap('Flashlight');
+      await takePhotos(phone, 1);
+      assert.equal(await phone.button('Flashlight').getAttribute('aria-pressed'), 'true');
+      assert.notEqual((await phone.button('Flashlight').innerText())[0], iconWhenOff[0]);
+      assert.deepEqual(await phone.page.evaluate(() => window.asked.at(-1)), { torch: true });
+
+      await phone.button('Refocus').tap({ position: { x: 39, y: 260 } });
+      const [{ x, y }] = await phone.page.evaluate(() => window.asked.at(-1).pointsOfInterest);
+      assert.deepEqual([x.toFixed(1), y.toFixed(1)], ['0.1', '0.5']);
+    },
+  );
 });
 
 test('twenty quick shots and Done at once give twenty photos, each in its phase', async (t) => {
@@ -134,52 +203,6 @@ test('a retake pairs with the same before photo, and a double tap on Done acts o
   await phone.see('B2/A0');
 });
 
-test('the viewer swipes, zooms, shares, captions, pairs, re-phases and deletes', async (t) => {
-  const phone = await openSignedInPhone(t);
-  await createJob(phone);
-  await photographJob(phone, { before: 2, after: 1 });
-  // The viewer swaps the camera's file for the original once the queue is done.
-  await tile(phone, 'B2').locator('img').waitFor();
-  await phone.tap(tile(phone, 'B1'));
-  const picture = (name) => phone.page.getByRole('img', { name: `Photo ${name}` });
-  await drag(
-    phone,
-    picture('B1'),
-    // The finger comes to rest before it lifts, or Chrome would spend the next tap stopping a fling.
-    [0.8, 0.7, 0.5, ...Array(10).fill(0.3)].map((across) => [across, 0.5]),
-  );
-  await phone.see('B2 · 2 of 3');
-
-  await picture('B2').waitFor();
-  await phone.page.mouse.dblclick(200, 300, { delay: 30 });
-  await phone.page.waitForFunction(
-    (image) => Math.round(image.getBoundingClientRect().width / window.innerWidth) === 3,
-    await picture('B2').elementHandle(),
-  );
-  assert.match((await download(phone)).name, /^JOB-\d+-001 B2\.jpg$/);
-
-  await phone.tap('Edit caption');
-  await phone.field('Caption').fill('x'.repeat(201));
-  await phone.tap('Save');
-  await phone.see('Use at most 200 characters. This has 201.');
-  await phone.field('Caption').fill('<b>5 < 6 & "so"</b>');
-  await phone.tap('Save');
-  await phone.see('<b>5 < 6 & "so"</b>');
-
-  await phone.tap('Pair');
-  await phone.tap(phone.page.getByRole('button', { name: /^A1/ }));
-  await phone.tap('Side by side');
-  await picture('A1').waitFor();
-  await phone.tap('After');
-  await phone.see('A1 · 2 of 3');
-  await phone.tap('Delete photo');
-  await phone.tap('Delete');
-  await phone.see('A1 · 2 of 2');
-  await phone.tap('Close');
-  await phone.see('Before (1)');
-  assert.deepEqual(await tileNames(phone), ['Photo A1, <b>5 < 6 & "so"</b>', 'Photo B1, No after']);
-});
-
 test('the camera counts down from 90 photos, and refuses the 101st', async (t) => {
   const worker = await world.server.signUp();
   const job = aJob();
@@ -197,15 +220,4 @@ test('the camera counts down from 90 photos, and refuses the 101st', async (t) =
   await takePhotos(phone, 11);
   await phone.see('A job holds at most 100 photos. Delete one to take another.');
   await phone.see('B100/A0');
-});
-
-test('a denied camera explains why, and works once it is allowed', async (t) => {
-  const phone = await openSignedInPhone(t, { allowsCamera: false });
-  await createJob(phone);
-  await phone.tap('Add before');
-  await phone.see('The camera is switched off for this app');
-  await phone.context.grantPermissions(['camera']);
-  await phone.tap('Try again');
-  await takePhotos(phone, 1);
-  await phone.see('B1/A0');
 });

@@ -6,7 +6,7 @@ import { isNear } from '../support/pdf.js';
 import { drawPicture } from '../support/pictures.js';
 import { serveNewPhones } from '../support/servedPhones.js';
 
-const { world, openPhone } = serveNewPhones();
+const { world, openPhone, openSignedInPhone } = serveNewPhones();
 
 const WORD_FIELD = 'Type DELETE to confirm';
 
@@ -18,20 +18,53 @@ const userFolders = (phone) =>
     return Array.fromAsync((await documents.getDirectoryHandle('users')).keys());
   });
 
-test('acceptance 11: a search for part of a name lists only the matching job', async (t) => {
-  const phone = await openPhone(t);
-  await signInNewWorker(phone, world.server);
-  for (const name of ['Élodie Sample', 'Pat O’Neil Sample', 'Sam Sample']) {
-    await createJob(phone, name);
-    await phone.tap('Back');
-  }
-  await phone.tap(phone.tab('Search'));
-  const results = phone.page.getByRole('button', { name: /Sample/ });
-  await results.nth(2).waitFor();
-  await phone.field('Search').fill('LODI');
-  await results.nth(1).waitFor({ state: 'hidden' });
-  assert.equal(await results.count(), 1);
-  assert.match(await results.innerText(), /Élodie Sample/);
+test('acceptance 11: a worker with several jobs', async (t) => {
+  const phone = await openSignedInPhone(t);
+
+  await t.test(
+    'acceptance 11: a search for part of a name lists only the matching job',
+    async () => {
+      for (const name of ['Élodie Sample', 'Pat O’Neil Sample', 'Sam Sample']) {
+        await createJob(phone, name);
+        await phone.tap('Back');
+      }
+      await phone.tap(phone.tab('Search'));
+      const results = phone.page.getByRole('button', { name: /Sample/ });
+      await results.nth(2).waitFor();
+      await phone.field('Search').fill('LODI');
+      await results.nth(1).waitFor({ state: 'hidden' });
+      assert.equal(await results.count(), 1);
+      assert.match(await results.innerText(), /Élodie Sample/);
+    },
+  );
+
+  await t.test('the business name, logo and default acknowledgement reach the report', async () => {
+    await phone.tap(phone.tab('Settings'));
+    for (const [row, text] of [
+      [/^Business name/, 'Sample & Sons'],
+      [/^Default acknowledgement/, 'Goods received in good order.'],
+    ]) {
+      await phone.tap(phone.button(row));
+      await phone.page.getByRole('dialog').getByRole('textbox').fill(text);
+      await phone.tap('Save');
+      await phone.see(text);
+    }
+    const [chooser] = await Promise.all([
+      phone.page.waitForEvent('filechooser'),
+      phone.tap(phone.button(/^Logo/)),
+    ]);
+    const buffer = await drawPicture({ width: 900, height: 300, colour: '#cc2200' })
+      .png()
+      .toBuffer();
+    await chooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
+    await phone.button(/^Logo/).locator('img').waitFor();
+
+    await phone.tap(phone.tab('Jobs'));
+    await createJob(phone);
+    const [page] = (await generateAndRead(phone)).pages;
+    assert.match(page.text, /Sample & Sons.*Goods received in good order\./);
+    assert.ok(isNear(page.pictures[0].colour, [0xcc, 0x22, 0]));
+  });
 });
 
 test('acceptance 12: Delete my data signs out, and signing in again fails', async (t) => {
@@ -74,32 +107,4 @@ test('an owner deletes the company before their own data', async (t) => {
   await phone.field(WORD_FIELD).fill('DELETE');
   await phone.tap('Delete my data');
   await phone.button('Sign up').waitFor();
-});
-
-test('the business name, logo and default acknowledgement reach the report', async (t) => {
-  const phone = await openPhone(t);
-  await signInNewWorker(phone, world.server);
-  await phone.tap(phone.tab('Settings'));
-  for (const [row, text] of [
-    [/^Business name/, 'Sample & Sons'],
-    [/^Default acknowledgement/, 'Goods received in good order.'],
-  ]) {
-    await phone.tap(phone.button(row));
-    await phone.page.getByRole('dialog').getByRole('textbox').fill(text);
-    await phone.tap('Save');
-    await phone.see(text);
-  }
-  const [chooser] = await Promise.all([
-    phone.page.waitForEvent('filechooser'),
-    phone.tap(phone.button(/^Logo/)),
-  ]);
-  const buffer = await drawPicture({ width: 900, height: 300, colour: '#cc2200' }).png().toBuffer();
-  await chooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
-  await phone.button(/^Logo/).locator('img').waitFor();
-
-  await phone.tap(phone.tab('Jobs'));
-  await createJob(phone);
-  const [page] = (await generateAndRead(phone)).pages;
-  assert.match(page.text, /Sample & Sons.*Goods received in good order\./);
-  assert.ok(isNear(page.pictures[0].colour, [0xcc, 0x22, 0]));
 });

@@ -11,6 +11,7 @@ import { listJobs } from '../../services/jobs/jobIndex.js';
 import { loadJob } from '../../services/jobs/jobView.js';
 import { closeSession, openSession, resumeSession } from '../../services/session/session.js';
 import { closeWorkspace } from '../../services/workspace.js';
+import { makePasswordsCheap } from './cheapPasswords.js';
 import { startNetwork } from './network.js';
 import { emailOf, PASSWORD, startTestServer } from './server.js';
 
@@ -119,6 +120,7 @@ export const secondPhone = async ({ email }) => {
 export const serveHandsets = () => {
   const world = {};
   before(async () => {
+    makePasswordsCheap();
     world.server = await startTestServer();
     world.network = await startNetwork(world.server.url);
     process.env.EXPO_PUBLIC_API_URL = world.network.url;

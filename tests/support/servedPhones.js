@@ -3,6 +3,7 @@ import { after, before } from 'node:test';
 import { WEB_ROOT } from '../../scripts/webBuild.js';
 import { signInNewWorker } from './account.js';
 import { openBrowserPhone } from './browser.js';
+import { makePasswordsCheap } from './cheapPasswords.js';
 import { startTestServer } from './server.js';
 
 /**
@@ -13,6 +14,7 @@ import { startTestServer } from './server.js';
 export const serveNewPhones = () => {
   const world = {};
   before(async () => {
+    makePasswordsCheap();
     world.server = await startTestServer({ webRoot: WEB_ROOT });
   });
   after(() => world.server.close());

@@ -1,19 +1,15 @@
-import { randomUUID, scryptSync } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startSignedIn } from '../../server/services/accounts.js';
 import { keepHouse } from '../../server/services/housekeeping.js';
 import { startServer } from '../../server/start.js';
-import { apiClient, emailOf, PASSWORD, signedInClient, signUpAt } from './serverClient.js';
+import { CHEAP_HASH } from './cheapPasswords.js';
+import { apiClient, emailOf, signedInClient, signUpAt } from './serverClient.js';
 import { prepareDatabase } from './serverDatabase.js';
 
 export { emailOf, PASSWORD } from './serverClient.js';
-
-// Hashing a password is slow on purpose. A stored hash names its own cost, so the many nameless
-// users of a test run share a cheap one.
-const CHEAP_KEY = scryptSync(PASSWORD, 'salt', 32, { N: 16, r: 1, p: 1 }).toString('base64url');
-const CHEAP_HASH = `scrypt$16$1$1$salt$${CHEAP_KEY}`;
 
 const addUser = async (db) => {
   const name = `Worker ${randomUUID().slice(0, 8)}`;

@@ -7,7 +7,8 @@ import { setFlagsFromString } from 'node:v8';
 import { connect, openDatabase } from '../../server/database/openDatabase.js';
 
 // A test file ends before the seconds spent optimising PGlite's WebAssembly pay off. A benchmark does not.
-if (process.env.NODE_TEST_CONTEXT) setFlagsFromString('--no-wasm-dynamic-tiering --no-wasm-tier-up');
+if (process.env.NODE_TEST_CONTEXT)
+  setFlagsFromString('--no-wasm-dynamic-tiering --no-wasm-tier-up');
 
 const inProject = (path) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
