@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startTestServer } from '../support/server.js';
-import { aJob, aNote } from '../support/serverRecords.js';
+import { aJob, aNote, recordsOf } from '../support/serverRecords.js';
 
 const skip = !process.env.TEST_DATABASE_URL && 'run through scripts/ci/with-services.sh';
 
@@ -30,4 +30,22 @@ test('a device that pulls while four others push misses nothing', { skip }, asyn
   }
   await writers;
   assert.deepEqual(pulled, new Set(pushed));
+});
+
+test('a change whose transaction began before the last pull still arrives', { skip }, async (t) => {
+  const server = await startTestServer();
+  t.after(server.close);
+  const worker = await server.signUp();
+  const slow = aJob();
+  await worker.push(['jobs', slow]);
+  const { since } = await server.db.asUser(worker.id, async (sql) => {
+    await worker.push(['jobs', aJob()]);
+    const page = await worker.pull();
+    await sql.run('UPDATE jobs SET changed_at = now() WHERE id = $1', slow.id);
+    return page;
+  });
+  assert.deepEqual(
+    recordsOf(await worker.pull(since), 'jobs').map(({ id }) => id),
+    [slow.id],
+  );
 });
