@@ -79,7 +79,7 @@ export const arrangeJob = (rows) => {
   const livePhotos = arrangePhotos(
     rows.photos.map((photo) => ({
       ...photo,
-      deleted: isPhotoDeleted(photo, rows.seals),
+      deleted: isPhotoDeleted(photo, rows),
       isExtra: false,
     })),
   );

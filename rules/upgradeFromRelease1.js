@@ -37,7 +37,9 @@ const sealCompletion = ({ job, photos, outcomes }) => {
   const inTime = arrange(({ late }) => !late);
   const view = missingForCompletion(inTime).length === 0 ? inTime : arrange(() => true);
   // The id follows from the job's, so the phones and the server make one seal between them.
-  const id = job.id.slice(0, -4) + job.reopenCount.toString(16).padStart(4, '0');
+  // It never equals the job's, because some of its bits are always flipped.
+  const ending = parseInt(job.id.slice(-4), 16) ^ (job.reopenCount + 1);
+  const id = job.id.slice(0, -4) + ending.toString(16).padStart(4, '0');
   const completedAt = job.completedAt ?? job.updatedAt;
   const seal = sealOf(view, { id, completedAt });
   // Which notes the job had at its completion was not recorded.

@@ -73,6 +73,23 @@ BEGIN
   RETURN (SELECT id FROM checkpoints WHERE owner_id = me() AND changed_at = latest);
 END $$;
 
+-- A removal makes a phone wipe jobs, so a restore that undoes one must be noticed too.
+CREATE FUNCTION stamp_membership() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  UPDATE users SET last_change = last_change + interval '1 microsecond' WHERE id = NEW.user_id;
+  RETURN NULL;
+END $$;
+REVOKE EXECUTE ON FUNCTION stamp_membership FROM PUBLIC;
+CREATE TRIGGER stamp AFTER UPDATE OF status ON memberships
+FOR EACH ROW EXECUTE FUNCTION stamp_membership();
+
+-- The store lacks this file, so its record is pulled without a key until a phone sends it again.
+-- The row stays, in case it is the store that comes back.
+ALTER TABLE media ADD is_missing boolean NOT NULL DEFAULT false;
+CREATE INDEX ON media (received_at, key);
+CREATE INDEX ON media (key) WHERE is_missing;
+
 -- A former member may ask this of their own files at any time, so that their phone can wipe them.
 CREATE FUNCTION own_files(records uuid[]) RETURNS SETOF media
 LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { id, validate } from '../../rules/fields.js';
 import { LIMITS, UPLOAD_BYTE_LIMITS } from '../../rules/limits.js';
 import { Problem } from '../../rules/problems.js';
-import { describeFile, listHeldFiles, saveUpload } from '../services/media/files.js';
+import { listHeldFiles, openFile, saveUpload } from '../services/media/files.js';
 import { checkFile, receiveFile } from '../services/media/receive.js';
 
 const uploadForm = z.object({
@@ -62,8 +62,7 @@ export const mediaRoutes = async (app, { context }) => {
 
   app.get('/media/:remoteKey', async (request, reply) => {
     const key = id.safeParse(request.params.remoteKey).data ?? null;
-    const { type, byteSize } = await request.asUser((sql) => describeFile(sql, key));
-    const stream = await context.store.read(key);
+    const { type, byteSize, stream } = await openFile(context, request.session.userId, key);
     return reply.type(type).header('content-length', byteSize).send(stream);
   });
 };

@@ -2,6 +2,7 @@ import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIMITS } from '../../rules/limits.js';
 import { removeDiscardedFiles } from './media/discards.js';
+import { findMissingFiles } from './media/missingFiles.js';
 
 const HOUR_MS = 60 * 60 * 1000;
 const DUE = `deleted_at < now() - interval '${LIMITS.daysToRestore} days'`;
@@ -52,6 +53,7 @@ export const keepHouse = async (context) => {
   for (const rows of EXPIRED) await context.db.system.run(`DELETE FROM ${rows}`);
   await removeDiscardedFiles(context);
   await removeAbandonedUploads(context.uploadsDir);
+  await findMissingFiles(context);
 };
 
 /** Runs now and every hour. Returns a function that stops it, after any run that is under way. */

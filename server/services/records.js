@@ -4,7 +4,7 @@ import { countPhotos } from '../../rules/photoOrder.js';
 import { CHILD_TABLES } from '../../rules/records.js';
 
 const fileKey = (table, kind) =>
-  `(SELECT key FROM media WHERE record_id = ${table}.id AND kind = '${kind}')`;
+  `(SELECT key FROM media WHERE record_id = ${table}.id AND kind = '${kind}' AND NOT is_missing)`;
 
 const SERVER_VALUES = {
   jobs: `'ownerId', jobs.owner_id, 'orgId', jobs.org_id`,
@@ -39,7 +39,7 @@ export const readStateRows = (sql, jobId) =>
 export const storedStateOf = (rows) => {
   const { seal, ...state } = jobStateOf(rows);
   const photos =
-    seal?.snapshot.photos ?? rows.photos.filter((photo) => !isPhotoDeleted(photo, rows.seals));
+    seal?.snapshot.photos ?? rows.photos.filter((photo) => !isPhotoDeleted(photo, rows));
   const counts = Object.entries(countPhotos(photos)).map(([kind, count]) => [
     `${kind}Count`,
     count,

@@ -8,7 +8,7 @@ import { indexJobs } from './jobIndex';
 // Files that are still on their way go up first. Another phone may bring the job back, and an
 // admin may restore it, and either must get it whole.
 const FILES_TO_ERASE = `SELECT * FROM files WHERE jobId = ? AND fileState = 'ready'
-  AND id NOT IN (SELECT recordId FROM uploads WHERE NOT rejected)`;
+  AND (remoteKey IS NOT NULL OR id IN (SELECT recordId FROM uploads WHERE rejected))`;
 
 export const deleteJob = (workspace, jobId) =>
   startErasing(workspace, async (sql) => {

@@ -49,7 +49,7 @@ export const indexJobs = async (sql, workspace, jobIds) => {
     const { seal, ...state } = jobStateOf(rows);
     if (Object.keys(changedValues(job, state)).length > 0) jobs.push({ ...state, id: job.id });
     for (const photo of rows.photos) {
-      const deleted = isPhotoDeleted(photo, rows.seals);
+      const deleted = isPhotoDeleted(photo, rows);
       if (deleted !== photo.deleted) photos.push({ id: photo.id, deleted });
     }
     const isListed = job.ownerId === workspace.userId && !state.deleted && !job.isHandingOver;

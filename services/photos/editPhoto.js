@@ -7,6 +7,7 @@ import { editRecord, hasNeverLeft } from '../database/outbox';
 import { dropFiles, startErasing } from '../files/erase';
 import { allPhotoPaths } from '../files/paths';
 import { requireOpenJob } from '../jobs/guards';
+import { indexJobs } from '../jobs/jobIndex';
 import { claimBefore, releaseBefore } from './pairs';
 
 const requireOpenPhoto = async (sql, workspace, photoId) => {
@@ -70,6 +71,8 @@ export const deletePhoto = (workspace, photoId) =>
       // An unprocessed photo has never left the device, so there is nobody to tell.
       await sql.run('DELETE FROM photos WHERE id = ?', photo.id);
       await sql.run("DELETE FROM outbox WHERE tableName = 'photos' AND recordId = ?", photo.id);
+      // It may have been all that kept the job from another phone's deletion.
+      await indexJobs(sql, workspace, [job.id]);
       return allPhotoPaths(photo);
     }
     const deletion = { reopenCountAtDeletion: job.reopenCount, deleted: true, pairedWith: null };

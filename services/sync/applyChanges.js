@@ -81,7 +81,7 @@ const saveChanges = async (sql, workspace, changes) => {
  */
 export const applyChanges = async (workspace, changes) => {
   // First, because a purged job can come again as a personal one.
-  for (const { record } of changes) if (record.purged) await followPurge(workspace, record.id);
+  for (const { record } of changes) if (record.purged) await followPurge(workspace, record);
   const live = changes.filter(({ table, record }) => table in RECORD_SCHEMAS && !record.purged);
   while (live.length > 0) {
     const some = live.splice(0, CHANGES_PER_TRANSACTION);

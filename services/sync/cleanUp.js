@@ -45,9 +45,9 @@ const HANDED_OVER = `SELECT id FROM jobs WHERE isHandingOver
   AND ${none('outbox', 'jobId = jobs.id AND NOT isStored')}
   AND ${none('uploads', 'jobId = jobs.id')}`;
 
+// Deleted photos that are still here go too, because a removed member's deletion is refused.
 const FILES_HANDED_OVER = `SELECT file.* FROM (${HANDED_OVER}) AS job
-  CROSS JOIN files AS file ON jobId = job.id
-  WHERE fileState = 'ready' AND (remoteKey IS NOT NULL OR NOT deleted)`;
+  CROSS JOIN files AS file ON jobId = job.id WHERE fileState = 'ready'`;
 
 /** Wipes a former company's jobs, each once the server has confirmed all its rows and files. */
 export const wipeHandedOver = async (workspace) => {

@@ -55,7 +55,9 @@ const download = async (workspace, kind, id) => {
     if (!(await isIntact(uri, record))) throw new Problem('downloadDamaged');
     await workspace.photoQueue.run(() => keep(workspace, kind, record, uri));
   }).catch(async (error) => {
-    throw error.status === 404 ? new Problem('fileNotFound') : await explainFullDisk(error);
+    // A download gives no body with its status, and only our server's code says that a file is gone.
+    if (error.status === 404) await workspace.server.get(`/media/${key}`);
+    throw await explainFullDisk(error);
   });
 };
 

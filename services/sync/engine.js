@@ -21,6 +21,10 @@ export const createSyncEngine = (workspace) => {
     isOffline: false,
     isSignInExpired: !server.isSignedIn(),
     error: null,
+    /** 'running', 'failed' or 'done', once the first sync of this launch has looked. */
+    firstPull: null,
+    /** The user's jobs that the first pull has brought so far. */
+    receivedJobs: 0,
   }));
   let running = null;
   let checking = null;

@@ -9,7 +9,8 @@ const listMisplaced = async (sql) => {
   const { removedOrgIds } = await readMemberships(sql);
   return sql.all(
     `SELECT id, isHandingOver FROM jobs WHERE orgId ${AMONG} AND isHandingOver = 0
-     UNION ALL SELECT id, isHandingOver FROM jobs WHERE isHandingOver AND NOT orgId ${AMONG}`,
+     UNION ALL SELECT id, isHandingOver FROM jobs
+     WHERE isHandingOver AND (orgId IS NULL OR NOT orgId ${AMONG})`,
     removedOrgIds,
     removedOrgIds,
   );

@@ -3,6 +3,7 @@ import { queueWholeJobs } from '../database/outbox';
 import { readSetting, writeSetting } from '../database/settings';
 import { requireAnswer } from '../http/answers';
 import { applyChanges } from './applyChanges';
+import { hideFormerCompanies } from './followMembership';
 import { SYNC_REQUEST } from './push';
 import { clearFailures } from './retry';
 
@@ -37,7 +38,7 @@ const pullPage = async (workspace) => {
   return page.hasMore;
 };
 
-export const pullChanges = async (workspace) => {
+const pullPages = async (workspace, afterPage) => {
   let hasMore = true;
   while (hasMore) {
     hasMore = await pullPage(workspace).catch(async (error) => {
@@ -45,5 +46,31 @@ export const pullChanges = async (workspace) => {
       await startOver(workspace);
       return true;
     });
+    await afterPage?.();
   }
+};
+
+const pullFirstTime = async (workspace) => {
+  const { db, sync } = workspace;
+  const showProgress = async () => {
+    const { count } = await db.read((sql) => sql.first('SELECT count(*) AS count FROM jobIndex'));
+    sync.status.setState({ firstPull: 'running', receivedJobs: count });
+  };
+  try {
+    await showProgress();
+    await pullPages(workspace, showProgress);
+    await db.write((sql) => writeSetting(sql, 'hasPulled', true));
+  } catch (error) {
+    sync.status.setState({ firstPull: 'failed' });
+    throw error;
+  }
+};
+
+/** Brings the phone up to date with the server, and with the user's place in a company. */
+export const pullChanges = async (workspace) => {
+  const hasPulled = await workspace.db.read((sql) => readSetting(sql, 'hasPulled'));
+  if (!hasPulled) await pullFirstTime(workspace);
+  workspace.sync.status.setState({ firstPull: 'done' });
+  if (hasPulled) await pullPages(workspace);
+  await hideFormerCompanies(workspace);
 };

@@ -28,17 +28,25 @@ const keepAsPersonal = async (sql, workspace, job) => {
     await sql.run(`UPDATE ${table} SET ${keyField} = NULL WHERE jobId = ?`, job.id);
   }
   await queueWholeJobs(sql, 'id = ?', job.id);
+  await sql.run(
+    `INSERT OR IGNORE INTO uploads (recordId, kind, jobId)
+     SELECT id, kind, jobId FROM files WHERE jobId = ? AND fileState = 'ready' AND NOT deleted`,
+    job.id,
+  );
   await clearFailures(sql, job.id);
   await indexJobs(sql, workspace, [job.id]);
   return [];
 };
 
-/** Wipes a purged job, unless this phone holds work of it that the server never had. */
-export const followPurge = async (workspace, jobId) => {
+/**
+ * Wipes a purged job, unless this phone holds work of it that the server never had, or another
+ * phone has brought it back and may lack files that this one has.
+ */
+export const followPurge = async (workspace, { id: jobId, isBack }) => {
   if (!(await workspace.db.read((sql) => sql.find('jobs', jobId)))) return;
   await erase(workspace, async (sql) => {
     const job = await sql.find('jobs', jobId);
-    const isKept = job && (await hasUnsentWork(sql, job));
+    const isKept = job && (isBack || (await hasUnsentWork(sql, job)));
     return isKept ? keepAsPersonal(sql, workspace, job) : dropJob(sql, jobId);
   });
 };

@@ -21,7 +21,7 @@ export const hasNewRows = async (sql) =>
 /** Counts a failed sync against every item that was waiting for it. */
 export const notePushFailure = (sql, error) =>
   sql.run(
-    `UPDATE outbox SET attempts = attempts + 1, lastError = ? WHERE ${SENDABLE}`,
+    `UPDATE outbox SET attempts = attempts + 1, lastError = ? WHERE ${SENDABLE} AND NOT isStored`,
     error.message,
   );
 

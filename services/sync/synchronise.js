@@ -1,5 +1,5 @@
 import { eraseDeletedFiles, wipeHandedOver } from './cleanUp';
-import { followMembership, hideFormerCompanies } from './followMembership';
+import { followMembership } from './followMembership';
 import { pullChanges } from './pull';
 import { notePushFailure, pushRows } from './push';
 import { uploadFiles } from './uploads';
@@ -7,7 +7,6 @@ import { uploadFiles } from './uploads';
 // Each push is followed by the pull that shows its rows on the server.
 const exchangeRows = async (workspace) => {
   await pullChanges(workspace);
-  await hideFormerCompanies(workspace);
   if (!(await pushRows(workspace))) return;
   await pullChanges(workspace);
   // That pull may have queued rows, such as those of a job whose company is gone.

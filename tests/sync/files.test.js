@@ -152,7 +152,8 @@ test('a download that fails names the cause, and keeps no part of the file', asy
   };
   const causes = [
     ['offline', loseRequest],
-    ['fileNotFound', () => ({ status: 404, body: {} })],
+    ['fileNotFound', () => ({ status: 404, body: { code: 'fileNotFound', message: 'Gone.' } })],
+    ['badAnswer', () => ({ status: 404, type: 'text/html', body: '<h1>Not Found</h1>' })],
     ['downloadDamaged', changeBytes((bytes) => bytes.subarray(1))],
   ];
   for (const [code, rule] of causes) {

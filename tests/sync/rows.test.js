@@ -250,3 +250,18 @@ test('a deletion that another phone outranks loses no file', async () => {
   assert.equal(other.files().length, 14);
   assert.equal((await worker.jobs()).length, 2);
 });
+
+test('a new phone’s status says how its first pull is going', async () => {
+  const a = await newWorker();
+  await a.act(startJob);
+  await a.sync();
+  world.network.once('GET /sync/pull', loseAnswer);
+  const b = await secondPhone(a);
+  assert.equal(b.workspace.sync.status.getState().firstPull, 'failed');
+  const { firstPull, receivedJobs } = await b.sync();
+  assert.deepEqual([firstPull, receivedJobs], ['done', 1]);
+
+  await b.relaunch();
+  world.network.once('GET /sync/pull', loseAnswer);
+  assert.equal((await b.sync()).firstPull, 'done');
+});

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Problem } from '../../../rules/problems.js';
 import { requireAdmin } from '../orgs.js';
-
-const TABLES = { photo: 'photos', signature: 'outcomes', report: 'reports' };
+import { checkStore, FILE_TABLES, noteMissing } from './missingFiles.js';
 
 const requireRecord = async (sql, { userId, kind, recordId, file }) => {
   const row = await sql.first(
-    `SELECT job_id, owner_id, record FROM ${TABLES[kind]} WHERE id = $1`,
+    `SELECT job_id, owner_id, record FROM ${FILE_TABLES[kind]} WHERE id = $1`,
     recordId,
   );
   if (!row || row.record.type === 'refused') throw new Problem('recordNotFound');
@@ -16,7 +15,7 @@ const requireRecord = async (sql, { userId, kind, recordId, file }) => {
   return { jobId: row.job_id, ownerId: userId };
 };
 
-/** Where the file belongs, and its `key` if these very bytes are already stored there. */
+/** Where the file belongs, and its `stored` row if these very bytes have come before. */
 const findPlace = async (sql, upload) => {
   const { kind, recordId, file } = upload;
   await sql.run('SELECT begin_device_write()');
@@ -25,18 +24,18 @@ const findPlace = async (sql, upload) => {
       ? { orgId: await requireAdmin(sql, recordId) }
       : await requireRecord(sql, upload);
   const stored = await sql.first(
-    'SELECT key, sha256 FROM media WHERE record_id = $1 AND kind = $2',
+    'SELECT * FROM media WHERE record_id = $1 AND kind = $2',
     recordId,
     kind,
   );
-  if (stored?.sha256 === file.sha256) return { key: stored.key };
+  if (stored?.sha256 === file.sha256) return { stored };
   if (stored && kind !== 'logo') throw new Problem('fileExists');
   return place;
 };
 
 const attach = async (sql, upload, newKey) => {
-  const { key, jobId = null, ownerId = null, orgId = null } = await findPlace(sql, upload);
-  if (key) return key;
+  const { stored, jobId = null, ownerId = null, orgId = null } = await findPlace(sql, upload);
+  if (stored) return stored.key;
   const { kind, recordId, file } = upload;
   if (orgId) await sql.run("DELETE FROM media WHERE record_id = $1 AND kind = 'logo'", orgId);
   await sql.run(
@@ -52,12 +51,13 @@ const attach = async (sql, upload, newKey) => {
  * while the bytes move, so the place is checked before and again after.
  */
 export const saveUpload = async ({ db, store }, upload) => {
-  const { key: existing } = await db.asUser(upload.userId, (sql) => findPlace(sql, upload));
-  if (existing) {
+  const { stored } = await db.asUser(upload.userId, (sql) => findPlace(sql, upload));
+  if (stored) {
     // The database can outlive a file, as when it is restored from a later backup than the store.
-    if ((await store.sizeOf(existing)) !== upload.file.byteSize)
-      await store.put(existing, upload.file);
-    return existing;
+    const isHeld = (await store.sizeOf(stored.key)) === stored.byte_size;
+    if (!isHeld) await store.put(stored.key, upload.file);
+    await noteMissing(db, stored, false);
+    return stored.key;
   }
   const key = randomUUID();
   await db.system.run("INSERT INTO discarded_files VALUES ($1, now() + interval '1 day')", key);
@@ -70,24 +70,18 @@ export const saveUpload = async ({ db, store }, upload) => {
   }
 };
 
-const CHECKS_AT_ONCE = 16;
-
 /** Those of the caller's records whose file the store itself has now, at its full size. */
-export const listHeldFiles = async ({ db, store }, userId, recordIds) => {
-  const files = await db.asUser(userId, (sql) => sql.all('SELECT * FROM own_files($1)', recordIds));
-  const held = [];
-  const check = async (file) => {
-    if ((await store.sizeOf(file.key)) === file.byte_size) held.push(file.record_id);
-  };
-  while (files.length > 0) await Promise.all(files.splice(0, CHECKS_AT_ONCE).map(check));
-  return held;
+export const listHeldFiles = async (context, userId, recordIds) => {
+  const own = (sql) => sql.all('SELECT * FROM own_files($1)', recordIds);
+  const held = await checkStore(context, await context.db.asUser(userId, own));
+  return held.map((file) => file.record_id);
 };
 
-export const describeFile = async (sql, key) => {
-  const file = await sql.first(
-    'SELECT content_type AS type, byte_size AS "byteSize" FROM media WHERE key = $1',
-    key,
-  );
-  if (!file) throw new Problem('fileNotFound');
-  return file;
+/** The file's `type`, `byteSize` and `stream`, for a caller who may read its record. */
+export const openFile = async (context, userId, key) => {
+  const find = (sql) => sql.first('SELECT * FROM media WHERE key = $1', key);
+  const file = await context.db.asUser(userId, find);
+  if (!file || (await checkStore(context, [file])).length === 0) throw new Problem('fileNotFound');
+  const stream = await context.store.read(key);
+  return { type: file.content_type, byteSize: file.byte_size, stream };
 };

@@ -4,7 +4,9 @@ import { wireRecord } from '../records.js';
 
 export const PAGE_SIZE = 500;
 const BEGINNING = '1970-01-01T00:00:00.000000Z';
-const TOMBSTONE = "jsonb_build_object('id', id, 'deleted', true, 'purged', true)";
+// A purged job is back if a phone with unsent work has made a personal job of it.
+const TOMBSTONE = `jsonb_build_object('id', id, 'deleted', true, 'purged', true) ||
+  CASE WHEN EXISTS (SELECT FROM jobs WHERE id = tombstones.id) THEN '{"isBack": true}' ELSE '{}' END::jsonb`;
 
 const changesIn = (source, table, record) => `(
   SELECT '${table}' AS "table", ${record} AS record, changed_at FROM ${source}
@@ -51,11 +53,11 @@ export const pull = async (sql, userId, { since = BEGINNING, checkpoint = null }
   const page = rows.slice(0, PAGE_SIZE);
   return {
     changes: await withJobsFirst(sql, page),
-    // After the rows, so that it is no earlier than any of them.
-    ...(await sql.first('SELECT next_checkpoint($1) AS checkpoint', checkpoint)),
     since: page.at(-1)?.changedAt ?? since,
     hasMore: rows.length > PAGE_SIZE,
-    // Read last: an out-of-date "removed" would make a returning member wipe the rows above.
+    // After the rows: an out-of-date "removed" would make a returning member wipe them.
     ...(await readMemberships(sql)),
+    // Last, so that it is no earlier than anything above.
+    ...(await sql.first('SELECT next_checkpoint($1) AS checkpoint', checkpoint)),
   };
 };

@@ -17,7 +17,7 @@ const amend = (sql, table, id, state) =>
 export const settleJob = async (sql, jobId) => {
   const rows = await readStateRows(sql, jobId);
   for (const photo of rows.photos) {
-    const deleted = isPhotoDeleted(photo, rows.seals);
+    const deleted = isPhotoDeleted(photo, rows);
     if (deleted !== photo.deleted) await amend(sql, 'photos', photo.id, { deleted });
   }
   const state = storedStateOf(rows);

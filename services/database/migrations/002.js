@@ -78,6 +78,7 @@ const FINISH = `
   DELETE FROM outbox
   WHERE jobId IN (SELECT key FROM settings, json_each(settings.json) WHERE name = 'crewJobs');
   DELETE FROM settings WHERE name = 'pulledUpTo';
+  INSERT INTO settings SELECT 'hasPulled', 'true' FROM settings WHERE name = 'lastSyncedAt';
   INSERT INTO settings VALUES ('isIndexStale', 'true');
   ALTER TABLE photos DROP late;
   ALTER TABLE outcomes DROP late;
