@@ -1,5 +1,6 @@
 // Several phones in one process, each with its own disk, secure store and clock. Whose turn it is
 // follows the asynchronous context, so the server, which runs outside any, keeps the true time.
+import assert from 'node:assert/strict';
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
@@ -10,6 +11,7 @@ import { checkPassword, register } from '../../services/account/credentials.js';
 import { listJobs } from '../../services/jobs/jobIndex.js';
 import { loadJob } from '../../services/jobs/jobView.js';
 import { closeSession, openSession, resumeSession } from '../../services/session/session.js';
+import { downloadJobFiles } from '../../services/sync/downloads.js';
 import { closeWorkspace } from '../../services/workspace.js';
 import { makePasswordsCheap } from './cheapPasswords.js';
 import { startNetwork } from './network.js';
@@ -114,6 +116,19 @@ export const secondPhone = async ({ email }) => {
   const handset = await createHandset().signIn(email);
   await handset.sync();
   return handset;
+};
+
+export const syncAll = async (...phones) => {
+  for (const handset of phones) await handset.sync();
+};
+
+/** The job as this phone shows it. It must be synced, and each of its files must be there. */
+export const wholeJob = async (handset, job) => {
+  await handset.act(downloadJobFiles, job.id);
+  const view = await handset.job(job);
+  assert.equal(view.job.syncState, 'synced');
+  assert.ok(view.photos.every((photo) => photo.uris));
+  return view;
 };
 
 /** A real `server` for one test file, and the `network` through which its phones reach it. */

@@ -11,6 +11,18 @@ export const SERVER_FAULT = {
   body: { code: 'serverFault', message: 'Sample fault.' },
 };
 
+/** What a proxy or a Wi-Fi's sign-in page may answer in the server's place. */
+export const GATEWAY_ANSWERS = [
+  ...[200, 401, 403, 404, 502].map((status) => ({
+    status,
+    type: 'text/html',
+    body: '<h1>No</h1>',
+  })),
+  { status: 200, body: { ok: true } },
+  { status: 401, body: { code: 'UNAUTHORIZED', message: 'Sample gateway.' } },
+  { status: 403, body: { message: 'Forbidden' } },
+];
+
 const forward = async (serverUrl, { method, url, headers, body }) => {
   const response = await fetch(serverUrl + url, {
     method,
