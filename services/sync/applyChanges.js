@@ -45,8 +45,8 @@ const saveRecords = async (sql, table, records) => {
 // The pull says which files the server has. One that it lacks goes up from any phone that holds it.
 const followFileKeys = async (sql, workspace, jobIds, uploadedBefore) => {
   const held = await sql.all(
-    `SELECT files.* FROM jobs CROSS JOIN files ON jobId = jobs.id
-     WHERE jobs.id ${AMONG} AND ownerId = ? AND fileState = 'ready'`,
+    `SELECT * FROM files WHERE jobId ${AMONG} AND fileState = 'ready'
+     AND (SELECT ownerId FROM jobs WHERE id = jobId) = ?`,
     jobIds,
     workspace.userId,
   );

@@ -9,8 +9,8 @@ const BACKLOG = `
   SELECT (SELECT count(*) FROM outbox) AS waitingRows,
          (SELECT count(*) FROM uploads) AS waitingFiles,
          (SELECT count(DISTINCT jobId) FROM waiting) AS waitingJobs,
-         (SELECT count(DISTINCT jobId) FROM files WHERE remoteKey IS NULL AND isAwaited
-            AND jobId IN (SELECT jobId FROM jobIndex)
+         (SELECT count(DISTINCT jobId) FROM files WHERE isAwaited
+            AND EXISTS (SELECT 1 FROM jobIndex WHERE jobId = files.jobId)
             AND jobId NOT IN (SELECT jobId FROM waiting)) AS jobsAwaitingOtherPhones,
          (SELECT count(DISTINCT jobId) FROM listed WHERE rejected) AS failedJobs,
          (SELECT max(lastError) FROM listed) AS lastError`;

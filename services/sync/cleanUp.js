@@ -15,8 +15,9 @@ const DELETED_AND_UPLOADED = `
   SELECT 'photo' AS kind, id, jobId FROM photos AS file
   WHERE deleted AND remoteKey IS NOT NULL AND ${ON_PHONE}
     AND (SELECT ownerId FROM jobs WHERE id = jobId) = ?
-  UNION SELECT kind, file.id, jobId FROM jobs CROSS JOIN files AS file ON jobId = jobs.id
-  WHERE jobs.deleted AND NOT areFilesErased AND remoteKey IS NOT NULL AND ${ON_PHONE}`;
+  UNION SELECT kind, id, jobId FROM files AS file
+  WHERE jobId IN (SELECT id FROM jobs WHERE deleted AND NOT areFilesErased)
+    AND remoteKey IS NOT NULL AND ${ON_PHONE}`;
 
 const EMPTIED = `deleted AND NOT areFilesErased
   AND ${none('files', "jobId = jobs.id AND fileState <> 'remote'")}`;
@@ -46,8 +47,7 @@ const HANDED_OVER = `SELECT id FROM jobs WHERE isHandingOver
   AND ${none('uploads', 'jobId = jobs.id')}`;
 
 // Deleted photos that are still here go too, because a removed member's deletion is refused.
-const FILES_HANDED_OVER = `SELECT file.* FROM (${HANDED_OVER}) AS job
-  CROSS JOIN files AS file ON jobId = job.id WHERE fileState = 'ready'`;
+const FILES_HANDED_OVER = `SELECT * FROM files WHERE jobId IN (${HANDED_OVER}) AND fileState = 'ready'`;
 
 /** Wipes a former company's jobs, each once the server has confirmed all its rows and files. */
 export const wipeHandedOver = async (workspace) => {

@@ -47,14 +47,17 @@ const NEW_TABLES = `
   WHERE jobId IN (SELECT id FROM jobs WHERE areFilesErased)
      OR (remoteKey IS NULL AND id NOT IN (SELECT recordId FROM uploads));
 
-  -- Every record that has a file. One that was deleted before its upload is not awaited.
+  -- Every record that has a file. One that was deleted before its upload is not awaited. Without
+  -- the casts a column's type would differ between the parts, and SQLite would read all of each.
   CREATE VIEW files AS
     SELECT 'photo' AS kind, id, jobId, remoteKey, fileState, deleted,
            remoteKey IS NULL AND reopenCountAtDeletion IS NULL AS isAwaited FROM photos
-    UNION ALL SELECT 'signature', id, jobId, signatureKey, fileState, 0, signatureKey IS NULL
-              FROM outcomes WHERE type = 'signed'
-    UNION ALL SELECT 'report', id, jobId, remoteKey, fileState, 0, remoteKey IS NULL FROM reports;
-  CREATE INDEX photosAwaited ON photos (jobId) WHERE remoteKey IS NULL;
+    UNION ALL SELECT 'signature', id, jobId, signatureKey, fileState, CAST(0 AS INTEGER),
+                     signatureKey IS NULL FROM outcomes WHERE type = 'signed'
+    UNION ALL SELECT 'report', id, jobId, remoteKey, fileState, CAST(0 AS INTEGER),
+                     remoteKey IS NULL FROM reports;
+  CREATE INDEX photosAwaited ON photos (jobId)
+  WHERE remoteKey IS NULL AND reopenCountAtDeletion IS NULL;
   CREATE INDEX signaturesAwaited ON outcomes (jobId) WHERE type = 'signed' AND signatureKey IS NULL;
   CREATE INDEX reportsAwaited ON reports (jobId) WHERE remoteKey IS NULL;
 
@@ -72,6 +75,9 @@ const checkAgain = (table) => `
   SELECT '${table}', id, ${table === 'jobs' ? 'id' : 'jobId'}, 1 FROM ${table};`;
 
 const FINISH = `
+  -- A photo that was deleted here stays unsent, unless a sync shows that a seal names it.
+  DELETE FROM uploads
+  WHERE recordId IN (SELECT id FROM photos WHERE deleted AND id IN (SELECT recordId FROM outbox));
   INSERT INTO outbox (tableName, recordId, jobId)
   SELECT 'seals', id, jobId FROM seals WHERE jobId IN (SELECT recordId FROM outbox);
   ${['jobs', 'photos', 'notes', 'outcomes', 'reports', 'seals'].map(checkAgain).join('')}
