@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 
 const roundOf = ({ notes }) => Math.max(0, ...notes.map((note) => note.reopenCount ?? 0));
 
-const outcomesOf = ({ outcome, otherOutcomes }) => [outcome, ...otherOutcomes].filter(Boolean);
+const outcomesOf = (view) => [view.outcome, view.acknowledgement, ...view.otherOutcomes].filter(Boolean);
 
 /** The photos and signatures that a job's screen shows. */
 export const evidenceIn = (view) => [
@@ -12,10 +12,11 @@ export const evidenceIn = (view) => [
   ...outcomesOf(view).filter(({ type }) => type === 'signed'),
 ];
 
-const sealedPart = ({ job, photos, outcome }) =>
+const sealedPart = ({ job, photos, outcome, acknowledgement }) =>
   JSON.stringify([
     job.ackText,
     outcome?.id,
+    acknowledgement?.id,
     photos
       .filter((photo) => !photo.isExtra)
       .map(({ id, phase, caption, partnerId, sha256 }) => [id, phase, caption, partnerId, sha256]),
@@ -127,7 +128,7 @@ const shared = (views) =>
 const inOrder = (view) => ({
   ...view,
   ...Object.fromEntries(
-    ['notes', 'reopenings', 'reports'].map((list) => [
+    ['notes', 'deletedNotes', 'reopenings', 'reports'].map((list) => [
       list,
       view[list].toSorted((a, b) => (a.id < b.id ? -1 : 1)),
     ]),

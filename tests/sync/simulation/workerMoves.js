@@ -3,7 +3,7 @@
 import { deleteJob } from '../../../services/jobs/deleteJob.js';
 import { updateJob } from '../../../services/jobs/editJob.js';
 import { loadJob } from '../../../services/jobs/jobView.js';
-import { addNote } from '../../../services/jobs/notes.js';
+import { addNote, deleteNote, editNote } from '../../../services/jobs/notes.js';
 import { deletePhoto, setCaption } from '../../../services/photos/editPhoto.js';
 import { completeJob, reopenPersonalJob } from '../../../services/signOff/completion.js';
 import { recordRefusal } from '../../../services/signOff/outcomes.js';
@@ -28,6 +28,14 @@ export const createWorkerMoves = ({ pick }, { evidence, seals }, mayReopen) => {
     await sign(workspace, job, { replace: true });
     evidence.count((await loadJob(workspace, job.id)).outcome.id, job.id);
   };
+
+  const signBeforeWork = async (workspace, { job }) => {
+    await sign(workspace, job, { replace: true, stage: 'beforeWork' });
+    evidence.count((await loadJob(workspace, job.id)).acknowledgement.id, job.id);
+  };
+
+  const changeNote = (workspace, { notes }) =>
+    notes.length > 0 && pick([editNote, deleteNote])(workspace, pick(notes).id, { text: word() });
 
   const complete = (workspace, view) => {
     if (view.job.status === 'open') seals.complete(view);
@@ -56,7 +64,8 @@ export const createWorkerMoves = ({ pick }, { evidence, seals }, mayReopen) => {
   const byStatus = {
     completed: [reopen, reopen, reopen],
     open: [
-      ...[takePhoto, takePhoto, takePhoto, takeSignature, complete, complete, complete, complete],
+      ...[takePhoto, takePhoto, takePhoto, takeSignature, signBeforeWork, changeNote],
+ ...[complete, complete, complete, complete, complete],
       (workspace, { job }) =>
         recordRefusal(
           workspace,
