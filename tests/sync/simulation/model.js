@@ -4,7 +4,8 @@ import assert from 'node:assert/strict';
 
 const roundOf = ({ notes }) => Math.max(0, ...notes.map((note) => note.reopenCount ?? 0));
 
-const outcomesOf = (view) => [view.outcome, view.acknowledgement, ...view.otherOutcomes].filter(Boolean);
+const outcomesOf = (view) =>
+  [view.outcome, view.acknowledgement, ...view.otherOutcomes].filter(Boolean);
 
 /** The photos and signatures that a job's screen shows. */
 export const evidenceIn = (view) => [

@@ -65,7 +65,7 @@ export const createWorkerMoves = ({ pick }, { evidence, seals }, mayReopen) => {
     completed: [reopen, reopen, reopen],
     open: [
       ...[takePhoto, takePhoto, takePhoto, takeSignature, signBeforeWork, changeNote],
- ...[complete, complete, complete, complete, complete],
+      ...[complete, complete, complete, complete, complete],
       (workspace, { job }) =>
         recordRefusal(
           workspace,
