@@ -32,6 +32,9 @@ const createEmpty = (uri) => {
   return file;
 };
 
+export const createFolder = async (uri) =>
+  new Directory(uri).create({ intermediates: true, idempotent: true });
+
 const inExistingFolder = (uri) => {
   const file = new File(uri);
   file.parentDirectory.create({ intermediates: true, idempotent: true });

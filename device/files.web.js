@@ -73,6 +73,8 @@ export const openWriter = async (uri) => {
   return { write: (bytes) => stream.write(bytes), close: () => stream.close() };
 };
 
+export const createFolder = (uri) => openFolder(segmentsOf(uri), { create: true });
+
 export const moveFile = async (fromUri, toUri) => {
   const { folder, name } = await locate(toUri, { create: true });
   await (await openHandle(fromUri)).move(folder, name);

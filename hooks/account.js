@@ -1,11 +1,18 @@
+import * as membership from '../services/account/membership';
 import * as profile from '../services/account/profile';
 import * as workMode from '../services/account/workMode';
-import { inWorkspace } from './queries';
+import { startCompany } from '../services/company/ownership';
+import { inWorkspace, LOCAL, useWorkspaceQuery } from './queries';
 import { useSession } from './session';
 
 export const workAlone = inWorkspace(workMode.finishOnboarding);
-export const createCompany = inWorkspace(workMode.createCompany);
+export const createCompany = inWorkspace(startCompany);
 export const joinCompany = inWorkspace(workMode.joinCompany);
+
+export const useDeparture = () =>
+  useWorkspaceQuery([LOCAL, 'departure'], ({ db }) => db.read(membership.readDeparture)).data;
+
+export const dismissDeparture = inWorkspace(membership.dismissDeparture);
 
 export const endPasswordOffer = () => useSession.setState({ offersNewPassword: false });
 

@@ -1,6 +1,7 @@
 import * as adminActions from '../services/company/adminActions';
 import * as crew from '../services/company/crew';
 import * as evidence from '../services/company/evidence';
+import * as ownership from '../services/company/ownership';
 import { requireDeleteWord } from '../services/session/deletion';
 import * as crewJobs from '../services/sync/crewJobs';
 import { jobKey } from './jobs';
@@ -39,12 +40,12 @@ export const useCompanyJobFetch = (jobId, enabled) =>
 
 export const invite = thenReload(crew.invite);
 export const removeMember = thenReload(crew.removeMember);
-export const transferCompany = thenReload(crew.transferCompany);
+export const transferCompany = thenReload(ownership.transferCompany);
 export const reopenJob = inWorkspace(adminActions.reopenCompanyJob);
 export const restoreJob = thenReload(adminActions.restoreCompanyJob);
 export const exportCompanyJobs = inWorkspace(evidence.exportCompanyJobs);
 
 export const deleteCompany = inWorkspace(async (workspace, input) => {
   requireDeleteWord(input);
-  await crew.deleteCompany(workspace);
+  await ownership.deleteCompany(workspace);
 });

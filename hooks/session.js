@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import * as credentials from '../services/account/credentials';
 import { readProfile } from '../services/account/profile';
 import { isOnboarding } from '../services/account/workMode';
+import { watchAccount } from '../services/session/lostAccount';
 import * as session from '../services/session/session';
 import { createSerialQueue } from '../utils/serialQueue';
 
@@ -17,10 +18,14 @@ export const useSession = create(() => ({
   /** The address of the sign-in, to fill in if it expires. */
   email: '',
   offersNewPassword: false,
+  /** The address of the deleted account whose data the phone has just erased. */
+  deletedEmail: null,
 }));
 
 // A workspace must have closed before the same one is opened again.
 const inTurn = createSerialQueue();
+
+let unwatchAccount = null;
 
 const show = async (workspace, details) => {
   const home = (await workspace?.db.read(isOnboarding)) ? 'WorkMode' : 'Tabs';
@@ -33,9 +38,12 @@ const show = async (workspace, details) => {
     firstScreen: workspace ? home : 'SignIn',
     email: profile?.email ?? '',
     offersNewPassword: profile?.hasPassword === false,
+    deletedEmail: null,
     ...details,
   }));
   workspace?.sync.start();
+  unwatchAccount?.();
+  unwatchAccount = workspace && watchAccount(workspace, () => eraseDeletedAccount(workspace));
 };
 
 export const startSession = () =>
@@ -47,7 +55,7 @@ const enter = (authenticate, options, details) => (input) =>
   inTurn(async () => {
     const current = useSession.getState().workspace;
     await show(
-      await session.openSession(() => authenticate(input), { current, ...options }),
+      await session.openSession(() => authenticate(input, current), { current, ...options }),
       details,
     );
   });
@@ -58,10 +66,15 @@ export const signIn = enter(credentials.checkPassword);
 export const signInWithCode = enter(credentials.redeemMagicLink, {}, { offersNewPassword: true });
 export const { requestMagicLink } = credentials;
 
-const leave = (end) => () =>
+/** Calls a service with the open workspace, if there is one, while nobody signs in or out. */
+export const betweenSignIns = (service) =>
   inTurn(async () => {
     const { workspace } = useSession.getState();
-    if (!workspace) return;
+    return workspace && service(workspace);
+  });
+
+const leave = (end) => () =>
+  betweenSignIns(async (workspace) => {
     await show(null);
     await end(workspace);
   });
@@ -71,3 +84,13 @@ export const signOut = leave(session.closeSession);
 
 /** Removes the user's database and files from the device. It asks nothing of the server. */
 export const signOutAndErase = leave(session.eraseSession);
+
+/** The same once the server has said that the account is deleted, which Sign in then says too. */
+export const eraseDeletedAccount = (deleted) =>
+  betweenSignIns(async (workspace) => {
+    if (workspace !== deleted) return;
+    const { email } = useSession.getState();
+    await show(null);
+    await session.eraseSession(workspace);
+    useSession.setState({ deletedEmail: email });
+  });

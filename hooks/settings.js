@@ -3,7 +3,7 @@ import * as business from '../services/letterhead/business';
 import { loadAccount } from '../services/letterhead/overview';
 import * as deletion from '../services/session/deletion';
 import { inWorkspace, LOCAL, useWorkspaceQuery } from './queries';
-import { signOutAndErase } from './session';
+import { eraseDeletedAccount } from './session';
 
 export const useAccount = () => useWorkspaceQuery([LOCAL, 'account'], loadAccount);
 
@@ -19,5 +19,5 @@ export const setDefaultAcknowledgement = inWorkspace(business.setDefaultAcknowle
 
 export const deleteMyData = inWorkspace(async (workspace, input) => {
   await deletion.deleteAccount(workspace, input);
-  await signOutAndErase();
+  await eraseDeletedAccount(workspace);
 });

@@ -1,6 +1,8 @@
 import { createStore, useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { describeError } from '../data/i18n';
 import { readBacklog } from '../services/sync/backlog';
+import { useAccountLoss } from './lostAccount';
 import { inWorkspace, LOCAL, useWorkspaceQuery } from './queries';
 import { useSession } from './session';
 
@@ -29,6 +31,21 @@ export const retrySync = inWorkspace(async (workspace, jobId) => workspace?.sync
 
 export const useIsSignInExpired = () => useEngineStatus((status) => status.isSignInExpired);
 
+export const useFirstSync = () =>
+  useEngineStatus(
+    useShallow(({ firstPull, receivedJobs, error }) => ({
+      firstPull,
+      receivedJobs,
+      error: firstPull === 'failed' ? error : null,
+    })),
+  );
+
+/** Null unless somebody is signed in, and their sign-in has not expired. */
+export const useSignedInEmail = () => {
+  const email = useSession((session) => session.email);
+  return useIsSignInExpired() ? null : email || null;
+};
+
 /**
  * `{isRunning, isOffline, isSignInExpired, lastSyncedAt, lastError}`, the last as text to show, and
  * the backlog's counts, which may be out of date while `isCounting`.
@@ -36,10 +53,12 @@ export const useIsSignInExpired = () => useEngineStatus((status) => status.isSig
 export const useSyncStatus = () => {
   const backlog = useWorkspaceQuery([LOCAL, 'backlog'], readBacklog);
   const status = useEngineStatus();
+  const accountLoss = useAccountLoss();
   const error = status.error ?? backlog.error;
   return {
     ...(backlog.data ?? NO_BACKLOG),
     ...status,
+    accountLoss,
     isCounting: backlog.isPending || backlog.isFetching,
     ...(error && { lastError: describeError(error) }),
   };

@@ -25,19 +25,19 @@ export const useSearch = (filters, { includesCrew }) => {
   const crew = useJobPages(
     [COMPANY, 'search', filters],
     (workspace, cursor) => listCrewJobs(workspace, { ...filters, cursor }),
-    { enabled: includesCrew && !isTyping, placeholderData: undefined, gcTime: 0 },
+    { enabled: includesCrew && !isTyping, placeholderData: undefined },
   );
 
   const isOwnDone = own.query.isSuccess && !own.query.hasNextPage;
-  const showsCrew = includesCrew && isOwnDone;
+  const crewError = includesCrew ? crew.query.error : null;
+  const showsCrew = includesCrew && isOwnDone && !crewError;
   const jobs = useMemo(
     () => (showsCrew ? [...own.jobs, ...crew.jobs] : own.jobs),
     [showsCrew, own.jobs, crew.jobs],
   );
-  const crewError = includesCrew ? crew.query.error : null;
   return {
     jobs,
-    query: showsCrew && !crewError ? crew.query : own.query,
+    query: showsCrew ? crew.query : own.query,
     crewError,
     refetch: () => Promise.all([own.query.refetch(), includesCrew && crew.query.refetch()]),
   };

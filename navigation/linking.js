@@ -8,11 +8,14 @@ const PREFIXES = ['jobphotoevidence://'];
 // The browser build is one page, so its link is that page's address with a query.
 const SCREENS = { MagicLink: { path: 'magic-link', alias: [''] } };
 
+const ACCOUNT_SCREENS = ['Tabs', 'Password', 'MagicLink'];
+
 // Anyone can write a link, so only these two values are taken. The route's path is dropped, or a
 // browser would keep it, and the code, in its address bar.
-const readLink = (path, config) => {
+const readLink = (path, config, isWanted) => {
   const { email, code } = getStateFromPath(path, config)?.routes.at(-1).params ?? {};
   if (typeof email !== 'string' || typeof code !== 'string') return undefined;
+  if (!isWanted(email)) return undefined;
   return {
     routes: [{ name: config.initialRouteName }, { name: 'MagicLink', params: { email, code } }],
   };
@@ -21,15 +24,18 @@ const readLink = (path, config) => {
 /** The props that let a NavigationContainer open sign-in links. */
 export const useLinking = () => {
   const ref = useNavigationContainerRef();
-  const { workspace, firstScreen } = useSession();
+  const { workspace, firstScreen, email } = useSession();
   // This outlives the container, which each sign-in and sign-out replaces.
   const [isLaunching, setLaunching] = useState(true);
 
-  // A link is only for someone who is being asked to sign in, so it never interrupts a job.
-  const isLinkWanted = () =>
-    isLaunching
-      ? !workspace?.server.isSignedIn()
-      : ref.getRootState()?.routes.some(({ name }) => name === 'SignIn');
+  // A link is for someone who is being asked to sign in, or for the open account while its user is
+  // not inside a job. So it never interrupts one.
+  const isLinkWanted = (linkEmail) => {
+    const isOwn = linkEmail === email;
+    if (isLaunching) return isOwn || !workspace?.server.isSignedIn();
+    const names = ref.getRootState()?.routes.map(({ name }) => name) ?? [];
+    return names.includes('SignIn') || (isOwn && ACCOUNT_SCREENS.includes(names.at(-1)));
+  };
 
   return {
     ref,
@@ -37,7 +43,7 @@ export const useLinking = () => {
     linking: {
       prefixes: PREFIXES,
       config: { initialRouteName: firstScreen, screens: SCREENS },
-      getStateFromPath: (path, config) => (isLinkWanted() ? readLink(path, config) : undefined),
+      getStateFromPath: (path, config) => readLink(path, config, isLinkWanted),
       // The system goes on giving the launch link for as long as the app runs.
       getInitialURL: () => (isLaunching ? Linking.getInitialURL() : null),
       // A browser's address is read once and cleared. No screen is written to it or to the history.

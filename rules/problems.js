@@ -77,7 +77,12 @@ export const PROBLEM_MESSAGES = {
   ownerStays: 'The owner cannot be removed. Transfer the company first.',
   ownsCompany: 'Transfer or delete your company first.',
   typeDelete: 'Type the word DELETE.',
-  deletionOffline: 'Deleting your data needs a connection. Nothing has been deleted.',
+  deletionOffline: 'Deleting your data needs a connection. This phone has not been erased.',
+  deletionUnconfirmed:
+    'The server did not say whether it deleted your account, so this phone has not been erased. Try again.',
+  companyWorkUnsent:
+    'This phone holds company work that must be sent first, so nothing has been deleted. {{cause}}',
+  accountUnknown: 'The server does not know this account. Erase its jobs from the notice on Jobs.',
   memberNotFound: 'This person is not a member of the company.',
   recordNotFound: 'The server does not have this record.',
   recordTaken: 'This id belongs to another record.',

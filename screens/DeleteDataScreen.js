@@ -31,6 +31,9 @@ const DeleteDataScreen = ({ navigation }) => {
           </Text>
         )}
         {preview?.hasLeftCompany && <Text style={type.body}>{t('formerCompanyJobs')}</Text>}
+        {(account?.company || preview?.hasLeftCompany) && (
+          <Text style={type.hint}>{t('refusedWork')}</Text>
+        )}
         {!account && <LoadState query={query} />}
         {account?.isOwner && <OwnerChoices company={account.company} />}
         {account?.isOwner === false && (

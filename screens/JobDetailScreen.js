@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
+import OldCopyNotice from '../components/company/OldCopyNotice';
 import { useDialog } from '../components/dialog/DialogProvider';
 import HistoryNotices from '../components/job/HistoryNotices';
 import JobSummary from '../components/job/JobSummary';
@@ -25,7 +26,7 @@ import { mainActionOf } from '../rules/completion';
 import { useJobActions } from './parts/useJobActions';
 import { withJob } from './parts/withJob';
 
-const JobDetailScreen = ({ navigation, view }) => {
+const JobDetailScreen = ({ navigation, view, refresh }) => {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const dialog = useDialog();
@@ -55,6 +56,7 @@ const JobDetailScreen = ({ navigation, view }) => {
 
   const header = (
     <View style={styles.header}>
+      <OldCopyNotice job={job} refresh={refresh} />
       <JobSummary job={job} isOwn={isOwn} />
       <HistoryNotices view={view} />
       <Notice

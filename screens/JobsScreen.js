@@ -8,13 +8,15 @@ import Screen from '../components/Screen';
 import StatusFilter from '../components/StatusFilter';
 import { cardShadow, colors, radius, space } from '../data/theme';
 import { useJobList } from '../hooks/jobs';
-import { syncNow } from '../hooks/sync';
+import { syncNow, useFirstSync } from '../hooks/sync';
 import AccountNotices from './parts/AccountNotices';
 
 const JobsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const [status, setStatus] = useState();
   const { query, jobs } = useJobList({ status });
+  const { firstPull } = useFirstSync();
+  const isIncomplete = firstPull === 'running' || firstPull === 'failed';
   const startJob = () => navigation.navigate('JobForm', {});
 
   return (
@@ -35,6 +37,10 @@ const JobsScreen = ({ navigation }) => {
           icon: 'camera-outline',
           title: t(`jobs.empty.${status ?? 'all'}`),
           hint: t(status ? 'jobs.empty.filteredHint' : 'jobs.empty.hint'),
+          ...(isIncomplete && {
+            title: t(`jobs.firstSync.title.${firstPull}`),
+            hint: t('jobs.firstSync.hint'),
+          }),
           action: { title: t('jobs.newJob'), icon: 'add', onPress: startJob },
         }}
       />

@@ -7,7 +7,9 @@ import Button from '../components/Button';
 import Field from '../components/Field';
 import { useForm } from '../components/form/useForm';
 import Notice from '../components/Notice';
+import { tones } from '../data/theme';
 import { requestMagicLink, signInWithCode } from '../hooks/session';
+import { useSignedInEmail } from '../hooks/sync';
 
 /** Asks for a link, then takes its code. An opened link only fills the form in: anyone can send one. */
 const MagicLinkForm = ({ email, code, onBack }) => {
@@ -19,6 +21,7 @@ const MagicLinkForm = ({ email, code, onBack }) => {
     await requestMagicLink(values);
     return setStep('sent');
   });
+  const isSignedInToIt = useSignedInEmail() === form.values.email?.trim().toLowerCase();
   const startOver = () => {
     form.setValue('code', '');
     setStep('asking');
@@ -40,13 +43,22 @@ const MagicLinkForm = ({ email, code, onBack }) => {
           {...form.field('code')}
         />
       )}
+      <Notice
+        tone={tones.waiting}
+        icon="information-circle"
+        text={!isAsking && !isSignedInToIt && t('account.link.firstUse')}
+      />
       <Notice text={form.failure} />
       <Button
         title={t(isAsking ? 'account.link.send' : 'account.signIn')}
         busy={form.isBusy}
         onPress={form.submit}
       />
-      {!isAsking && <Button kind="plain" title={t('account.link.startOver')} onPress={startOver} />}
+      {isAsking ? (
+        <Button kind="plain" title={t('account.link.haveCode')} onPress={() => setStep('typing')} />
+      ) : (
+        <Button kind="plain" title={t('account.link.startOver')} onPress={startOver} />
+      )}
     </AccountPage>
   );
 };

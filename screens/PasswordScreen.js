@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { CURRENT_PASSWORD_INPUT, newPasswordInput } from '../components/account/inputs';
+import OtherWayIn from '../components/account/OtherWayIn';
 import { useDialog } from '../components/dialog/DialogProvider';
 import Field from '../components/Field';
 import FormBody from '../components/form/FormBody';
 import Screen from '../components/Screen';
 import { setPassword } from '../hooks/account';
+import { useAccount } from '../hooks/settings';
 import { useScreenForm } from './parts/useScreenForm';
 
-const PasswordScreen = ({ navigation, route }) => {
+const PasswordScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dialog = useDialog();
-  const { hasPassword } = route.params;
+  const { hasPassword, email } = useAccount().data?.profile ?? {};
   const onSaved = () => {
     navigation.goBack();
     dialog.confirm({
@@ -40,6 +42,13 @@ const PasswordScreen = ({ navigation, route }) => {
           {...newPasswordInput()}
           {...form.field('password')}
         />
+        {hasPassword && (
+          <OtherWayIn
+            question={t('account.forgotPassword')}
+            title={t('account.link.offer')}
+            onPress={() => navigation.navigate('MagicLink', { email })}
+          />
+        )}
       </FormBody>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import Button from '../components/Button';
+import OldCopyNotice from '../components/company/OldCopyNotice';
 import { useDialog } from '../components/dialog/DialogProvider';
 import { useAction } from '../components/form/useAction';
 import LoadState from '../components/LoadState';
@@ -21,7 +22,7 @@ import { withJob } from './parts/withJob';
 
 const FORMATS = ['full', 'compact'];
 
-const ReportScreen = ({ navigation, route, view: { job, isOwn } }) => {
+const ReportScreen = ({ navigation, route, view: { job, isOwn }, refresh }) => {
   const { t } = useTranslation();
   const dialog = useDialog();
   const reports = useReports(job.id);
@@ -61,6 +62,7 @@ const ReportScreen = ({ navigation, route, view: { job, isOwn } }) => {
   return (
     <Screen title={t('reports.title')} onBack={navigation.goBack}>
       <ScrollBody>
+        <OldCopyNotice job={job} refresh={refresh} />
         {build.progress && <BuildProgress progress={build.progress} onCancel={build.cancel} />}
         {saved && <SavedReport {...handlers(saved)} />}
         <Notice text={build.error && describeError(build.error)} />

@@ -38,9 +38,11 @@ const SettingsScreen = ({ navigation }) => {
     const count = sync.waitingJobs;
     const isSure = await dialog.confirm({
       title: t('settings.signOutTitle'),
-      message: [count > 0 && t('settings.unsent', { count }), t('settings.signOutMessage')].filter(
-        Boolean,
-      ),
+      message: sync.accountLoss
+        ? t(`settings.signOutLost.${sync.accountLoss}`, { email: account.profile.email })
+        : [count > 0 && t('settings.unsent', { count }), t('settings.signOutMessage')].filter(
+            Boolean,
+          ),
       yes: t('settings.signOut'),
     });
     if (isSure) await dialog.attempt(signOut);
@@ -68,9 +70,7 @@ const SettingsScreen = ({ navigation }) => {
                     ? 'settings.changePassword'
                     : 'account.newPassword.set',
                 )}
-                onPress={() =>
-                  navigation.navigate('Password', { hasPassword: account.profile.hasPassword })
-                }
+                onPress={open('Password')}
               />
               {!account.company && (
                 <SettingRow

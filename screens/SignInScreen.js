@@ -8,20 +8,29 @@ import Button from '../components/Button';
 import Field from '../components/Field';
 import { useForm } from '../components/form/useForm';
 import Notice from '../components/Notice';
+import { tones } from '../data/theme';
+import { useAccountLoss } from '../hooks/lostAccount';
 import { signIn, useSession } from '../hooks/session';
 
 const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation();
   // With a workspace open, this screen lies over the jobs of a sign-in that has expired.
-  const { workspace, email } = useSession();
+  const { workspace, email, deletedEmail } = useSession();
+  const loss = useAccountLoss();
+  const expiredLead = loss ? `account.lost.lead.${loss}` : 'account.expired.lead';
   const form = useForm({ email, password: '' }, signIn);
   const open = (screen) => () => navigation.navigate(screen, { email: form.values.email });
 
   return (
     <AccountPage
       title={t('account.signIn')}
-      lead={t(workspace ? 'account.expired.lead' : 'account.signInLead')}
+      lead={t(workspace ? expiredLead : 'account.signInLead', { email })}
     >
+      <Notice
+        tone={tones.primary}
+        icon="information-circle"
+        text={deletedEmail && t('account.lost.erased', { email: deletedEmail })}
+      />
       <EmailField {...form.field('email')} />
       <Field
         label={t('account.password')}
@@ -35,7 +44,11 @@ const SignInScreen = ({ navigation }) => {
         <Button kind="soft" title={t('account.expired.workOffline')} onPress={navigation.goBack} />
       )}
       <View>
-        <Button kind="plain" title={t('account.link.offer')} onPress={open('MagicLink')} />
+        <OtherWayIn
+          question={t('account.forgotPassword')}
+          title={t('account.link.offer')}
+          onPress={open('MagicLink')}
+        />
         <OtherWayIn
           question={t('account.noAccount')}
           title={t('account.signUp')}

@@ -1,4 +1,4 @@
-import { clearPictureCache, documentsUri, joinUri, removePath } from '../device/files';
+import { clearPictureCache, documentsUri, joinUri, listNames, removePath } from '../device/files';
 import { deleteSqlite } from '../device/sqlite';
 import { openDatabase } from './database/openDatabase';
 import { removeLeftovers } from './files/removeLeftovers';
@@ -8,6 +8,23 @@ import { createPhotoQueue } from './photos/photoQueue';
 import { createSyncEngine } from './sync/engine';
 
 const databaseName = (userId) => `${userId}.db`;
+const usersUri = () => joinUri(documentsUri(), 'users');
+
+/** The users who have a folder on the device. */
+export const listUserIds = () => listNames(usersUri());
+
+/** A user's database and folder alone. Opening them starts nothing. */
+export const openUserData = async (userId) => ({
+  userId,
+  folderUri: joinUri(usersUri(), userId),
+  db: await openDatabase(databaseName(userId)),
+});
+
+/** The folder goes last, so that `listUserIds` still finds what a kill has left. */
+export const eraseUserData = async (userId) => {
+  await deleteSqlite(databaseName(userId));
+  await removePath(joinUri(usersUri(), userId));
+};
 
 /**
  * One user's database, folder, photo queue, server client and sync. A service is given the
@@ -16,9 +33,7 @@ const databaseName = (userId) => `${userId}.db`;
  */
 export const openWorkspace = async (userId, { tokens = null, onTokens } = {}) => {
   const workspace = {
-    userId,
-    folderUri: joinUri(documentsUri(), `users/${userId}`),
-    db: await openDatabase(databaseName(userId)),
+    ...(await openUserData(userId)),
     server: createServerClient(tokens, (next) => {
       workspace.sync.status.setState({ isSignInExpired: next === null });
       return onTokens?.(next);
@@ -43,7 +58,6 @@ export const closeWorkspace = async (workspace) => {
 
 export const eraseWorkspace = async (workspace) => {
   await closeWorkspace(workspace);
-  await removePath(workspace.folderUri);
   await clearPictureCache();
-  await deleteSqlite(databaseName(workspace.userId));
+  await eraseUserData(workspace.userId);
 };

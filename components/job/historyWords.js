@@ -9,9 +9,7 @@ const describeReturn = ({ job, notes, backBecauseOf }) => {
     ({ id, receipt, reopenCount }) => receipt && !reopenCount && !job.deletionCovers.includes(id),
   );
   if (isRestored) return t('jobDetail.back.restored');
-  if (backBecauseOf.length === 0) return t('jobDetail.back.edited');
-  const kinds = backBecauseOf.map((table) => t(`jobDetail.back.kinds.${table}`));
-  return t('jobDetail.back.hasMore', { kinds: kinds.join(', ') });
+  return t(backBecauseOf.length > 0 ? 'jobDetail.back.unseen' : 'jobDetail.back.edited');
 };
 
 const describeReopening = (note) =>

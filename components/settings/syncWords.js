@@ -3,6 +3,7 @@ import { t } from '../../data/i18n';
 /** Settings' one line on sync. It counts the jobs whose cards do not say Synced. */
 export const describeSync = (status) => {
   const count = status.waitingJobs + status.jobsAwaitingOtherPhones;
+  if (status.accountLoss) return t(`settings.sync.lost.${status.accountLoss}`);
   if (status.isSignInExpired) return t('account.expired.notice');
   if (status.isRunning) return t('settings.sync.running');
   if (count > 0) return t('settings.sync.waiting', { count });

@@ -10,6 +10,8 @@ export default {
   noJobsHint: 'A job appears here once its worker’s phone has synced.',
   noMatchHint: 'Choose another crew member or other dates.',
   readOnly: '{{name}}’s job · read-only',
+  oldCopy: 'This is the job as it was on {{time}}. It could not be refreshed. {{cause}}',
+  refresh: 'Refresh',
   deleted: {
     notice_one: '1 deleted job can still be restored.',
     notice_other: '{{count}} deleted jobs can still be restored.',

@@ -45,15 +45,7 @@ export default {
   back: {
     restored: 'This job was deleted, and a company admin restored it.',
     edited: 'This job was deleted, and is back because another phone edited it afterwards.',
-    hasMore:
-      'This job was deleted, and is back because it holds work that the deleting phone had not seen: {{kinds}}.',
-    kinds: {
-      photos: 'photos',
-      notes: 'notes',
-      outcomes: 'a sign-off',
-      reports: 'a report',
-      seals: 'its completion',
-    },
+    unseen: 'This job was deleted on a phone that had not seen all of it, so it is back.',
   },
   purgedFrom: {
     company:

@@ -35,6 +35,10 @@ export default {
     behind: 'The last sync did not finish',
     waiting_one: '1 job is waiting to sync',
     waiting_other: '{{count}} jobs are waiting to sync',
+    lost: {
+      unknown: 'The server does not know this account, so nothing is syncing.',
+      deleted: 'This account was deleted, so nothing is syncing.',
+    },
     counting: 'Checking…',
     awaited_one: '1 job has a file that another phone has not uploaded yet.',
     awaited_other: '{{count}} jobs have files that another phone has not uploaded yet.',
@@ -46,6 +50,10 @@ export default {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'You need a connection to sign in again.',
+  signOutLost: {
+    unknown: 'Your jobs stay on this phone, out of sight. To get them back, sign up as {{email}}.',
+    deleted: 'This account was deleted, so you cannot sign in to read these jobs again.',
+  },
   unsent_one: '1 job has not been synced. It stays on this phone until you sign in here again.',
   unsent_other:
     '{{count}} jobs have not been synced. They stay on this phone until you sign in here again.',
@@ -59,6 +67,7 @@ export default {
       'Your jobs for {{company}} are sent to it first. It keeps them under Deleted for {{days}} days, and an admin can restore them. Reports that were already made still carry your name.',
     formerCompanyJobs:
       'Jobs that you did for a company that you have left are not deleted. Any that are still on this phone are sent to it first.',
+    refusedWork: 'Work that the server refuses to take is deleted with this phone’s data.',
     word: 'Type DELETE to confirm',
     owner: 'You own {{company}}',
     ownerHint: 'First hand the company to a member, or delete it.',

@@ -4,7 +4,10 @@ import Screen from '../../components/Screen';
 import { useCompanyJobFetch } from '../../hooks/company';
 import { useJob } from '../../hooks/jobs';
 
-/** Gives a screen the `view` of its route's job, and stands in for it until that is loaded. */
+/**
+ * Gives a screen the `view` of its route's job, and stands in for it until that is loaded.
+ * `refresh` is the query that brings a company job up to date from the server.
+ */
 export const withJob = (JobScreen) => {
   const ScreenWithJob = (props) => {
     const { t } = useTranslation();
@@ -12,7 +15,7 @@ export const withJob = (JobScreen) => {
     const query = useJob(jobId);
     const fetching = useCompanyJobFetch(jobId, isFromServer);
     if (query.data && query.error?.code !== 'jobNotFound') {
-      return <JobScreen {...props} view={query.data} />;
+      return <JobScreen {...props} view={query.data} refresh={fetching} />;
     }
     return (
       <Screen title={t('jobDetail.title')} onBack={props.navigation.goBack}>

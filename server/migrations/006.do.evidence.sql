@@ -142,6 +142,10 @@ BEGIN
   PERFORM index_notes(job);
 END $$;
 
+-- Lets a user's other phones tell a deleted account from one that this server never had.
+CREATE TABLE deleted_accounts (id_hash bytea PRIMARY KEY);
+ALTER TABLE deleted_accounts ENABLE ROW LEVEL SECURITY;
+
 CREATE OR REPLACE FUNCTION delete_account() RETURNS void
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE former uuid;
@@ -163,6 +167,7 @@ BEGIN
     INSERT INTO users (display_name) VALUES ('') RETURNING id INTO former;
     UPDATE jobs SET owner_id = former WHERE owner_id = me();
   END IF;
+  INSERT INTO deleted_accounts VALUES (sha256(uuid_send(me()))) ON CONFLICT DO NOTHING;
   DELETE FROM users WHERE id = me();
 END $$;
 

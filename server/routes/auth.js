@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { magicLinkForm, redeemLinkForm, signInForm, signUpForm } from '../../rules/accounts.js';
-import { validate } from '../../rules/fields.js';
+import { id, validate } from '../../rules/fields.js';
 import { bearerToken } from '../http/signedIn.js';
-import { signIn, signUp } from '../services/accounts.js';
+import { readAccountState, signIn, signUp } from '../services/accounts.js';
 import { redeemMagicLink, sendMagicLink } from '../services/magicLinks.js';
+import { readMemberships } from '../services/orgs.js';
 import { withinLimits } from '../services/rateLimits.js';
-import { endSession, refreshSession } from '../services/sessions.js';
+import { authenticate, endSession, refreshSession } from '../services/sessions.js';
 
 const refreshBody = z.object({ refreshToken: z.string() });
+const redeemBody = redeemLinkForm.extend({ attemptId: id.optional() });
+const accountBody = z.object({ userId: id });
 
 export const authRoutes = async (app, { context }) => {
   const { db } = context;
@@ -15,17 +18,23 @@ export const authRoutes = async (app, { context }) => {
   const limited = (action, form, attempt) => (request) => {
     const input = validate(form, request.body);
     const caller = { address: request.ip, account: input.email };
-    return withinLimits(db, action, caller, () => attempt(input));
+    return withinLimits(db, action, caller, () => attempt(input, request));
+  };
+
+  // The company comes in the same answer, so a phone needs no second call to be signed in.
+  const signingIn = (action, form, attempt) => async (request) => {
+    const signedIn = await limited(action, form, attempt)(request);
+    return { ...signedIn, ...(await db.asUser(signedIn.user.id, readMemberships)) };
   };
 
   app.post(
     '/auth/signup',
-    limited('signUp', signUpForm, (input) => signUp(db, input)),
+    signingIn('signUp', signUpForm, (input) => signUp(db, input)),
   );
 
   app.post(
     '/auth/signin',
-    limited('signIn', signInForm, (input) => signIn(db, input)),
+    signingIn('signIn', signInForm, (input) => signIn(db, input)),
   );
 
   app.post(
@@ -39,7 +48,14 @@ export const authRoutes = async (app, { context }) => {
 
   app.post(
     '/auth/magic-link/redeem',
-    limited('redeemLink', redeemLinkForm, (input) => redeemMagicLink(db, input)),
+    signingIn('redeemLink', redeemBody, async (input, request) => {
+      const token = bearerToken(request);
+      return redeemMagicLink(db, input, token ? await authenticate(db, token) : null);
+    }),
+  );
+
+  app.post('/auth/account-state', (request) =>
+    readAccountState(db, validate(accountBody, request.body).userId),
   );
 
   app.post('/auth/refresh', (request) =>

@@ -1,5 +1,4 @@
 import { formatCode, redeemLinkForm } from '../../rules/accounts.js';
-import { validate } from '../../rules/fields.js';
 
 const STYLE = `
   body { font: 16px/1.5 system-ui, sans-serif; color: #1F2937; background: #F9FAFB;
@@ -9,29 +8,41 @@ const STYLE = `
   a + a { color: #7C3AED; background: #F5F3FF }
   b { white-space: nowrap }`;
 
-// The address appears only percent-encoded, and the code has been checked to be letters and digits.
-const renderPage = (link, hasBrowserApp) => {
-  const query = new URLSearchParams(link).toString().replaceAll('&', '&amp;');
-  return `<!doctype html>
+const renderPage = (body) => `<!doctype html>
 <html lang="en">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Sign in to Job Photo Evidence</title>
 <style>${STYLE}</style>
 <main>
 <h1>Sign in to Job Photo Evidence</h1>
-<a href="jobphotoevidence://magic-link?${query}">Open the app</a>
-${hasBrowserApp ? `<a href="/?${query}">Continue in this browser</a>` : ''}
-<p>Or type this code in the app: <b>${formatCode(link.code)}</b></p>
+${body}
 </main>
 </html>`;
+
+const BROKEN_LINK = `<p>This link is not whole. Your mail app may have cut it short.</p>
+<p>Type the code from the email in the app instead: choose <b>Email me a sign-in link</b>, then
+<b>I have a code</b>. You can also ask for a new link there.</p>`;
+
+// The address appears only percent-encoded, and the code has been checked to be letters and digits.
+const renderWaysOn = (link, hasBrowserApp) => {
+  const query = new URLSearchParams(link).toString().replaceAll('&', '&amp;');
+  return `<a href="jobphotoevidence://magic-link?${query}">Open the app</a>
+${hasBrowserApp ? `<a href="/?${query}">Continue in this browser</a>` : ''}
+<p>Or type this code in the app: <b>${formatCode(link.code)}</b></p>`;
 };
+
+// Mail apps take the punctuation after a link for a part of it.
+const readLink = ({ email, code = '' }) =>
+  redeemLinkForm.safeParse({ email, code: String(code).replace(/\p{P}{1,3}$/u, '') }).data;
 
 /** Where a mailed link leads. Mail scanners open links, so this page redeems nothing. */
 export const linkPageRoute = async (app, { hasBrowserApp }) => {
-  app.get('/auth/magic-link', (request, reply) =>
-    reply
+  app.get('/auth/magic*', (request, reply) => {
+    const link = readLink(request.query);
+    return reply
+      .code(link ? 200 : 400)
       .type('text/html; charset=utf-8')
       .header('content-security-policy', "default-src 'none'; style-src 'unsafe-inline'")
-      .send(renderPage(validate(redeemLinkForm, request.query), hasBrowserApp)),
-  );
+      .send(renderPage(link ? renderWaysOn(link, hasBrowserApp) : BROKEN_LINK));
+  });
 };

@@ -1,11 +1,10 @@
-import { LIMITS } from '../../rules/limits.js';
 import { Problem } from '../../rules/problems.js';
 import { hashPassword, passwordMatches } from './secrets.js';
 import { startSession } from './sessions.js';
 
 export const readUser = async (sql, userId) => {
   const user = await sql.first(
-    `SELECT id, email, display_name AS "displayName", created_at AS "createdAt",
+    `SELECT id, email, nullif(display_name, '') AS "displayName", created_at AS "createdAt",
             password_hash IS NOT NULL AS "hasPassword"
      FROM users WHERE id = $1`,
     userId,
@@ -19,8 +18,6 @@ export const startSignedIn = async (sql, userId, options) => ({
   ...(await startSession(sql, userId, options)),
 });
 
-const nameFromEmail = (email) => [...email.split('@')[0]].slice(0, LIMITS.personName).join('');
-
 export const signUp = async (db, { email, password, displayName }) => {
   const passwordHash = await hashPassword(password);
   return db.system.transaction(async (sql) => {
@@ -28,7 +25,7 @@ export const signUp = async (db, { email, password, displayName }) => {
       `INSERT INTO users (email, display_name, password_hash) VALUES ($1, $2, $3)
        ON CONFLICT (email) DO NOTHING RETURNING id`,
       email,
-      displayName ?? nameFromEmail(email),
+      displayName ?? '',
       passwordHash,
     );
     if (!created) throw new Problem('emailTaken');
@@ -81,5 +78,15 @@ export const setPassword = async (db, session, { password, currentPassword }) =>
 
 export const rename = (sql, displayName) =>
   sql.run('UPDATE users SET display_name = $1 WHERE id = me()', displayName);
+
+export const readAccountState = (db, userId) =>
+  db.system.first(
+    `SELECT $1::uuid AS "userId", CASE
+       WHEN EXISTS (SELECT FROM users WHERE id = $1::uuid) THEN 'active'
+       WHEN EXISTS (SELECT FROM deleted_accounts WHERE id_hash = sha256(uuid_send($1::uuid)))
+         THEN 'deleted'
+       ELSE 'unknown' END AS state`,
+    userId,
+  );
 
 export const deleteAccount = (sql) => sql.run('SELECT delete_account()');

@@ -8,7 +8,9 @@ export const JOBS_PER_PAGE = 50;
 const NEWEST_REPORT_FIRST = `(reports.record ->> 'version')::int DESC, reports.received_at DESC`;
 
 const SUMMARY = `${wireRecord('jobs')} || jsonb_build_object(
-  'workerName', coalesce((SELECT display_name FROM users WHERE id = jobs.owner_id), 'Former member'),
+  'workerName', coalesce(
+    (SELECT coalesce(nullif(display_name, ''), email) FROM users WHERE id = jobs.owner_id),
+    'Former member'),
   'day', jobs.day,
   'deletedAt', jobs.deleted_at,
   'latestReport', (SELECT ${wireRecord('reports')} FROM reports WHERE job_id = jobs.id

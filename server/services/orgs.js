@@ -85,7 +85,8 @@ export const acceptInvite = async (sql, inviteCode) => {
 export const listMembers = async (sql, orgId) => {
   await requireAdmin(sql, orgId);
   return sql.all(
-    `SELECT ${MEMBERSHIP_COLUMNS}, ${INVITE_COLUMNS}, display_name AS "displayName", email
+    `SELECT ${MEMBERSHIP_COLUMNS}, ${INVITE_COLUMNS}, email,
+            nullif(display_name, '') AS "displayName"
      FROM memberships LEFT JOIN users ON users.id = user_id
      WHERE org_id = $1 AND (status <> 'invited' OR invite_expires_at > now())
      ORDER BY status, memberships.created_at`,

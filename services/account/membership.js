@@ -9,6 +9,22 @@ export const readMemberships = async (sql) => ({
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
+/** The `{company, cause}` of a membership that has ended, until the user has seen it. */
+export const readDeparture = (sql) => readSetting(sql, 'departure');
+
+export const dismissDeparture = (workspace) =>
+  workspace.db.write((sql) => writeSetting(sql, 'departure', null));
+
+const noteDeparture = async (sql, earlier, membership) => {
+  if (membership?.status === 'active') {
+    await writeSetting(sql, 'departure', null);
+  } else if (membership && earlier?.status === 'active' && earlier.orgId === membership.orgId) {
+    // A deleted company has no owner, and no name.
+    const cause = membership.org.ownerId ? 'removed' : 'deleted';
+    await writeSetting(sql, 'departure', { company: earlier.org.name, cause });
+  }
+};
+
 /**
  * `whenAsked` is what the device held as the request left. If the user has joined a company since,
  * the answer is out of date and is dropped.
@@ -16,7 +32,9 @@ const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 export const saveMemberships = async (workspace, { membership, removedOrgIds }, whenAsked) => {
   if (isSame(await workspace.db.read(readMemberships), { membership, removedOrgIds })) return;
   await workspace.db.write(async (sql) => {
-    if (whenAsked && !isSame(whenAsked, await readMemberships(sql))) return;
+    const earlier = await readMemberships(sql);
+    if (whenAsked && !isSame(whenAsked, earlier)) return;
+    await noteDeparture(sql, earlier.membership, membership);
     await writeSetting(sql, 'membership', membership);
     await writeSetting(sql, 'removedOrgIds', removedOrgIds);
   });

@@ -9,8 +9,8 @@ export const readProfile = (sql) => readSetting(sql, 'profile');
 export const writeProfile = (sql, { email, displayName, hasPassword }) =>
   writeSetting(sql, 'profile', { email, displayName, hasPassword });
 
-/** Keeps what any call to `/me` answers: the profile and the membership. */
-const saveAccount = async (workspace, { user, ...memberships }) => {
+/** Keeps what a sign-in or any call to `/me` answers: the profile and the membership. */
+export const saveAccount = async (workspace, { user, ...memberships }) => {
   await workspace.db.write((sql) => writeProfile(sql, user));
   await saveMemberships(workspace, memberships);
 };

@@ -80,7 +80,7 @@ export const SYNC_STATE_COLUMNS = `
   (SELECT lastError FROM outbox WHERE jobId = jobs.id AND rejected
    UNION ALL SELECT lastError FROM uploads WHERE jobId = jobs.id AND rejected) AS syncError`;
 
-const FAILURES_BEFORE_BADGE = 5;
+export const FAILURES_BEFORE_BADGE = 5;
 
 /** The `uploadState` column for a query on `photos`. */
 export const UPLOAD_STATE_COLUMN = `

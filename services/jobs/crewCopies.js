@@ -6,5 +6,5 @@ export const readCrewCopies = async (sql) => (await readSetting(sql, 'crewJobs')
 
 export const writeCrewCopies = (sql, copies) => writeSetting(sql, 'crewJobs', copies);
 
-/** `{workerName}` if the job is such a copy, else null. */
+/** `{workerName, fetchedAt}` if the job is such a copy, else null. */
 export const readCrewDetails = async (sql, jobId) => (await readCrewCopies(sql))[jobId] ?? null;

@@ -47,14 +47,15 @@ export const readLetterhead = async (sql, workspace, job) => {
   return { businessName, contactLine, logoUri, workerName: profile?.displayName ?? null };
 };
 
-/** An admin renames the company. For anyone else, a blank name goes back to the default. */
+/** An admin renames the company. For anyone else, a blank name or the company's follows the default. */
 export const setBusinessName = async (workspace, input) => {
   const membership = await workspace.db.read(readActiveMembership);
   if (isAdmin(membership)) {
     await workspace.server.patch(await companyPath(workspace), validate(companyForm, input));
     await refreshAccount(workspace);
   } else {
-    const reportName = validate(letterheadForm, input).name;
+    const { name } = validate(letterheadForm, input);
+    const reportName = name === membership?.org.name ? null : name;
     await amend(workspace, settingFor(membership), { reportName });
   }
 };
@@ -83,5 +84,11 @@ export const setLogo = (workspace, pictureUri) =>
   withLogoFrom(workspace, pictureUri, (uri) => saveLogo(workspace, uri)).finally(() =>
     removePath(pictureUri),
   );
+
+/** A new company starts with its owner's logo. Their personal jobs keep it too. */
+export const giveLogoToCompany = async (workspace) => {
+  const { logoUri } = await workspace.db.read((sql) => readBusiness(sql, workspace, null));
+  if (logoUri) await withLogoFrom(workspace, logoUri, (uri) => setCompanyLogo(workspace, uri));
+};
 
 export const removeLogo = (workspace) => saveLogo(workspace, null);

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { formatted, line, validate } from '../../rules/fields';
-import { Problem } from '../../rules/problems';
+import { Problem, problemMessage } from '../../rules/problems';
 import { readMemberships } from '../account/membership';
 import { refreshAccount } from '../account/profile';
-import { readSetting, writeSetting } from '../database/settings';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { AMONG } from '../database/statements';
+import { isRefusal } from '../http/answers';
+import { askAccountLoss } from './lostAccount';
 
 const isTheWord = (text) => text.replaceAll(' ', '').toUpperCase() === 'DELETE';
 const deletionForm = z.object({
@@ -23,25 +23,54 @@ export const previewDeletion = (workspace) =>
     hasLeftCompany: (await readMemberships(sql)).removedOrgIds.length > 0,
   }));
 
-const noteUnanswered = (workspace, time) =>
-  workspace.db.write((sql) => writeSetting(sql, 'unansweredDeletionMs', time));
+// A sync repeats what gets these refusals, but they last once the server has closed a handover.
+const LASTING_REFUSALS = ['jobNotFound', 'rowsMissing', 'recordNotFound'].map((code) =>
+  problemMessage(code),
+);
 
-/** Resolves once the server no longer has the account. The device's copy is the caller's to erase. */
+// Waiting would not help what the server refuses, or a shot that could not be processed.
+const COMPANY_WORK_TO_SEND = `
+  WITH unsentRows AS (SELECT * FROM outbox WHERE NOT isStored)
+  SELECT lastError FROM (
+    SELECT jobId, rejected, lastError FROM unsentRows
+    WHERE recordId NOT IN (SELECT id FROM photos WHERE fileState = 'captured')
+    UNION ALL SELECT jobId, rejected, lastError FROM uploads
+    WHERE recordId NOT IN (SELECT recordId FROM unsentRows)
+  ) JOIN jobs ON jobs.id = jobId
+  WHERE orgId IS NOT NULL AND NOT rejected AND NOT coalesce(lastError, '') ${AMONG}
+  ORDER BY lastError DESC LIMIT 1`;
+
+const ANY_COMPANY_JOB = 'SELECT 1 FROM jobs WHERE orgId IS NOT NULL LIMIT 1';
+
+const sendCompanyWork = async ({ db, photoQueue, sync }) => {
+  if (!(await db.read((sql) => sql.first(ANY_COMPANY_JOB)))) return;
+  await photoQueue.idle();
+  await sync.retry();
+  const unsent = await db.read((sql) => sql.first(COMPANY_WORK_TO_SEND, LASTING_REFUSALS));
+  if (!unsent) return;
+  const cause = unsent.lastError ?? sync.status.getState().error?.message ?? '';
+  throw new Problem('companyWorkUnsent', { cause });
+};
+
+const requestDeletion = async (workspace) => {
+  // With no connection this fails before anything is asked for.
+  await refreshAccount(workspace).catch((error) => {
+    throw error.code === 'offline' ? new Problem('deletionOffline') : error;
+  });
+  await sendCompanyWork(workspace);
+  await workspace.server.delete('/me').catch((error) => {
+    throw isRefusal(error) || error.code === 'signedOut'
+      ? error
+      : new Problem('deletionUnconfirmed');
+  });
+};
+
+/** Resolves once the server says that the account is deleted. The device's copy is the caller's to erase. */
 export const deleteAccount = async (workspace, input) => {
   requireDeleteWord(input);
-  try {
-    // With no connection this fails before anything is asked for.
-    await refreshAccount(workspace);
-  } catch (error) {
-    // A sign-in that died just after a deletion whose answer was lost means that it went through.
-    const askedMs = await workspace.db.read((sql) => readSetting(sql, 'unansweredDeletionMs'));
-    if (error.code === 'signedOut' && askedMs && Date.now() - askedMs < DAY_MS) return;
-    throw error.code === 'offline' && !askedMs ? new Problem('deletionOffline') : error;
-  }
-  // A full disk must not stand in the way of deleting.
-  await noteUnanswered(workspace, Date.now()).catch(() => {});
-  await workspace.server.delete('/me').catch(async (error) => {
-    if (error.status < 500) await noteUnanswered(workspace, null);
-    throw error;
+  await requestDeletion(workspace).catch(async (error) => {
+    // This try or an earlier one may have gone through, and its answer been lost.
+    const loss = await askAccountLoss(workspace).catch(() => null);
+    if (loss !== 'deleted') throw loss ? new Problem('accountUnknown') : error;
   });
 };

@@ -1,12 +1,15 @@
 // The secure store remembers whose workspace is open, and their tokens.
 import { claimStorage } from '../../device/claimStorage';
+import { createFolder } from '../../device/files';
 import { readSecret, removeSecret, writeSecret } from '../../device/secrets';
 import { createSerialQueue } from '../../utils/serialQueue';
-import { readProfile, refreshAccount, writeProfile } from '../account/profile';
+import { readProfile, saveAccount } from '../account/profile';
 import { startOnboarding } from '../account/workMode';
 import { postAsGuest } from '../http/serverClient';
 import { forgetCrewJobs } from '../sync/crewJobs';
 import { closeWorkspace, eraseWorkspace, openWorkspace } from '../workspace';
+import { writeSuccessor } from './earlierAccounts';
+import { askAccountLoss, readAccountLoss, writeAccountLoss } from './lostAccount';
 
 const SECRET = 'session';
 
@@ -25,6 +28,8 @@ const connect = async (userId, tokens) => {
   const onTokens = (next) => remember({ userId, tokens: next });
   const workspace = await openWorkspace(userId, { tokens, onTokens });
   await forgetCopies(workspace);
+  // A later sign-in finds this user's jobs by it, photos or none. A full disk must not stop a launch.
+  await createFolder(workspace.folderUri).catch(() => {});
   return workspace;
 };
 
@@ -62,31 +67,43 @@ export const resumeSession = async () => {
   return null;
 };
 
+// Whoever had a lost account's jobs open on the screen may move them to the account that follows.
+const passOn = async (current, userId) => {
+  const loss = await askAccountLoss(current).catch(() => current.db.read(readAccountLoss));
+  if (loss) await current.db.write((sql) => writeSuccessor(sql, { userId, isMoving: false }));
+};
+
+const release = async (workspace) => {
+  await disconnect(workspace);
+  await closeWorkspace(workspace);
+};
+
 /**
- * Signs in with `authenticate()`, one of the calls in credentials.js. `current` is the workspace whose
- * sign-in has expired, if any: it goes on if the user is the same, and is closed if not.
+ * Signs in with `authenticate()`, one of the calls in credentials.js. `current` is the workspace that
+ * is open, if any: it goes on if the user is the same or the sign-in fails, and is closed if not.
  */
 export const openSession = async (authenticate, { current = null, isNewAccount = false } = {}) => {
   // First, so that a single-use code is not spent in a tab that cannot open the jobs.
   await claimStorage();
-  const { user, accessToken, refreshToken } = await authenticate();
+  const { accessToken, refreshToken, ...account } = await authenticate();
+  const userId = account.user.id;
+  const replaced = current?.userId === userId ? null : current;
   await current?.photoQueue.idle();
-  const workspace = current?.userId === user.id ? current : await connect(user.id, null);
+  if (replaced) await passOn(replaced, userId);
+  const workspace = current && !replaced ? current : await connect(userId, null);
   try {
+    await saveAccount(workspace, account);
     await workspace.db.write(async (sql) => {
-      await writeProfile(sql, user);
+      await writeAccountLoss(sql, null);
+      await writeSuccessor(sql, null);
       if (isNewAccount) await startOnboarding(sql);
     });
+    // Last, because from here on a launch opens this user's jobs.
     await workspace.server.setTokens({ accessToken, refreshToken });
-    // A crew member's first job on a new phone must already belong to the company.
-    if (!isNewAccount) await refreshAccount(workspace);
   } catch (error) {
-    await (workspace === current ? current.server.setTokens(null) : closeSession(workspace));
+    if (workspace !== current) await release(workspace);
     throw error;
   }
-  if (current && current !== workspace) {
-    await disconnect(current);
-    await closeWorkspace(current);
-  }
+  if (replaced) await release(replaced);
   return workspace;
 };

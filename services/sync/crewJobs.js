@@ -1,4 +1,5 @@
 import { removePath } from '../../device/files';
+import { localNow } from '../../utils/time';
 import { dropJob, erase } from '../files/erase';
 import { EXPORT_PATH, fileUri } from '../files/paths';
 import { readCrewCopies, readCrewDetails, writeCrewCopies } from '../jobs/crewCopies';
@@ -14,7 +15,7 @@ export const keepCompanyJob = async (workspace, { job, ...children }) => {
   if (job.ownerId === workspace.userId) return workspace.sync.run();
   // Listed first, so that a kill leaves no copy that a launch would miss.
   await workspace.db.write(async (sql) => {
-    const details = { workerName: job.workerName };
+    const details = { workerName: job.workerName, fetchedAt: localNow() };
     await writeCrewCopies(sql, { ...(await readCrewCopies(sql)), [job.id]: details });
   });
   const changes = Object.entries({ jobs: [job], ...children }).flatMap(([table, records]) =>

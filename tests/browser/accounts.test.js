@@ -55,8 +55,14 @@ test('a mailed code or link signs in, and Jobs offers a new password', async (co
   const { email } = await world.server.signUp();
   const phone = await openPhone(context);
   await phone.field('Email').fill(email);
+  await phone.see('Forgot password?');
   await phone.tap('Email me a sign-in link');
   await phone.tap('Send link');
+  await phone.see(/first code or link clears its password/);
+  await phone.page.reload();
+  await phone.field('Email').fill(email);
+  await phone.tap('Email me a sign-in link');
+  await phone.tap('I have a code');
   await phone.field('Code').fill('AAAA-AAAA');
   await phone.tap('Sign in');
   await phone.see('This code is wrong, used or over 15 minutes old. Ask for a new one.');
@@ -69,10 +75,30 @@ test('a mailed code or link signs in, and Jobs offers a new password', async (co
   const historyLength = await phone.page.evaluate(() => history.length);
   await phone.tap('Sign in');
 
+  const savePassword = async (password) => {
+    await phone.field('New password').fill(password);
+    await phone.tap('Save');
+  };
   await phone.tap('Set password');
-  await phone.field('New password').fill('another sample');
-  await phone.tap('Save');
-  await phone.field('New password').waitFor({ state: 'detached' });
+  await savePassword('one sample');
+  await phone.tap('OK');
+
+  // Over an hour after the link, whoever has forgotten the password asks for another.
+  await world.server.db.system.run(
+    "UPDATE sessions SET created_at = now() - interval '61 minutes' WHERE by_link",
+  );
+  await phone.tap(phone.tab('Settings'));
+  await phone.tap('Change password');
+  await savePassword('another sample');
+  await phone.see('The current password is wrong.');
+  await phone.tap('Email me a sign-in link');
+  await phone.tap('Send link');
+  await phone.field('Code').waitFor();
+  await phone.field('Code').fill(world.server.magicLinkFor(email).code);
+  await phone.tap('Sign in');
+  await phone.tap('Set password');
+  await savePassword('another sample');
+  await phone.tap('OK');
   await world.server.nobody.ok('POST', '/auth/signin', { email, password: 'another sample' });
   await phone.tap('New job');
   await phone.field('Customer name').waitFor();
@@ -82,6 +108,11 @@ test('a mailed code or link signs in, and Jobs offers a new password', async (co
   await phone.page.goto(`${world.server.url}/?email=a%40example.com&code=AAAAAAAA`);
   await phone.see('No jobs yet');
   assert.equal(phone.page.url(), `${world.server.url}/`);
+
+  // Their own link still opens, and does not threaten their password.
+  await phone.page.goto(`${world.server.url}/?${new URLSearchParams({ email, code: 'AAAAAAAA' })}`);
+  await phone.field('Code').waitFor();
+  assert.equal(await phone.text(/clears its password/).count(), 0);
 });
 
 test('one user creates a company, and another joins it with a code', async (context) => {

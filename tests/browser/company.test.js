@@ -105,6 +105,13 @@ test('acceptance 10: an admin sees crew jobs read-only, and crew do not see the 
     await admin.field('Search').fill("'s customer");
     await card(admin, 'Crew’s Customer').waitFor();
     assert.equal(await card(admin, 'Customer').count(), 2);
+    const place = await card(admin, 'Crew’s Customer').boundingBox();
+    await admin.tap(card(admin, 'Crew’s Customer'));
+    await admin.see(/read-only/);
+    await admin.tap('Back');
+    await card(admin, 'Crew’s Customer').waitFor();
+    assert.deepEqual(await card(admin, 'Crew’s Customer').boundingBox(), place);
+
     await admin.context.setOffline(true);
     await admin.field('Search').fill('customer');
     await admin.see(/Only the jobs on this phone were searched/);
@@ -120,6 +127,8 @@ test('acceptance 10: an admin sees crew jobs read-only, and crew do not see the 
     await admin.see('Removed');
     await syncNow(crew);
     await crew.see('No jobs yet');
+    await crew.see(/^You were removed from Sample Company/);
+    await crew.tap('OK');
     await admin.tap('Evidence');
     await card(admin, 'Crew’s Customer').waitFor();
   });

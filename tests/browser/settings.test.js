@@ -82,7 +82,7 @@ test('acceptance 12: Delete my data signs out, and signing in again fails', asyn
   await phone.field(WORD_FIELD).fill('DELETE');
   await phone.context.setOffline(true);
   await phone.tap('Delete my data');
-  await phone.see('Deleting your data needs a connection. Nothing has been deleted.');
+  await phone.see('Deleting your data needs a connection. This phone has not been erased.');
   assert.equal((await userFolders(phone)).length, 1);
 
   await phone.context.setOffline(false);

@@ -20,6 +20,7 @@ const CLOSED = [
   'discarded_files',
   'receipt_key',
   'checkpoints',
+  'deleted_accounts',
   'schemaversion',
 ];
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createCompany, joinCompany } from '../../services/account/workMode.js';
-import { invite, transferCompany } from '../../services/company/crew.js';
+import { invite } from '../../services/company/crew.js';
+import { transferCompany } from '../../services/company/ownership.js';
 import { addNote } from '../../services/jobs/notes.js';
 import { setBusinessName, setLogo } from '../../services/letterhead/business.js';
 import { deleteAccount } from '../../services/session/deletion.js';

@@ -3,11 +3,14 @@ import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { serverAddress } from '../../device/serverAddress.js';
-import { systemEvents } from '../../scripts/standins/phone.js';
-import { eraseSession } from '../../services/session/session.js';
+import { phone, systemEvents } from '../../scripts/standins/phone.js';
+import { redeemMagicLink, requestMagicLink } from '../../services/account/credentials.js';
+import { setPassword } from '../../services/account/profile.js';
+import { createCompany } from '../../services/account/workMode.js';
+import { eraseSession, openSession } from '../../services/session/session.js';
 import { readBacklog } from '../../services/sync/backlog.js';
 import { createHandset, newWorker, serveHandsets } from '../support/handset.js';
-import { loseAnswer, loseRequest, SERVER_FAULT } from '../support/network.js';
+import { loseAnswer, loseRequest, LOST, SERVER_FAULT } from '../support/network.js';
 import { startJob, startSignedJob } from '../support/worker.js';
 
 const world = serveHandsets();
@@ -15,6 +18,17 @@ const world = serveHandsets();
 const expire = (worker, kind) => world.server.expireTokens(worker.workspace.userId, kind);
 const syncStates = async (worker) => (await worker.jobs()).map((job) => job.syncState);
 const askWhoIAm = (worker) => worker.act(({ server }) => server.get('/me'));
+
+const mailedLink = async ({ email }) => {
+  await requestMagicLink({ email });
+  return { email, code: world.server.magicLinkFor(email).code };
+};
+
+const signInByLink = async (handset, link) => {
+  handset.workspace = await handset.act((current) =>
+    openSession(() => redeemMagicLink(link, current), { current }),
+  );
+};
 
 /** Resolves when a sync that the engine began by itself has ended. */
 const nextSync = ({ workspace }) =>
@@ -124,13 +138,44 @@ test('erasing leaves nothing of the user, even if the app is killed halfway', as
   }
 });
 
-test('a sign-in that is cut short leaves the phone signed out', async () => {
-  const { email } = await newWorker();
+test('the signal drops as a code is accepted, or just after: the user still gets in', async () => {
+  const owner = await newWorker();
+  await owner.act(createCompany, { name: 'Sample Company' });
+  const link = await mailedLink(owner);
   const fresh = createHandset();
-  world.network.once('GET /me', loseRequest);
-  await assert.rejects(fresh.signIn(email), { code: 'offline' });
+  world.network.once('POST /auth/magic-link/redeem', loseAnswer);
+  await assert.rejects(signInByLink(fresh, link), { code: 'offline' });
+
+  world.network.rule = ({ call }, pass) => (call.endsWith('/redeem') ? pass() : LOST);
+  await signInByLink(fresh, link);
   await fresh.relaunch();
-  assert.equal(fresh.workspace, null);
+  assert.ok((await fresh.act(startJob)).orgId);
+  await assert.rejects(signInByLink(createHandset(), link), { code: 'linkInvalid' });
+});
+
+test('a first link on a phone that is signed in keeps the password and the other phones', async () => {
+  const worker = await newWorker();
+  const other = await createHandset().signIn(worker.email);
+  await expire(worker);
+  await signInByLink(worker, await mailedLink(worker));
+  assert.equal((await askWhoIAm(other)).user.hasPassword, true);
+  await worker.act(setPassword, { password: 'another sample' });
+});
+
+test('somebody else’s failed sign-in leaves the expired user’s jobs open, after a launch too', async (t) => {
+  const [worker, other] = [await newWorker(), await newWorker()];
+  await worker.act(startJob);
+  await expire(worker, 'refresh');
+  await worker.sync();
+  await assert.rejects(worker.signIn('nobody@example.com'), { code: 'wrongCredentials' });
+  world.network.once('POST /auth/signin', loseAnswer);
+  await assert.rejects(worker.signIn(other.email), { code: 'offline' });
+  t.after(() => (phone.isDiskFull = false));
+  phone.isDiskFull = true;
+  await assert.rejects(worker.signIn(other.email));
+  phone.isDiskFull = false;
+  await worker.relaunch();
+  assert.equal((await worker.jobs()).length, 1);
 });
 
 test('sync runs after a write, on reconnecting and on returning, and not on its own writes', async () => {
