@@ -37,17 +37,15 @@ export const arrangeOutcomes = (rows, seal) => {
   }));
   const latest = latestSeal(rows.seals);
   // What was sealed stays the job's after a reopening too, until somebody records another.
-  const current = (signOffs, isSealed) =>
+  const current = (signOffs, sealedId) =>
     signOffs.findLast((each) => !latest || (!seal && each.reopenCount > latest.reopenCount)) ??
-    signOffs.findLast(isSealed) ??
+    signOffs.find(({ id }) => id === sealedId) ??
     null;
   const outcome = current(
     ordered.filter((each) => !isBeforeWork(each)),
-    ({ id }) => id === latest.outcomeId,
+    latest?.outcomeId,
   );
-  const acknowledgement = current(ordered.filter(isBeforeWork), ({ id }) =>
-    latest.snapshot.outcomeIds.includes(id),
-  );
+  const acknowledgement = current(ordered.filter(isBeforeWork), latest?.acknowledgementId);
   const otherOutcomes = ordered.filter((other) => other !== outcome && other !== acknowledgement);
   return { outcome, acknowledgement, otherOutcomes };
 };

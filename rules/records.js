@@ -136,6 +136,7 @@ const seal = z.object({
   // How many reopenings the phone knew of, so that a stale one cannot close the job again.
   reopenCount: count,
   outcomeId: optional(id),
+  acknowledgementId: optional(id),
   snapshot,
   receivedAt: optional(moment),
   receipt,

@@ -30,6 +30,7 @@ export const sealOf = (view, { id, completedAt }) => ({
   completedAt,
   reopenCount: view.job.reopenCount,
   outcomeId: view.outcome?.id ?? null,
+  acknowledgementId: view.acknowledgement?.id ?? null,
   snapshot: takeSnapshot(view),
 });
 

@@ -3,7 +3,16 @@
 import { createHmac } from 'node:crypto';
 
 const PROVED_FIELDS = {
-  seals: ['id', 'jobId', 'reopenCount', 'completedAt', 'outcomeId', 'snapshot', 'receivedAt'],
+  seals: [
+    'id',
+    'jobId',
+    'reopenCount',
+    'completedAt',
+    'outcomeId',
+    'acknowledgementId',
+    'snapshot',
+    'receivedAt',
+  ],
   notes: ['id', 'jobId', 'reopenCount', 'text', 'createdAt'],
 };
 

@@ -7,7 +7,7 @@ import { updateJob } from '../../services/jobs/editJob.js';
 import { addNote } from '../../services/jobs/notes.js';
 import { deletePhoto, setCaption } from '../../services/photos/editPhoto.js';
 import { contentKeyOf } from '../../services/report/contentKey.js';
-import { completeJob } from '../../services/signOff/completion.js';
+import { completeJob, reopenPersonalJob } from '../../services/signOff/completion.js';
 import { recordRefusal } from '../../services/signOff/outcomes.js';
 import { fetchCompanyJob } from '../../services/sync/crewJobs.js';
 import { phonesOf, startCompany } from '../support/crew.js';
@@ -88,6 +88,17 @@ test('A signs and completes, and B’s refusal syncs first: the signature leads,
       [['refused', true]],
     );
   }
+});
+
+test('an extra signature before work does not slip into the seal when the job is completed again', async () => {
+  const { a, b, job } = await shareJob();
+  await a.act(signAndComplete, job);
+  await b.act(sign, job, { stage: 'beforeWork' });
+  await syncAll(a, b, a);
+  await a.act(reopenPersonalJob, job.id);
+  assert.equal((await a.job(job)).acknowledgement, null);
+  await a.act(completeJob, job.id);
+  assert.equal((await a.job(job)).acknowledgement, null);
 });
 
 test('A corrects the address, and a stale B only completes: the correction stands', async () => {

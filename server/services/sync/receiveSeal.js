@@ -6,7 +6,7 @@ import { readStateRows } from '../records.js';
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
-const requireNamedRows = (rows, { reopenCount, snapshot }) => {
+const requireNamedRows = (rows, { reopenCount, acknowledgementId, snapshot }) => {
   const [photos, outcomes] = [byId(rows.photos), byId(rows.outcomes)];
   const hasRows =
     snapshot.photos.every(({ id }) => photos.has(id)) &&
@@ -17,7 +17,9 @@ const requireNamedRows = (rows, { reopenCount, snapshot }) => {
   const isAsStored = ({ id, sha256, takenAt }) =>
     photos.get(id).sha256 === sha256 && photos.get(id).takenAt === takenAt;
   const isEachOnce = byId(snapshot.photos).size === snapshot.photos.length;
-  if (!isEachOnce || !snapshot.photos.every(isAsStored)) throw new Problem('sealMismatch');
+  const isNamed = !acknowledgementId || snapshot.outcomeIds.includes(acknowledgementId);
+  if (!isEachOnce || !isNamed || !snapshot.photos.every(isAsStored))
+    throw new Problem('sealMismatch');
 };
 
 const requireCompletionRule = ({ outcomeId, snapshot: { photos, outcomeIds } }) => {

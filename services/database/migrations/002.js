@@ -8,6 +8,7 @@ const NEW_TABLES = `
     completedAt TEXT NOT NULL,
     reopenCount INTEGER NOT NULL,
     outcomeId TEXT,
+    acknowledgementId TEXT,
     snapshot TEXT NOT NULL,
     receivedAt TEXT,
     receipt TEXT

@@ -67,7 +67,7 @@ export const createSealLedger = () => {
     const { job, seal } = view;
     if (job.status === 'completed') {
       const content = sealedPart(view);
-      must(completions.has(content), job, 'is not as any worker completed it');
+      must(completions.has(content), job, `is not as any worker completed it: ${content}`);
       must((contents.get(seal.id) ?? content) === content, job, 'has changed under its seal');
       contents.set(seal.id, content);
     }
