@@ -8,6 +8,7 @@ export const LIMITS = {
   storedRowsPerJob: 1000,
   daysToRestore: 30,
   pushItems: 500,
+  pullItems: 2000,
   customerName: 100,
   personName: 100,
   businessName: 100,

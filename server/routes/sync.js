@@ -12,7 +12,11 @@ const pushBody = z.object({ items: z.array(z.unknown()).max(LIMITS.pushItems) })
 
 // PostgreSQL reads fewer years and offsets than the format allows.
 const changeTime = moment.max(40).regex(/^[12].*(Z|[+-](0\d|1[0-4]):\d\d)$/);
-const pullQuery = z.object({ since: unlessBlank(changeTime), checkpoint: unlessBlank(id) });
+const pullQuery = z.object({
+  since: unlessBlank(changeTime),
+  checkpoint: unlessBlank(id),
+  limit: unlessBlank(z.coerce.number().int().min(1).max(LIMITS.pullItems)),
+});
 
 export const syncRoutes = async (app, { context }) => {
   app.post('/sync/push', { bodyLimit: PUSH_BYTES }, (request) => {

@@ -4,6 +4,9 @@ import { createSerialQueue } from '../../utils/serialQueue';
 import { MIGRATIONS } from './migrations';
 import { createStatements } from './statements';
 
+// Ids are random, so a pulled page touches every part of each index.
+const CACHE_KILOBYTES = 16_000;
+
 const inTransaction = async (connection, task) => {
   await connection.execAsync('BEGIN IMMEDIATE');
   try {
@@ -35,7 +38,8 @@ const migrate = async (connection, sql) => {
 export const openDatabase = async (name) => {
   const connection = await openSqlite(name);
   await connection.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
+    `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
+     PRAGMA secure_delete = ON; PRAGMA cache_size = -${CACHE_KILOBYTES};`,
   );
   const sql = createStatements(connection);
   await migrate(connection, sql);

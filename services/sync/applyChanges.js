@@ -6,9 +6,6 @@ import { FILE_KINDS } from '../files/fileKinds';
 import { indexJobs } from '../jobs/jobIndex';
 import { followPurge } from './purges';
 
-// The shutter waits in the same queue as these transactions.
-const CHANGES_PER_TRANSACTION = 250;
-
 const TABLES_WITH_FILES = Object.values(FILE_KINDS).map(({ table }) => table);
 
 const idsOf = (rows) => rows.map(({ id }) => id);
@@ -75,16 +72,16 @@ const saveChanges = async (sql, workspace, changes) => {
 };
 
 /**
- * Stores the server's `{table, record}` pairs, each job before what is in it. It also takes another
- * worker's job that an admin opens. The user's own jobs must come through a pull only, which has
- * checked that the server lost nothing.
+ * Stores the server's `{table, record}` pairs, each with its job, and runs `finish(sql)` in the same
+ * transaction. It also takes another worker's job that an admin opens. The user's own jobs must
+ * come through a pull only, which has checked that the server lost nothing.
  */
-export const applyChanges = async (workspace, changes) => {
+export const applyChanges = async (workspace, changes, finish) => {
   // First, because a purged job can come again as a personal one.
   for (const { record } of changes) if (record.purged) await followPurge(workspace, record);
   const live = changes.filter(({ table, record }) => table in RECORD_SCHEMAS && !record.purged);
-  while (live.length > 0) {
-    const some = live.splice(0, CHANGES_PER_TRANSACTION);
-    await workspace.db.write((sql) => saveChanges(sql, workspace, some));
-  }
+  await workspace.db.write(async (sql) => {
+    await saveChanges(sql, workspace, live);
+    await finish?.(sql);
+  });
 };

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../rules/limits';
 import { readMemberships, saveMemberships } from '../account/membership';
 import { queueWholeJobs } from '../database/outbox';
 import { readSetting, writeSetting } from '../database/settings';
@@ -11,8 +12,7 @@ import { clearFailures } from './retry';
 // that this phone has relied on; a server that was restored from before it does not know it.
 const readPosition = async (sql) => (await readSetting(sql, 'pullPosition')) ?? {};
 
-const savePosition = (workspace, position) =>
-  workspace.db.write((sql) => writeSetting(sql, 'pullPosition', position));
+const savePosition = (position) => (sql) => writeSetting(sql, 'pullPosition', position);
 
 // Every row is in doubt until the pull from the beginning clears it. What is left is pushed.
 const startOver = (workspace) =>
@@ -22,26 +22,26 @@ const startOver = (workspace) =>
     await writeSetting(sql, 'pullPosition', {});
   });
 
-const pullPage = async (workspace) => {
+const pullPage = async (workspace, limit) => {
   const position = await workspace.db.read(readPosition);
   const membershipsBefore = await workspace.db.read(readMemberships);
-  const page = await workspace.server.get('/sync/pull', position, SYNC_REQUEST);
+  const page = await workspace.server.get('/sync/pull', { ...position, limit }, SYNC_REQUEST);
   requireAnswer(Array.isArray(page.changes) && page.checkpoint);
 
-  // The checkpoint goes first and `since` last, so that a kill only makes the same page come again.
+  // The checkpoint goes first, since a purge is followed before the rest of its page is saved.
   const { since, checkpoint } = page;
   if (checkpoint !== position.checkpoint)
-    await savePosition(workspace, { ...position, checkpoint });
-  await applyChanges(workspace, page.changes);
+    await workspace.db.write(savePosition({ ...position, checkpoint }));
+  if (since !== position.since)
+    await applyChanges(workspace, page.changes, savePosition({ since, checkpoint }));
   await saveMemberships(workspace, page, membershipsBefore);
-  if (since !== position.since) await savePosition(workspace, { since, checkpoint });
   return page.hasMore;
 };
 
-const pullPages = async (workspace, afterPage) => {
+const pullPages = async (workspace, { limit, afterPage } = {}) => {
   let hasMore = true;
   while (hasMore) {
-    hasMore = await pullPage(workspace).catch(async (error) => {
+    hasMore = await pullPage(workspace, limit).catch(async (error) => {
       if (error.code !== 'serverRestored') throw error;
       await startOver(workspace);
       return true;
@@ -52,13 +52,15 @@ const pullPages = async (workspace, afterPage) => {
 
 const pullFirstTime = async (workspace) => {
   const { db, sync } = workspace;
+  // Long pages are quicker in all, but the shutter waits behind one, and a weak signal may not carry it.
+  const limit = sync.status.getState().firstPull === 'failed' ? undefined : LIMITS.pullItems;
   const showProgress = async () => {
     const { count } = await db.read((sql) => sql.first('SELECT count(*) AS count FROM jobIndex'));
     sync.status.setState({ firstPull: 'running', receivedJobs: count });
   };
   try {
     await showProgress();
-    await pullPages(workspace, showProgress);
+    await pullPages(workspace, { limit, afterPage: showProgress });
     await db.write((sql) => writeSetting(sql, 'hasPulled', true));
   } catch (error) {
     sync.status.setState({ firstPull: 'failed' });

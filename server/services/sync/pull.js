@@ -11,7 +11,7 @@ const TOMBSTONE = `jsonb_build_object('id', id, 'deleted', true, 'purged', true)
 const changesIn = (source, table, record) => `(
   SELECT '${table}' AS "table", ${record} AS record, changed_at FROM ${source}
   WHERE owner_id = $1 AND changed_at > $2::text::timestamptz
-  ORDER BY changed_at LIMIT ${PAGE_SIZE + 1})`;
+  ORDER BY changed_at LIMIT $3)`;
 
 // One statement, so all tables are read at one moment. Times stay text: a Date drops microseconds.
 const CHANGES = `
@@ -21,7 +21,7 @@ const CHANGES = `
     ...['jobs', ...CHILD_TABLES].map((table) => changesIn(table, table, wireRecord(table))),
     changesIn('tombstones', 'jobs', TOMBSTONE),
   ].join(' UNION ALL ')}) AS changes
-  ORDER BY changed_at LIMIT ${PAGE_SIZE + 1}`;
+  ORDER BY changed_at LIMIT $3`;
 
 // A job that was edited after its photos would come on a later page than they do.
 const withJobsFirst = async (sql, page) => {
@@ -48,13 +48,17 @@ const withJobsFirst = async (sql, page) => {
 };
 
 /** Refuses with `serverRestored` if the database has not been through the caller's `checkpoint`. */
-export const pull = async (sql, userId, { since = BEGINNING, checkpoint = null }) => {
-  const rows = await sql.all(CHANGES, userId, since);
-  const page = rows.slice(0, PAGE_SIZE);
+export const pull = async (
+  sql,
+  userId,
+  { since = BEGINNING, checkpoint = null, limit = PAGE_SIZE },
+) => {
+  const rows = await sql.all(CHANGES, userId, since, limit + 1);
+  const page = rows.slice(0, limit);
   return {
     changes: await withJobsFirst(sql, page),
     since: page.at(-1)?.changedAt ?? since,
-    hasMore: rows.length > PAGE_SIZE,
+    hasMore: rows.length > limit,
     // After the rows: an out-of-date "removed" would make a returning member wipe them.
     ...(await readMemberships(sql)),
     // Last, so that it is no earlier than anything above.
