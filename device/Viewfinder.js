@@ -30,11 +30,18 @@ export const useSidewaysAngle = (isWanted) => {
 // aims at the top left corner, so there it is only a nudge that restarts continuous focus.
 const FOCUS_LOCK_MS = Platform.select({ ios: 700, default: 30 });
 
+// expo-camera takes 0 to 1, and never tells the camera's most zoom. iOS raises that most to this
+// power, and Android multiplies it by this. With a usual most, the picture follows the fingers.
+const toZoomShare = Platform.select({
+  ios: (factor) => Math.log(factor) / Math.log(128),
+  default: (factor) => (factor > 1 ? factor / 10 : 0),
+});
+
 // The queue encodes each shot again at 0.8; a higher quality here would only slow the shutter.
 const SHOT_QUALITY = 0.92;
 
 /** `ref` gets `takeShot()`, which gives the file's URI, and `refocus(point)`, which gives the point used. */
-const Viewfinder = ({ ref, isTorchOn, onReady, onError }) => {
+const Viewfinder = ({ ref, isTorchOn, zoom, onReady, onError }) => {
   const camera = useRef(null);
   const focusTimer = useRef(null);
   const [autofocus, setAutofocus] = useState('off');
@@ -57,8 +64,9 @@ const Viewfinder = ({ ref, isTorchOn, onReady, onError }) => {
       ratio="4:3"
       autofocus={autofocus}
       enableTorch={isTorchOn}
+      zoom={toZoomShare(zoom)}
       responsiveOrientationWhenOrientationLocked
-      onCameraReady={onReady}
+      onCameraReady={() => onReady()}
       onMountError={onError}
       style={StyleSheet.absoluteFill}
     />

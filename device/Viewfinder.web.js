@@ -23,7 +23,10 @@ const CENTRE = { x: 0.5, y: 0.5 };
 const adjust = (track, settings) =>
   track.applyConstraints({ advanced: [settings] }).catch(() => {});
 
-const Viewfinder = ({ ref, isTorchOn, onReady, onError }) => {
+// A webcam's zoom may start at 100, and that of a phone with a wide lens below 1.
+const unzoomed = (range) => Math.max(1, range.min);
+
+const Viewfinder = ({ ref, isTorchOn, zoom, onReady, onError }) => {
   const video = useRef(null);
   const [track, setTrack] = useState(null);
   const reportError = useEffectEvent(onError);
@@ -49,6 +52,16 @@ const Viewfinder = ({ ref, isTorchOn, onReady, onError }) => {
     if (track?.getCapabilities().torch) adjust(track, { torch: isTorchOn });
   }, [track, isTorchOn]);
 
+  useEffect(() => {
+    const range = track?.getCapabilities().zoom;
+    if (range) adjust(track, { zoom: Math.min(range.max, zoom * unzoomed(range)) });
+  }, [track, zoom]);
+
+  const reportReady = () => {
+    const range = video.current.srcObject.getVideoTracks()[0].getCapabilities().zoom;
+    onReady(range ? range.max / unzoomed(range) : 1);
+  };
+
   useImperativeHandle(ref, () => ({
     takeShot: async () => {
       const canvas = new OffscreenCanvas(video.current.videoWidth, video.current.videoHeight);
@@ -63,7 +76,15 @@ const Viewfinder = ({ ref, isTorchOn, onReady, onError }) => {
   }));
 
   return (
-    <video ref={video} autoPlay muted playsInline aria-hidden onPlaying={onReady} style={style} />
+    <video
+      ref={video}
+      autoPlay
+      muted
+      playsInline
+      aria-hidden
+      onPlaying={reportReady}
+      style={style}
+    />
   );
 };
 

@@ -15,6 +15,9 @@ export const saveShot = async (shot) => {
   return photo;
 };
 
+/** The job's photos with every shot saved so far, which a screen may not have drawn yet. */
+export const photosNow = (jobId) => queryClient.getQueryData(jobKey(jobId))?.photos ?? [];
+
 export const retryPhotos = inWorkspace(processed.retryPhotos);
 export const setCaption = inWorkspace(edit.setCaption);
 export const setDamage = inWorkspace(edit.setDamage);

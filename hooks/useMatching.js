@@ -1,36 +1,58 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { inPhase, nextUnmatched } from '../rules/photoOrder';
+import { photosNow } from './photos';
 
-const START = { isOn: true, chosenId: null, previousId: null, skippedIds: [] };
+const OFF = { isOn: false, chosenId: null, previousId: null };
+const ON = { ...OFF, isOn: true };
 
-/** Which before photo the next after shot pairs with: `target`, or null for none. */
-export const useMatching = (photos, phase) => {
-  const [state, setState] = useState(START);
+// A photo that is not on this phone cannot be shown, so it is not offered.
+const atHand = (photos) => photos.filter((photo) => photo.fileState !== 'remote');
+
+const targetIn = (photos, { isOn, chosenId, previousId }) => {
+  if (!isOn) return null;
+  const chosen = inPhase(photos, 'before').find(({ id }) => id === chosenId);
+  return chosen ?? nextUnmatched(atHand(photos), { previousId });
+};
+
+/**
+ * Which before photo the next after shot pairs with: `target`, or null for none. The functions may
+ * be called after a wait for the shutter, so they go by the photos and choices of that moment.
+ */
+export const useMatching = (job, photos, phase) => {
+  // A delivery's before and after photos seldom share a view.
+  const [shown, setShown] = useState(job.serviceType === 'delivery' ? OFF : ON);
+  const latest = useRef(shown);
+  const set = (state) => {
+    latest.current = state;
+    setShown(state);
+  };
   const befores = inPhase(photos, 'before');
   const isPossible = phase === 'after' && befores.length > 0;
-  const chosen = befores.find((photo) => photo.id === state.chosenId);
-  // A photo that is not on this phone cannot be shown, so it is not offered.
-  const atHand = photos.filter((photo) => photo.fileState !== 'remote');
-  const target = isPossible && state.isOn ? (chosen ?? nextUnmatched(atHand, state)) : null;
-
-  const moveOn = (before, skippedIds = []) =>
-    setState((earlier) => ({
-      ...earlier,
-      chosenId: earlier.chosenId === before.id ? null : earlier.chosenId,
-      previousId: before.id,
-      skippedIds: [...earlier.skippedIds, ...skippedIds],
-    }));
+  const targetNow = () => targetIn(photosNow(job.id), latest.current);
 
   return {
     isPossible,
-    target,
+    target: isPossible ? targetIn(photos, shown) : null,
     befores,
-    choices: inPhase(atHand, 'before').sort((a, b) => Boolean(a.partnerId) - Boolean(b.partnerId)),
+    choices: atHand(befores).sort((a, b) => Boolean(a.partnerId) - Boolean(b.partnerId)),
     matchedCount: befores.filter((photo) => photo.partnerId).length,
-    markMatched: (before) => moveOn(before),
-    skip: () => moveOn(target, [target.id]),
-    choose: (before) => setState({ ...state, isOn: true, chosenId: before.id }),
-    turnOff: () => setState({ ...START, isOn: false }),
-    turnOn: () => setState(START),
+
+    /** The pair and caption of an after shot that is taken now, or null. */
+    claim: () => {
+      const target = targetNow();
+      if (!target) return null;
+      // The search goes on from here, so a shot that fails or is deleted gets the same target.
+      set({ ...ON, previousId: target.id });
+      return { pairedWith: target.id, caption: target.caption };
+    },
+    /** The skipped photo comes round again. Skipping the only one left ends the matching. */
+    skip: () => {
+      const id = targetNow()?.id;
+      const next = nextUnmatched(atHand(photosNow(job.id)), { previousId: id, skippedIds: [id] });
+      set(next ? { ...ON, previousId: next.id } : OFF);
+    },
+    choose: (before) => set({ ...ON, chosenId: before.id }),
+    turnOff: () => set(OFF),
+    turnOn: () => set(ON),
   };
 };

@@ -6,48 +6,74 @@ import { withTimeout } from '../utils/withTimeout';
 import { saveShot } from './photos';
 
 const CAMERA_TIMEOUT_MS = 15_000;
+// One shot under way, and one that waits for it.
+const MOST_PRESSES = 2;
 
 /** Takes one shot at a time, as the phones' cameras need, and saves it. */
 export const useShutter = (viewfinder) => {
-  const shotUnderWay = useRef(null);
+  // For each press that is not done yet, the promise of its photo, or of null if it fails.
+  const presses = useRef([]);
   const lastLeave = useRef(null);
-  const [isBusy, setBusy] = useState(false);
+  const [pressCount, setPressCount] = useState(0);
   const [error, setError] = useState(null);
+
+  const setPresses = (list) => {
+    presses.current = list;
+    setPressCount(list.length);
+  };
 
   const shoot = async (details) => {
     const shot = { ...details, takenAt: localNow() };
     tick();
     // A camera that fails gives no file, and the save then tells a full disk from a bad shot.
-    const taking = viewfinder.current.takeShot().catch(() => null);
-    // The timeout only frees the shutter. A photo that comes later is still saved.
-    const saving = taking.then((uri) => saveShot({ ...shot, uri }));
+    const uri = await viewfinder.current?.takeShot().catch(() => null);
+    return saveShot({ ...shot, uri });
+  };
+
+  const shootAfter = async (earlier, describe) => {
+    await earlier;
     try {
-      return await withTimeout(saving, CAMERA_TIMEOUT_MS, () => new Problem('cameraTimeout'));
+      // The timeout only frees the shutter. A photo that comes later is still saved.
+      const timeOut = () => new Problem('cameraTimeout');
+      return await withTimeout(shoot(describe()), CAMERA_TIMEOUT_MS, timeOut);
     } catch (thrown) {
       buzzFailure();
       setError(thrown);
       return null;
+    } finally {
+      setPresses(presses.current.slice(1));
     }
   };
 
-  /** Resolves with the saved photo, or null. `details` are those in force at the press. */
-  const press = async (details) => {
-    if (shotUnderWay.current) return null;
-    setBusy(true);
+  /** Resolves with the saved photo, or null. `describe()` gives the shot's details as it is taken. */
+  const press = async (describe) => {
+    if (presses.current.length >= MOST_PRESSES) return null;
     setError(null);
-    shotUnderWay.current = shoot(details);
-    const photo = await shotUnderWay.current;
-    shotUnderWay.current = null;
-    setBusy(false);
-    return photo;
+    const shot = shootAfter(presses.current.at(-1), describe);
+    setPresses([...presses.current, shot]);
+    return shot;
   };
 
-  /** Unmounting the camera would cancel a shot under way. If that shot fails, the worker stays to see why. */
-  const afterShot = async (leave) => {
-    lastLeave.current = leave;
-    const isSafe = !shotUnderWay.current || (await shotUnderWay.current);
-    if (isSafe && lastLeave.current === leave) leave();
+  /** Runs `action` once the presses so far are done, ahead of any later one, unless the last failed. */
+  const afterShots = async (action) => {
+    if (await (presses.current.at(-1) ?? true)) action();
   };
 
-  return { press, afterShot, isBusy, error, clearError: () => setError(null) };
+  /** Unmounting the camera would cancel a shot under way. If one fails, the worker stays to see why. */
+  const leave = async (go) => {
+    lastLeave.current = go;
+    while (presses.current.length > 0) if (!(await presses.current[0])) return;
+    if (lastLeave.current !== go) return;
+    setError(null);
+    go();
+  };
+
+  return {
+    press,
+    afterShots,
+    leave,
+    isSaving: pressCount > 0,
+    canPress: pressCount < MOST_PRESSES,
+    error,
+  };
 };

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { t } from '../data/i18n';
 import { colors } from '../data/theme';
 import { useSession } from '../hooks/session';
@@ -47,6 +48,8 @@ const ScreenStack = () => {
     >
       <Stack.Navigator
         initialRouteName={firstScreen}
+        // A browser gives a detached screen no size, and its long list then forgets its place.
+        detachInactiveScreens={Platform.OS !== 'web'}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
       >
         <Stack.Screen name="SignIn" component={SignInScreen} />

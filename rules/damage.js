@@ -1,6 +1,7 @@
 // A photo shows damage if it is flagged or has a ring. A ring is `{x, y, radius}`: its centre as
 // fractions of the upright picture's width and height, and its radius as one of the shorter side.
 import { z } from 'zod';
+import { clamp } from './clamp.js';
 import { fail } from './fields.js';
 
 export const RING_LIMITS = { perPhoto: 5, smallestRadius: 0.02, largestRadius: 0.5 };
@@ -46,6 +47,31 @@ export const ringOn = ({ x, y, radius }, { left = 0, top = 0, width, height }) =
   radius: radius * Math.min(width, height),
 });
 
+/** The nearest ring that is allowed. */
+export const keepRingValid = ({ x, y, radius }) => ({
+  x: clamp(x, 0, 1),
+  y: clamp(y, 0, 1),
+  radius: clamp(radius, smallestRadius, largestRadius),
+});
+
+/** The reverse of `ringOn`, for a point that may be off the picture. */
+export const ringAt = (point, radius, { left, top, width, height }) => ({
+  x: (point.x - left) / width,
+  y: (point.y - top) / height,
+  radius: clamp(radius / Math.min(width, height), smallestRadius, largestRadius),
+});
+
+/** The index of the nearest ring that holds the point, or has its centre within `reach`; else -1. */
+export const ringUnder = (point, marks, place, reach) => {
+  const distances = marks.map((mark) => {
+    const { x, y, radius } = ringOn(mark, place);
+    const distance = Math.hypot(point.x - x, point.y - y);
+    return distance <= Math.max(radius, reach) ? distance : Infinity;
+  });
+  const nearest = Math.min(...distances);
+  return nearest < Infinity ? distances.indexOf(nearest) : -1;
+};
+
 /**
  * Where a picture lies in a box that shows all of it (`contain`) or is filled by it (`cover`).
  * A crop keeps the first of the `marks` in sight.
@@ -55,9 +81,7 @@ export const placePicture = (picture, box, fit, marks = []) => {
   const scale = fit === 'cover' ? Math.max(...scales) : Math.min(...scales);
   const [width, height] = [picture.width * scale, picture.height * scale];
   const start = (side, boxSide, focus = 0.5) =>
-    side > boxSide
-      ? Math.min(0, Math.max(boxSide - side, boxSide / 2 - focus * side))
-      : (boxSide - side) / 2;
+    side > boxSide ? clamp(boxSide / 2 - focus * side, boxSide - side, 0) : (boxSide - side) / 2;
   return {
     left: start(width, box.width, marks[0]?.x),
     top: start(height, box.height, marks[0]?.y),

@@ -13,10 +13,13 @@ import MatchingStrip from '../components/camera/MatchingStrip';
 import ShutterBar from '../components/camera/ShutterBar';
 import Chip from '../components/Chip';
 import { useDialog } from '../components/dialog/DialogProvider';
+import MarkDamageChip from '../components/photo/MarkDamageChip';
 import { describeFailedPhotos, photoName, photoOptions } from '../components/photo/photoWords';
+import ZoomButton from '../components/photo/ZoomButton';
 import { describeError } from '../data/i18n';
-import { colors } from '../data/theme';
+import { colors, space } from '../data/theme';
 import Viewfinder from '../device/Viewfinder';
+import { photosNow } from '../hooks/photos';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useMatching } from '../hooks/useMatching';
 import { useShutter } from '../hooks/useShutter';
@@ -27,6 +30,9 @@ import { withJob } from './parts/withJob';
 const COUNTDOWN_FROM = 10;
 // After a shot that never ends, iOS refuses every later one until the camera is mounted again.
 const CAMERA_FAULTS = ['cameraTimeout', 'badShot'];
+
+const lastShotOf = (photos) =>
+  photos.reduce((a, b) => (a.position > b.position ? a : b), photos[0]);
 
 const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
   const { t } = useTranslation();
@@ -39,21 +45,28 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
   const camera = useCameraState(isShown);
   const [phase, setPhase] = useState(route.params.phase);
   const [caption, setCaption] = useState(null);
+  const [isDamage, setDamage] = useState(false);
+  const [shotId, setShotId] = useState(null);
   const [isTorchOn, setTorchOn] = useState(false);
-  const matching = useMatching(photos, phase);
+  const matching = useMatching(job, photos, phase);
   const { target, befores, matchedCount } = matching;
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  usePreventRemove(true, ({ data }) => shutter.afterShot(() => navigation.dispatch(data.action)));
+  usePreventRemove(true, ({ data }) => shutter.leave(() => navigation.dispatch(data.action)));
 
   if (access.isGranted === false) {
     return <CameraDenied onAskAgain={access.ask} onBack={navigation.goBack} />;
   }
 
   const shoot = async () => {
-    const pairing = target ? { pairedWith: target.id, caption: target.caption } : { caption };
-    const photo = await shutter.press({ jobId: job.id, phase, ...pairing });
-    if (photo && target) matching.markMatched(target);
+    setDamage(false);
+    const photo = await shutter.press(() => ({
+      ...{ jobId: job.id, phase, caption, isDamage },
+      ...(phase === 'after' && matching.claim()),
+    }));
+    if (photo) setShotId(photo.id);
+    // The worker will take it again.
+    else if (isDamage) setDamage(true);
   };
 
   const changePhase = (next) => {
@@ -65,13 +78,14 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
   const chooseTarget = async () => {
     const options = photoOptions(matching.choices, photos);
     const choice = await dialog.choose({ title: t('camera.matching.chooseTitle'), options });
-    if (choice) matching.choose(choice.photo);
+    if (choice) shutter.afterShots(() => matching.choose(choice.photo));
   };
 
-  const lastPhoto = photos.reduce((a, b) => (a.position > b.position ? a : b), photos[0]);
-  const showLastPhoto = () =>
-    shutter.afterShot(() => {
-      navigation.navigate('PhotoViewer', { jobId: job.id, photoId: lastPhoto.id });
+  const lastPhoto = lastShotOf(photos);
+  const showLastPhoto = (params) =>
+    shutter.leave(() => {
+      const photoId = lastShotOf(photosNow(job.id))?.id;
+      navigation.navigate('PhotoViewer', { jobId: job.id, photoId, ...params });
     });
 
   const photosLeft = Math.max(0, LIMITS.photosPerJob - photos.length);
@@ -81,11 +95,19 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
     describeFailedPhotos(photos);
 
   const mayBeStuck = camera.failure || CAMERA_FAULTS.includes(shutter.error?.code);
-  const restartCamera = () =>
-    shutter.afterShot(() => {
-      shutter.clearError();
-      camera.restart();
-    });
+
+  const controls = (
+    <>
+      {shotId && shotId === lastPhoto?.id && (
+        <MarkDamageChip
+          photo={lastPhoto}
+          onPress={() => showLastPhoto({ isForMarking: true })}
+          style={styles.mark}
+        />
+      )}
+      {camera.canZoom && <ZoomButton isZoomed={camera.zoom > 1} onPress={camera.toggleZoom} />}
+    </>
+  );
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -100,15 +122,22 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
       <CameraFrame
         phase={phase}
         ghost={target}
-        topLines={[
+        labels={[
           matching.isPossible &&
             t('camera.matching.progress', { matched: matchedCount, total: befores.length }),
           photosLeft <= COUNTDOWN_FROM && t('camera.photosLeft', { count: photosLeft }),
+          target
+            ? t('camera.matching.target', {
+                name: photoName(target),
+                context: target.isDamage ? 'damage' : null,
+              })
+            : caption,
         ]}
-        bottomLines={[target ? t('camera.matching.target', { name: photoName(target) }) : caption]}
+        controls={controls}
         warning={warning}
-        onRestart={mayBeStuck ? restartCamera : null}
+        onRestart={mayBeStuck ? () => shutter.leave(camera.restart) : null}
         onRefocus={(point) => viewfinder.current?.refocus(point)}
+        onPinch={camera.zoomBy}
       >
         {isShown && (
           <Viewfinder
@@ -116,6 +145,7 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
             ref={viewfinder}
             // A torch asked for before the camera is ready is sent again once it is.
             isTorchOn={isTorchOn && camera.isReady}
+            zoom={camera.zoom}
             onReady={camera.onReady}
             onError={camera.onError}
           />
@@ -123,34 +153,48 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
       </CameraFrame>
       {target ? (
         <MatchingStrip
-          onSkip={matching.skip}
+          onSkip={() => shutter.afterShots(matching.skip)}
           onChoose={chooseTarget}
-          onTurnOff={matching.turnOff}
+          onTurnOff={() => shutter.afterShots(matching.turnOff)}
         />
       ) : (
-        <CaptionStrip {...{ photos, caption }} serviceType={job.serviceType} onCaption={setCaption}>
+        <CaptionStrip
+          {...{ photos, phase, caption }}
+          serviceType={job.serviceType}
+          onCaption={setCaption}
+        >
           {matching.isPossible && (
             <Chip
               isDark
               icon="layers-outline"
               text={t('camera.matching.turnOn')}
-              onPress={matchedCount < befores.length ? matching.turnOn : chooseTarget}
+              onPress={
+                matchedCount < befores.length
+                  ? () => shutter.afterShots(matching.turnOn)
+                  : chooseTarget
+              }
             />
           )}
         </CaptionStrip>
       )}
       <ShutterBar
         phase={phase}
-        canShoot={camera.isReady && !shutter.isBusy}
+        canShoot={camera.isReady && shutter.canPress}
+        isSaving={shutter.isSaving}
         onShoot={shoot}
+        isDamage={isDamage}
+        onDamage={setDamage}
         lastPhoto={lastPhoto}
-        onLastPhoto={showLastPhoto}
+        onLastPhoto={() => showLastPhoto()}
         onDone={navigation.goBack}
       />
     </SafeAreaView>
   );
 };
 
-const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.camera } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.camera },
+  mark: { position: 'absolute', left: space.small, bottom: space.small },
+});
 
 export default withJob(CameraScreen);

@@ -1,111 +1,96 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../components/dialog/DialogProvider';
 import EmptyState from '../components/EmptyState';
+import MarkingPanel from '../components/photo/MarkingPanel';
 import PhotoPanel from '../components/photo/PhotoPanel';
 import PhotoStage from '../components/photo/PhotoStage';
-import { photoOptions } from '../components/photo/photoWords';
+import { describeLock, photoFileName } from '../components/photo/photoWords';
 import Screen from '../components/Screen';
 import { shareFile } from '../device/viewer';
-import { deletePhoto, setCaption, setPair, setPhase } from '../hooks/photos';
-import { LIMITS } from '../rules/limits';
-import { safeFileName } from '../rules/text';
+import { useRingEditor } from '../hooks/useRingEditor';
+import { usePhotoActions } from './parts/usePhotoActions';
 import { withJob } from './parts/withJob';
 
-const PhotoViewerScreen = ({ navigation, route, view: { job, photos, outcome, isOwn } }) => {
+/** With the route's `isForMarking`, it opens ready to mark, and Done goes straight back. */
+const PhotoViewer = ({ navigation, route, view }) => {
   const { t } = useTranslation();
   const dialog = useDialog();
+  const { job, photos } = view;
+  const { isForCustomer, isForMarking } = route.params;
   const [photoId, setPhotoId] = useState(route.params.photoId);
+  const [markedId, setMarkedId] = useState(isForMarking ? photoId : null);
   const [isComparing, setComparing] = useState(false);
+  const picture = useRef(null);
 
   const index = Math.max(
     0,
     photos.findIndex(({ id }) => id === photoId),
   );
   const photo = photos[index];
-  if (!photo) {
-    return (
-      <Screen closes onBack={navigation.goBack} title={job.reference}>
-        <EmptyState icon="images-outline" title={t('photo.none')} />
-      </Screen>
-    );
-  }
-
   const partner = photos.find(({ id }) => id === photo.partnerId);
-  const others = photos.filter(({ phase }) => phase !== photo.phase);
-  const asPair = (other) => (photo.phase === 'before' ? [photo, other] : [other, photo]);
-  const step = (by) => setPhotoId((photos[index + by] ?? photo).id);
+  const editor = useRingEditor(photo);
+  const actions = usePhotoActions(view, photo, async (deletion) => {
+    const neighbour = photos[index + 1] ?? photos[index - 1];
+    await deletion();
+    if (neighbour) setPhotoId(neighbour.id);
+    else navigation.goBack();
+  });
 
-  const editCaption = () =>
-    dialog.prompt({
-      title: t('photo.name', photo),
-      name: 'caption',
-      label: t('common.field.caption'),
-      value: photo.caption ?? '',
-      limit: LIMITS.caption,
-      multiline: true,
-      save: (values) => setCaption(photo.id, values),
-    });
+  const lock = describeLock(view);
+  const canEdit = !lock && !isForCustomer;
+  const isMarking = canEdit && markedId === photo.id;
+  const isPairShown = isComparing && partner && !isMarking;
 
-  const changePair = async () => {
-    const unpair = partner ? [{ title: t('photo.unpair'), icon: 'unlink-outline' }] : [];
-    const options = [...unpair, ...photoOptions(others, photos)];
-    const choice = await dialog.choose({ title: t('photo.pairTitle', photo), options });
-    if (!choice) return;
-    const [before, after] = asPair(choice.photo ?? partner);
-    await dialog.attempt(() => setPair(after.id, choice.photo ? before.id : null));
-  };
-
-  const remove = async () => {
-    const wasSignedFor = outcome?.snapshot?.photos.some(({ id }) => id === photo.id);
-    const isSure = await dialog.confirm({
-      title: t('photo.deleteTitle', photo),
-      message: [t('photo.deleteMessage'), ...(wasSignedFor ? [t('photo.deleteAfterSignOff')] : [])],
-      yes: t('common.delete'),
-      isDanger: true,
-    });
-    if (!isSure) return;
-    await dialog.attempt(async () => {
-      const neighbour = photos[index + 1] ?? photos[index - 1];
-      if (neighbour) setPhotoId(neighbour.id);
-      await deletePhoto(photo.id);
-      if (!neighbour) navigation.goBack();
-    });
+  const stopMarking = () => {
+    if (isForMarking) return navigation.goBack();
+    editor.close();
+    return setMarkedId(null);
   };
 
   const share = () =>
-    dialog.attempt(() =>
-      shareFile(photo.uris.original, `${safeFileName(`${job.reference} ${photo.number}`)}.jpg`),
-    );
+    dialog.attempt(() => shareFile(photo.uris.original, photoFileName(job, photo)));
 
-  const canEdit = isOwn && job.status === 'open' && !route.params.isForCustomer;
-  const edit = {
-    caption: editCaption,
-    phase: (phase) => dialog.attempt(() => setPhase(photo.id, phase)),
-    pair: others.length > 0 && changePair,
-    remove,
-  };
+  const header = isMarking
+    ? { title: t('photo.marking.title', photo), onBack: stopMarking }
+    : {
+        title: t('photo.position', { ...photo, index: index + 1, total: photos.length }),
+        onBack: navigation.goBack,
+        action: photo.uris && { icon: 'share-outline', label: t('common.share'), onPress: share },
+      };
+
+  const footer = isMarking ? (
+    <MarkingPanel editor={editor} onAdd={() => picture.current.addRing()} onDone={stopMarking} />
+  ) : (
+    <PhotoPanel
+      {...{ photo, partner, isComparing }}
+      onCompare={setComparing}
+      edit={canEdit ? actions : null}
+      lock={isForCustomer ? null : lock}
+    />
+  );
 
   return (
-    <Screen
-      closes
-      onBack={navigation.goBack}
-      title={t('photo.position', { number: photo.number, index: index + 1, total: photos.length })}
-      action={photo.uris && { icon: 'share-outline', label: t('common.share'), onPress: share }}
-      footer={
-        <PhotoPanel
-          {...{ photo, partner, isComparing }}
-          onCompare={setComparing}
-          edit={canEdit ? edit : null}
-        />
-      }
-    >
+    <Screen closes {...header} footer={footer}>
       <PhotoStage
-        photos={isComparing && partner ? asPair(partner) : [photo]}
+        ref={picture}
+        photos={isPairShown ? photos.filter((each) => [photo, partner].includes(each)) : [photo]}
+        editor={isMarking ? editor : null}
         hasPrevious={index > 0}
         hasNext={index < photos.length - 1}
-        onStep={step}
+        onStep={(by) => setPhotoId((photos[index + by] ?? photo).id)}
+        onMark={canEdit && photo.fileState !== 'remote' && (() => setMarkedId(photo.id))}
       />
+    </Screen>
+  );
+};
+
+const PhotoViewerScreen = (props) => {
+  const { t } = useTranslation();
+  if (props.view.photos.length > 0) return <PhotoViewer {...props} />;
+  return (
+    <Screen closes onBack={props.navigation.goBack} title={props.view.job.reference}>
+      <EmptyState icon="images-outline" title={t('photo.none')} />
     </Screen>
   );
 };

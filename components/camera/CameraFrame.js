@@ -2,52 +2,34 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, phaseTones, radius, space, type } from '../../data/theme';
-import { useSidewaysAngle } from '../../device/Viewfinder';
 import Notice from '../Notice';
-import StoredImage from '../StoredImage';
 import Touchable from '../Touchable';
+import Ghost from './Ghost';
+import PinchArea from './PinchArea';
 
 // iOS crops the photo to the view, so the view has the sensor's shape.
 const SHAPE = 3 / 4;
 const RING_SIZE = 72;
 const RING_MS = 900;
 
-const ghostStyle = (angle, { width, height }) =>
-  angle
-    ? {
-        width: height,
-        height: width,
-        left: (width - height) / 2,
-        top: (height - width) / 2,
-        transform: [{ rotate: angle }],
-      }
-    : { width, height };
-
-const labels = (lines) =>
-  lines.filter(Boolean).map((line, index) => (
-    <Text key={index} numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.label}>
-      {line}
-    </Text>
-  ));
-
 /**
- * The viewfinder (`children`), edged in the phase's colour, under the `ghost` photo and labels.
- * With `onRestart`, the warning offers Try again.
+ * The viewfinder (`children`), edged in the phase's colour, under the `ghost` photo, the `labels`
+ * and the `controls` at its foot. With `onRestart`, the warning offers Try again.
  */
 const CameraFrame = ({
   phase,
   ghost,
-  topLines,
-  bottomLines,
+  labels,
+  controls,
   warning,
   onRestart,
   onRefocus,
+  onPinch,
   children,
 }) => {
   const { t } = useTranslation();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [ring, setRing] = useState(null);
-  const ghostAngle = useSidewaysAngle(ghost?.width > ghost?.height);
 
   useEffect(() => {
     const timer = ring && setTimeout(() => setRing(null), RING_MS);
@@ -68,21 +50,23 @@ const CameraFrame = ({
     <View onLayout={fit} style={styles.room}>
       <View style={[styles.frame, size]}>
         {children}
-        {ghost && (
-          <StoredImage
-            testID="ghost"
-            uri={ghost.uris?.print ?? ghost.cameraUri}
-            fit="contain"
-            style={[styles.ghost, ghostStyle(ghostAngle, size)]}
+        {ghost && <Ghost photo={ghost} size={size} />}
+        <PinchArea onPinch={onPinch} style={StyleSheet.absoluteFill}>
+          <Touchable
+            label={t('camera.refocus')}
+            onPress={refocus}
+            style={StyleSheet.absoluteFill}
           />
-        )}
-        <Touchable label={t('camera.refocus')} onPress={refocus} style={StyleSheet.absoluteFill} />
+        </PinchArea>
         {ring && <View testID="focus ring" style={[styles.ring, ring]} />}
         <View style={[styles.overlay, { borderColor: phaseTones[phase].strong }]}>
-          {labels(topLines)}
-          <View style={styles.spacer} />
-          {labels(bottomLines)}
+          {labels.filter(Boolean).map((line, index) => (
+            <Text key={index} numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.label}>
+              {line}
+            </Text>
+          ))}
         </View>
+        {controls}
         <Notice
           text={warning}
           action={onRestart && { title: t('camera.tryAgain'), onPress: onRestart }}
@@ -96,7 +80,6 @@ const CameraFrame = ({
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   frame: { position: 'absolute', justifyContent: 'flex-end', overflow: 'hidden' },
-  ghost: { position: 'absolute', opacity: 0.35 },
   ring: {
     position: 'absolute',
     width: RING_SIZE,
@@ -116,9 +99,8 @@ const styles = StyleSheet.create({
     borderWidth: 4,
     pointerEvents: 'none',
   },
-  spacer: { flex: 1 },
-  // It stands above the bottom label.
-  warning: { marginHorizontal: space.gap, marginBottom: 52 },
+  // It stands above the controls.
+  warning: { marginHorizontal: space.gap, marginBottom: 64 },
   label: {
     ...type.strong,
     paddingHorizontal: space.gap,

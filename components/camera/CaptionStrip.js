@@ -2,22 +2,29 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../data/theme';
+import { regionCode } from '../../device/region';
+import { withSuccessors } from '../../rules/captions';
 import { validate } from '../../rules/fields';
 import { captionForm } from '../../rules/forms';
 import { LIMITS } from '../../rules/limits';
+import { inPhase } from '../../rules/photoOrder';
 import Chip from '../Chip';
 import { useDialog } from '../dialog/DialogProvider';
 
 /** Sets the caption for the shots that follow. Tapping the chosen one clears it. */
-const CaptionStrip = ({ serviceType, photos, caption, onCaption, children }) => {
+const CaptionStrip = ({ serviceType, photos, phase, caption, onCaption, children }) => {
   const { t } = useTranslation();
   const dialog = useDialog();
-  // The order is fixed as the strip appears, so no chip moves from under a thumb between shots.
+  // The order is fixed as the strip appears, so the chosen chip stays under the thumb between shots.
   const [offered, setOffered] = useState(() => [
     caption,
     ...photos.map((photo) => photo.caption),
-    ...t(`camera.suggestions.${serviceType}`, { returnObjects: true }),
+    ...t(`camera.suggestions.${serviceType}`, {
+      returnObjects: true,
+      boot: t('camera.boot', { context: regionCode() }),
+    }),
   ]);
+  const used = inPhase(photos, phase).map((photo) => photo.caption);
 
   const type = () =>
     dialog.prompt({
@@ -44,7 +51,7 @@ const CaptionStrip = ({ serviceType, photos, caption, onCaption, children }) => 
     >
       {children}
       <Chip isDark icon="create-outline" text={t('camera.caption.type')} onPress={type} />
-      {[...new Set(offered.filter(Boolean))].map((text) => (
+      {withSuccessors([...offered, caption], used).map((text) => (
         <Chip
           key={text}
           isDark

@@ -1,28 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../data/theme';
 import Chip from '../Chip';
 
+const ICONS_FROM_WIDTH = 380;
+
 const MatchingStrip = ({ onSkip, onChoose, onTurnOff }) => {
   const { t } = useTranslation();
-  const chip = { isDark: true, style: styles.chip };
+  const { width, fontScale } = useWindowDimensions();
+  const chip = (icon) => ({
+    isDark: true,
+    icon: width / fontScale >= ICONS_FROM_WIDTH && icon,
+    style: styles.chip,
+  });
   return (
     <View style={styles.strip}>
       <Chip
-        {...chip}
-        icon="play-skip-forward"
+        {...chip('play-skip-forward')}
         text={t('camera.matching.skip')}
         isRepeatable
         onPress={onSkip}
       />
-      <Chip {...chip} icon="images-outline" text={t('camera.matching.choose')} onPress={onChoose} />
-      <Chip
-        {...chip}
-        icon="eye-off-outline"
-        text={t('camera.matching.turnOffShort')}
-        label={t('camera.matching.turnOff')}
-        onPress={onTurnOff}
-      />
+      <Chip {...chip('images-outline')} text={t('camera.matching.choose')} onPress={onChoose} />
+      <Chip {...chip('eye-off-outline')} text={t('camera.matching.turnOff')} onPress={onTurnOff} />
     </View>
   );
 };
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.small,
     paddingTop: space.small,
   },
-  chip: { flexGrow: 1, flexShrink: 1 },
+  chip: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.small },
 });
 
 export default MatchingStrip;

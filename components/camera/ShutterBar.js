@@ -1,14 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, phaseTones, radius, space, type } from '../../data/theme';
+import DamageToggle from '../photo/DamageToggle';
 import PhotoThumbnail from '../photo/PhotoThumbnail';
 import Touchable from '../Touchable';
 
-const ShutterBar = ({ phase, canShoot, onShoot, lastPhoto, onLastPhoto, onDone }) => {
+const ShutterBar = ({
+  phase,
+  canShoot,
+  isSaving,
+  onShoot,
+  isDamage,
+  onDamage,
+  lastPhoto,
+  onLastPhoto,
+  onDone,
+}) => {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={[styles.side, styles.start]}>
         {lastPhoto && (
           <Touchable
             label={t('camera.lastPhoto', { number: lastPhoto.number })}
@@ -18,14 +29,18 @@ const ShutterBar = ({ phase, canShoot, onShoot, lastPhoto, onLastPhoto, onDone }
             <PhotoThumbnail photo={lastPhoto} uri={lastPhoto.uris?.small ?? lastPhoto.cameraUri} />
           </Touchable>
         )}
+        <View style={styles.damage}>
+          <DamageToggle isDark isOn={isDamage} onChange={onDamage} />
+        </View>
       </View>
       <View style={styles.centre}>
         <Touchable
           label={t('camera.takePhoto')}
           disabled={!canShoot}
+          aria-busy={isSaving}
           isRepeatable
           onPress={onShoot}
-          style={[styles.ring, !canShoot && styles.waiting]}
+          style={[styles.ring, isSaving && styles.saving, !canShoot && styles.waiting]}
         >
           <View style={[styles.shutter, { backgroundColor: phaseTones[phase].strong }]} />
         </Touchable>
@@ -50,12 +65,16 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: space.card,
+    gap: space.small,
+    paddingHorizontal: space.small,
     paddingVertical: space.small,
   },
   side: { flex: 1 },
+  // On a narrow screen the shutter moves a little to the right, to leave room for both controls.
+  start: { minWidth: 122, flexDirection: 'row', alignItems: 'center' },
   end: { alignItems: 'flex-end' },
-  last: { width: 64 },
+  last: { width: 56 },
+  damage: { marginLeft: 'auto' },
   ring: {
     width: 96,
     height: 96,
@@ -64,15 +83,18 @@ const styles = StyleSheet.create({
     borderColor: colors.onCamera,
     borderRadius: radius.round,
   },
+  saving: { padding: space.small },
   waiting: { borderColor: colors.cameraControl, padding: space.small },
   shutter: { flex: 1, borderRadius: radius.round },
   centre: { alignItems: 'center', justifyContent: 'center' },
   overShutter: { position: 'absolute', pointerEvents: 'none' },
   phase: { ...type.label, fontWeight: '800', color: colors.ink },
   done: {
+    width: '100%',
+    maxWidth: 96,
     height: 56,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.gutter,
     borderRadius: radius.control,
     backgroundColor: colors.primary,
   },

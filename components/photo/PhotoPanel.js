@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, space, tones, type } from '../../data/theme';
@@ -5,11 +6,19 @@ import { formatMoment } from '../../utils/time';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import IconButton from '../IconButton';
+import IconLine from '../IconLine';
+import DamageToggle from './DamageToggle';
 import PhaseToggle from './PhaseToggle';
 
-/** A photo's facts, and its controls. `edit` is null when the photo is locked. */
-const PhotoPanel = ({ photo, partner, isComparing, onCompare, edit }) => {
+/** A photo's facts, and its controls. `edit` is null when it cannot be changed, and `lock` says why. */
+const PhotoPanel = ({ photo, partner, isComparing, onCompare, edit, lock }) => {
   const { t } = useTranslation();
+  // iOS's control keeps the segment that was tapped, even if the phase stays. A new one is true.
+  const [phaseKey, setPhaseKey] = useState(0);
+  const changePhase = async (phase) => {
+    await edit.phase(phase);
+    setPhaseKey((key) => key + 1);
+  };
   const facts = [
     !edit && t(`common.phase.${photo.phase}`),
     formatMoment(photo.takenAt, { seconds: true }),
@@ -36,7 +45,8 @@ const PhotoPanel = ({ photo, partner, isComparing, onCompare, edit }) => {
       </View>
       {edit && (
         <View style={styles.row}>
-          <PhaseToggle value={photo.phase} onChange={edit.phase} />
+          <PhaseToggle key={phaseKey} value={photo.phase} onChange={changePhase} />
+          <DamageToggle isOn={photo.isDamage} onChange={edit.damage} />
           <IconButton
             icon="trash-outline"
             color={tones.danger.text}
@@ -45,6 +55,7 @@ const PhotoPanel = ({ photo, partner, isComparing, onCompare, edit }) => {
           />
         </View>
       )}
+      <IconLine icon="lock-closed-outline" text={lock} maxFontSizeMultiplier={1.3} />
       <ButtonRow>
         {partner && (
           <Button

@@ -5,6 +5,7 @@ import { placePicture, ringOn } from '../../rules/damage';
 import StoredImage from '../StoredImage';
 import DamageBadge from './DamageBadge';
 import Ring from './Ring';
+import { usePictureSize } from './usePictureSize';
 
 const THUMBNAIL_BELOW = 160;
 // The word would cover the photo's number on anything narrower.
@@ -19,21 +20,22 @@ const PhotoWithRings = ({
   uri = photo.uris?.small ?? photo.cameraUri,
   fit = 'cover',
   hasBadge = true,
+  pictureOpacity,
   style,
   ...imageProps
 }) => {
   const [box, setBox] = useState(null);
-  // A shot has no recorded size until its copies are made.
-  const [loadedSize, setLoadedSize] = useState(null);
-  const size = photo.width ? photo : loadedSize;
-  const place = photo.isDamage && box && size && placePicture(size, box, fit, photo.marks);
+  const { size, onLoad } = usePictureSize(photo);
+  const place = photo.isDamage && uri && box && size && placePicture(size, box, fit, photo.marks);
 
   return (
     <View style={[styles.box, style]}>
       <StoredImage
-        {...{ uri, fit }}
-        onLoad={photo.width ? undefined : ({ source }) => setLoadedSize(source)}
-        style={place ? [styles.placed, place] : StyleSheet.absoluteFill}
+        {...{ uri, fit, onLoad }}
+        style={[
+          place ? { ...styles.placed, ...place } : StyleSheet.absoluteFill,
+          { opacity: pictureOpacity },
+        ]}
         {...imageProps}
       />
       {photo.isDamage && (

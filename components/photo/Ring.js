@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius as corner, tones } from '../../data/theme';
 
 /** A ring at `x`, `y` with this `radius`, all in points. Its white edges show it on red paint too. */
-const Ring = ({ x, y, radius, line = 3 }) => {
+const Ring = ({ x, y, radius, line = 3, isSelected }) => {
   const edge = line / 3;
   const circle = (outer, borderWidth) => ({
     left: x - outer,
@@ -15,6 +15,7 @@ const Ring = ({ x, y, radius, line = 3 }) => {
     <>
       <View style={[styles.circle, styles.edges, circle(radius + line + edge, line + 2 * edge)]} />
       <View testID="ring" style={[styles.circle, circle(radius + line, line)]} />
+      {isSelected && <View style={[styles.circle, styles.selected, circle(radius + 12, 3)]} />}
     </>
   );
 };
@@ -26,6 +27,7 @@ const styles = StyleSheet.create({
     borderColor: tones.danger.strong,
     pointerEvents: 'none',
   },
+  selected: { borderColor: colors.onCamera, borderStyle: 'dashed' },
   edges: { borderColor: colors.onCamera },
 });
 

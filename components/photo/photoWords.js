@@ -1,10 +1,24 @@
 import { t } from '../../data/i18n';
+import { safeFileName } from '../../rules/text';
 
 export const photoName = ({ number, caption }) => (caption ? `${number} · ${caption}` : number);
 
 /** A photo that a completion keeps, but whose only file its phone had deleted before uploading it. */
 export const isPictureLost = ({ reopenCountAtDeletion, remoteKey, fileState }) =>
   reopenCountAtDeletion !== null && !remoteKey && fileState === 'remote';
+
+/** For a shared original. Its time is as the clock read at the shot. */
+export const photoFileName = (job, { number, takenAt }) => {
+  const time = takenAt.slice(0, 19).replace('T', ' ').replaceAll(':', '.');
+  return `${safeFileName(job.reference)} ${number} ${time}.jpg`;
+};
+
+/** Why this user cannot change the job's photos, or null if they can. */
+export const describeLock = ({ job, isOwn, canReopen }) => {
+  if (!isOwn) return t('photo.locked.notOwn');
+  if (job.status === 'open') return null;
+  return t(canReopen ? 'photo.locked.reopen' : 'photo.locked.askAdmin');
+};
 
 /** Photos as a ChoiceDialog's options. */
 export const photoOptions = (choices, allPhotos) =>
@@ -13,7 +27,10 @@ export const photoOptions = (choices, allPhotos) =>
     return {
       photo,
       title: photoName(photo),
-      hint: partner && t('photo.pairedWith', { number: partner.number }),
+      hint:
+        [photo.isDamage && t('photo.damage'), partner && t('photo.pairedWith', partner)]
+          .filter(Boolean)
+          .join(' · ') || undefined,
       imageUri: photo.uris?.small,
     };
   });

@@ -26,16 +26,19 @@ export default {
   matching: {
     progress: '{{matched}} of {{total}} matched',
     target: 'Line up with {{name}}',
+    target_damage: 'Line up with {{name}} · Damage',
     skip: 'Skip',
     choose: 'Choose',
     chooseTitle: 'Choose a before photo',
     turnOff: 'Matching off',
-    turnOffShort: 'Off',
     turnOn: 'Match',
   },
+  boot: 'Boot',
+  boot_US: 'Trunk',
+  boot_CA: 'Trunk',
   suggestions: {
-    delivery: ['Package', 'Label', 'Front door', 'Drop-off spot', 'House number', 'Damage'],
-    installation: ['Site', 'Unit', 'Serial number', 'Connections', 'Wall', 'Floor', 'Damage'],
+    delivery: ['Package', 'Label', 'Front door', 'Drop-off spot', 'House number'],
+    installation: ['Site', 'Unit', 'Serial number', 'Connections', 'Wall', 'Floor'],
     detailing: [
       'Front',
       'Driver’s side',
@@ -44,8 +47,7 @@ export default {
       'Wheels',
       'Dashboard',
       'Seats',
-      'Boot',
-      'Damage',
+      '{{boot}}',
     ],
     cleaning: [
       'Kitchen',
@@ -56,8 +58,7 @@ export default {
       'Oven',
       'Windows',
       'Floors',
-      'Damage',
     ],
-    other: ['Overview', 'Close-up', 'Entrance', 'Damage'],
+    other: ['Overview', 'Close-up', 'Entrance'],
   },
 };

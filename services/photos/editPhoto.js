@@ -6,9 +6,10 @@ import { Problem } from '../../rules/problems';
 import { editRecord, hasNeverLeft } from '../database/outbox';
 import { dropFiles, startErasing } from '../files/erase';
 import { allPhotoPaths } from '../files/paths';
+import { explainFullDisk } from '../files/storage';
 import { requireOpenJob } from '../jobs/guards';
 import { indexJobs } from '../jobs/jobIndex';
-import { claimBefore, releaseBefore } from './pairs';
+import { aftersOf, claimBefore, hasOwnCaption, releaseBefore } from './pairs';
 
 const requireOpenPhoto = async (sql, workspace, photoId) => {
   const photo = await sql.find('photos', photoId);
@@ -16,15 +17,26 @@ const requireOpenPhoto = async (sql, workspace, photoId) => {
   return { photo, job: await requireOpenJob(sql, workspace, photo.jobId) };
 };
 
-const changePhoto = (workspace, photoId, change) =>
-  workspace.db.write(async (sql) =>
-    change(sql, (await requireOpenPhoto(sql, workspace, photoId)).photo),
-  );
+const explained = async (error) => {
+  throw await explainFullDisk(error);
+};
 
+const changePhoto = (workspace, photoId, change) =>
+  workspace.db
+    .write(async (sql) => change(sql, (await requireOpenPhoto(sql, workspace, photoId)).photo))
+    .catch(explained);
+
+/** A pair has one caption, unless the worker gives the after photo its own. */
 export const setCaption = (workspace, photoId, input) =>
-  changePhoto(workspace, photoId, (sql, photo) =>
-    editRecord(sql, 'photos', photo, changedValues(photo, validate(captionForm, input))),
-  );
+  changePhoto(workspace, photoId, async (sql, photo) => {
+    const before = await sql.find('photos', photo.pairedWith);
+    const caption = validate(captionForm, input).caption ?? before?.caption ?? null;
+    await editRecord(sql, 'photos', photo, changedValues(photo, { caption }));
+    for (const after of await aftersOf(sql, photo)) {
+      const follows = [null, photo.caption].includes(after.caption) && after.caption !== caption;
+      if (follows) await editRecord(sql, 'photos', after, { caption });
+    }
+  });
 
 const changeDamage = (workspace, photoId, values) =>
   changePhoto(workspace, photoId, (sql, photo) =>
@@ -53,13 +65,10 @@ export const setPhase = (workspace, photoId, phase) =>
 export const setPair = (workspace, afterId, beforeId) =>
   changePhoto(workspace, afterId, async (sql, after) => {
     if (beforeId && !(await claimBefore(sql, after, beforeId))) throw new Problem('badPair');
-    const captionOf = async (id) => (await sql.find('photos', id))?.caption;
-    // A caption that came with the old pair would mislabel the new one.
-    const isInherited =
-      beforeId && [null, await captionOf(after.pairedWith)].includes(after.caption);
+    const follows = beforeId && !(await hasOwnCaption(sql, after));
     await editRecord(sql, 'photos', await sql.find('photos', afterId), {
       pairedWith: beforeId,
-      ...(isInherited && { caption: await captionOf(beforeId) }),
+      ...(follows && { caption: (await sql.find('photos', beforeId)).caption }),
     });
   });
 
@@ -83,4 +92,4 @@ export const deletePhoto = (workspace, photoId) =>
     // Another phone may have sealed it. The only copy stays, unsent, until a sync shows whether.
     await sql.run('DELETE FROM uploads WHERE recordId = ?', photo.id);
     return [];
-  });
+  }).catch(explained);
