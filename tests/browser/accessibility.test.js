@@ -55,11 +55,12 @@ test('the core screens have nothing serious for axe, and no small target, at 320
   await createJob(phone, LONG_NAME, { 'Job notes': 'A note' });
   await check('Job Detail, empty', 'Add before');
   await takePhotos(phone, 2);
-  await check('Camera', 'After');
+  await check('Camera', 'After', 'Match');
   await takePhotos(phone, 1);
   await check('Camera, matching', 'Choose');
   await check('Choice dialog', 'Cancel', 'Last photo, A1');
-  await check('Photo Viewer', 'Side by side', 'Edit caption');
+  await check('Photo Viewer', 'Mark damage', 'Add ring', 'Add ring');
+  await check('Mark damage', 'Done', 'Side by side', 'Edit caption');
   await check('Prompt dialog', 'Cancel', 'Delete photo');
   await check('Question dialog', 'Cancel', 'Close', 'Done', 'Get signature', 'Accept');
   await check('Signature', 'Refuse', 'Save');

@@ -106,7 +106,8 @@ test('acceptance 8: a job that is signed and completed', async (t) => {
     await phone.see('Completed');
     assert.equal(await phone.button('Add before').count(), 0);
     await phone.tap(phone.page.getByRole('button', { name: /^Photo B1/ }));
-    await phone.button('Side by side').waitFor();
+    await phone.see('Locked, because the job is completed. Reopen the job to change it.');
+    assert.equal(await phone.button('Mark damage').count(), 0);
     assert.equal(await phone.button('Delete photo').count(), 0);
     await phone.tap('Close');
     await phone.tap('Back');

@@ -73,7 +73,7 @@ export const openCamera = async (action = 'Add before') => {
 
 export const takePhoto = async () => {
   await tap('Take photo');
-  await button('Take photo');
+  await screen.findByRole('button', { name: 'Take photo', busy: false });
 };
 
 /** iOS's control is one native view; Android's has a button for each segment. */

@@ -3,6 +3,9 @@ import { impactAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Accelerometer } from 'expo-sensors';
 import { AppState, Linking, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { locale } from '../../scripts/standins/modules/expo-localization';
 import { phone } from '../../scripts/standins/phone';
 import { drawJpeg, putInCameraCache } from '../support/pictures';
 import { holdPhotoQueue } from '../support/worker';
@@ -20,12 +23,33 @@ import { camera } from './fakes/expo-camera';
 
 const holdExposure = () => {
   let release;
-  camera.expose = () =>
-    new Promise((resolve) => {
-      release = resolve;
-    });
+  const released = new Promise((resolve) => {
+    release = resolve;
+  });
+  camera.expose = () => released;
   return () => act(async () => release());
 };
+
+const chooseChip = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
+
+const changeService = async (name) => {
+  await tap('Edit job');
+  await chooseChip(name);
+  await tap('Save');
+};
+
+const shootRooms = async (...rooms) => {
+  await changeService('Cleaning');
+  await openCamera();
+  for (const room of rooms) {
+    await chooseChip(room);
+    await takePhoto();
+  }
+  chooseSegment('After');
+};
+
+const storedPhotos = async (...fields) =>
+  (await storedJob()).photos.map((photo) => fields.map((field) => photo[field]));
 
 beforeEach(startJob);
 
@@ -55,19 +79,114 @@ test('a tap refocuses, then returns to continuous focus', async () => {
   await waitFor(() => expect(screen.getByTestId('camera').props.autofocus).toBe('off'));
 });
 
-test('Done waits for the shot under way, which keeps the phase of its press', async () => {
+test('one press waits during a save, has the time of its own shot, and Done waits for it', async () => {
   await openCamera();
   const finishExposure = holdExposure();
+  await tap('Damage');
   const shutter = await button('Take photo');
-  fireEvent.press(shutter);
-  fireEvent.press(shutter);
+  for (let press = 0; press < 3; press += 1) fireEvent.press(shutter);
+  expect(shutter).toBeDisabled();
   chooseSegment('After');
   await tap('Done');
   expect(screen.getByTestId('camera')).toBeOnTheScreen();
 
+  const finishedAt = Date.now();
   await finishExposure();
   await button('Add before');
-  expect((await storedJob()).photos.map((photo) => photo.number)).toEqual(['B1']);
+  expect(await storedPhotos('number', 'isDamage')).toEqual([
+    ['B1', true],
+    ['B2', false],
+  ]);
+  const times = (await storedPhotos('takenAt')).map(Date.parse);
+  expect(times.map((time) => time >= finishedAt)).toEqual([false, true]);
+});
+
+test('during a save, Skip skips the next room, and the thumbnail opens the shot just taken', async () => {
+  await shootRooms('Kitchen', 'Bathroom', 'Bedroom', 'Bedroom 2');
+  const finishExposure = holdExposure();
+  for (const name of ['Take photo', 'Skip', 'Take photo', 'Last photo, B4']) await tap(name);
+  await finishExposure();
+  await screen.findByText('A2 · 6 of 6');
+  expect((await storedPhotos('caption')).slice(4)).toEqual([['Kitchen'], ['Bedroom']]);
+});
+
+test('a skipped room comes round again, and skipping the only one left ends the matching', async () => {
+  await shootRooms('Kitchen', 'Bathroom', 'Oven');
+  await tap('Skip');
+  await screen.findByText('Line up with B2 · Bathroom');
+  await tap('Skip');
+  await takePhoto();
+  await screen.findByText('Line up with B1 · Kitchen');
+  await takePhoto();
+  await screen.findByText('Line up with B2 · Bathroom');
+  await tap('Skip');
+  await button('Match');
+  expect(screen.getByText('2 of 3 matched')).toBeOnTheScreen();
+});
+
+test('a phone in the US is offered Trunk, and one in Britain Boot', async () => {
+  await changeService('Detailing');
+  for (const [regionCode, word, other] of [
+    ['US', 'Trunk', 'Boot'],
+    ['GB', 'Boot', 'Trunk'],
+  ]) {
+    locale.regionCode = regionCode;
+    await openCamera();
+    await screen.findByRole('radio', { name: word });
+    expect(screen.queryByRole('radio', { name: other })).toBeNull();
+    await tap('Done');
+  }
+});
+
+test('a pinch gives each system the value that zooms its usual camera as far', async () => {
+  await openCamera();
+  await button('Zoom in');
+  expect((await cameraView()).props.zoom).toBe(0);
+  const spread = [
+    { state: State.BEGAN },
+    ...[1, 2, 4].map((scale) => ({ state: State.ACTIVE, scale })),
+  ];
+  act(() => fireGestureHandler(getByGestureTestId('pinch on camera'), spread));
+  // Android calls this again whenever the app comes back.
+  fireEvent(await cameraView(), 'cameraReady');
+  const { zoom } = (await cameraView()).props;
+  expect(Platform.OS === 'ios' ? 128 ** zoom : 10 * zoom).toBeCloseTo(4);
+  await tap('Zoom out');
+  expect((await cameraView()).props.zoom).toBe(0);
+});
+
+test('a shot is ringed before its copies are made, by touch or by the buttons alone', async () => {
+  const release = holdPhotoQueue();
+  await openCamera();
+  await takePhoto();
+  await tap('Mark damage');
+  const layout = { width: 400, height: 400 };
+  fireEvent(await screen.findByTestId('zoomable photo'), 'layout', { nativeEvent: { layout } });
+  fireEvent(await screen.findByLabelText('Photo B1'), 'load', {
+    source: { width: 30, height: 40 },
+  });
+  await button('Zoom in');
+  act(() => fireGestureHandler(getByGestureTestId('tap on photo'), [{ x: 80, y: 100 }]));
+  const path = [
+    { state: State.BEGAN, x: 85, y: 100 },
+    ...[120, 200].map((y) => ({ state: State.ACTIVE, x: 85, y })),
+  ];
+  act(() => fireGestureHandler(getByGestureTestId('drag on photo'), path));
+  for (const name of ['Add ring', 'Move ring right', 'Larger ring']) await tap(name);
+  await screen.findByLabelText('Ring 2 of 2. 56% from the left, 50% from the top, 30% wide.');
+  await tap('Done');
+  await cameraView();
+
+  release();
+  expect(await storedPhotos('isDamage', 'marks')).toEqual([
+    [
+      true,
+      [
+        { x: 0.1, y: 0.5, radius: 0.12 },
+        { x: 0.56, y: 0.5, radius: 0.15 },
+      ],
+    ],
+  ]);
 });
 
 test('with the queue held, the shutter still frees itself and the shots are counted', async () => {
@@ -85,10 +204,12 @@ test('a shot that fails says why, and keeps the worker at the camera', async () 
   await openCamera();
   camera.answer = async () => ({ uri: putInCameraCache('') });
   const finishExposure = holdExposure();
+  await tap('Damage');
   await tap('Take photo');
   await tap('Done');
   await finishExposure();
   await screen.findByText(/did not deliver a whole photo/);
+  expect(await button('Damage')).toBeSelected();
 
   camera.reset().answer = async () => ({});
   phone.isDiskFull = true;
@@ -105,6 +226,7 @@ test('a sideways before photo lies upright for the worker, whichever way the pho
   await takePhoto();
   await storedJob();
   chooseSegment('After');
+  await tap('Match');
   await waitFor(() => expect(Accelerometer.addListener).toHaveBeenCalled());
   const ghost = await screen.findByTestId('ghost');
   // iOS reports gravity, and Android the push against it.

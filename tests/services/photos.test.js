@@ -2,10 +2,20 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
+import { changesSince } from '../../rules/signOff.js';
 import { phone } from '../../scripts/standins/phone.js';
+import { listJobs } from '../../services/jobs/jobIndex.js';
 import { loadJob } from '../../services/jobs/jobView.js';
-import { deletePhoto, setCaption, setPair, setPhase } from '../../services/photos/editPhoto.js';
+import {
+  deletePhoto,
+  setCaption,
+  setDamage,
+  setMarks,
+  setPair,
+  setPhase,
+} from '../../services/photos/editPhoto.js';
 import { saveShot } from '../../services/photos/saveShot.js';
+import { contentKeyOf } from '../../services/report/contentKey.js';
 import { completeJob } from '../../services/signOff/completion.js';
 import { localNow } from '../../utils/time.js';
 import { drawJpeg, drawPicture } from '../support/pictures.js';
@@ -179,6 +189,99 @@ test('a new pair replaces a caption that came with the old one, but not the work
   await setCaption(workspace, after.id, { caption: 'Polished' });
   await setPair(workspace, after.id, front.id);
   assert.equal((await settledPhotos())[2].caption, 'Polished');
+});
+
+const shootPair = async (caption, afterCaption = caption) => {
+  const before = await shoot(workspace, job, 'before', { caption });
+  return [
+    before,
+    await shoot(workspace, job, 'after', { caption: afterCaption, pairedWith: before.id }),
+  ];
+};
+
+const afterCaptions = async () =>
+  (await settledPhotos()).filter(({ phase }) => phase === 'after').map(({ caption }) => caption);
+
+test('two afters that were matched the wrong way round each get their pair’s caption', async () => {
+  const [kitchen, first] = await shootPair('Kitchen');
+  const [bathroom, second] = await shootPair('Bathroom');
+  await setPair(workspace, first.id, bathroom.id);
+  await setPair(workspace, second.id, kitchen.id);
+  assert.deepEqual(await afterCaptions(), ['Bathroom', 'Kitchen']);
+});
+
+test('an after photo follows its before photo’s caption, unless it has its own', async () => {
+  const pairs = [
+    await shootPair('Kichen'),
+    await shootPair(null),
+    await shootPair('Hal', 'Mopped'),
+  ];
+  for (const [index, caption] of ['Kitchen', 'Oven', 'Hall'].entries()) {
+    await setCaption(workspace, pairs[index][0].id, { caption });
+  }
+  assert.deepEqual(await afterCaptions(), ['Kitchen', 'Oven', 'Mopped']);
+  await setCaption(workspace, pairs[2][1].id, { caption: '' });
+  assert.deepEqual(await afterCaptions(), ['Kitchen', 'Oven', 'Hall']);
+});
+
+test('deleting or changing a photo on a full disk says so, and changes nothing', async () => {
+  const photo = await shoot(workspace, job, 'before');
+  const stored = await settledPhotos();
+  phone.isDiskFull = true;
+  await assert.rejects(deletePhoto(workspace, photo.id), { code: 'noRoom' });
+  await assert.rejects(setDamage(workspace, photo.id, true), { code: 'noRoom' });
+  assert.deepEqual([await settledPhotos(), filesOnPhone().length], [stored, 3]);
+});
+
+const RING = { x: 0.25, y: 1, radius: 0.1 };
+
+test('a ring flags its photo and leaves the original alone; one off it, or a sixth, is refused', async () => {
+  const { id } = await shoot(workspace, job, 'before');
+  const [{ sha256 }] = await settledPhotos();
+  const state = async () => {
+    const [photo] = await settledPhotos();
+    assert.equal(photo.sha256, sha256);
+    return [photo.isDamage, photo.marks, (await listJobs(workspace)).jobs[0].damageCount];
+  };
+  await setMarks(workspace, id, [RING]);
+  await assert.rejects(setMarks(workspace, id, [{ ...RING, x: 1.01 }]), /must be on the picture/);
+  await assert.rejects(setMarks(workspace, id, Array(6).fill(RING)), /at most 5 rings/);
+  assert.deepEqual(await state(), [true, [RING], 1]);
+  await setDamage(workspace, id, false);
+  assert.deepEqual(await state(), [false, [], 0]);
+  await setDamage(workspace, id, true);
+  assert.deepEqual(await state(), [true, [], 1]);
+});
+
+test('damage is signed and sealed, and a ring added after the signature is a change', async () => {
+  const before = await shoot(workspace, job, 'before', { isDamage: true });
+  const after = await shoot(workspace, job, 'after', { pairedWith: before.id });
+  await settledPhotos();
+  await sign(workspace, job);
+  const signedKey = await contentKeyOf(await loadJob(workspace, job.id));
+  await setMarks(workspace, after.id, [RING]);
+  assert.notEqual(await contentKeyOf(await loadJob(workspace, job.id)), signedKey);
+
+  await completeJob(workspace, job.id);
+  await assert.rejects(setMarks(workspace, after.id, []), { code: 'jobLocked' });
+  const { outcome, seal, photos, job: completed } = await loadJob(workspace, job.id);
+  assert.deepEqual(
+    changesSince(outcome.snapshot, completed, photos).map(({ photo, field, was, now }) => [
+      photo.number,
+      field,
+      was,
+      now,
+    ]),
+    [
+      ['A1', 'damage', false, true],
+      ['A1', 'marks', [], [RING]],
+    ],
+  );
+  assert.deepEqual(
+    seal.snapshot.photos.map(({ marks }) => marks),
+    [[], [RING]],
+  );
+  assert.equal((await listJobs(workspace)).jobs[0].damageCount, 2);
 });
 
 test('a caption holds 200 characters, counted as people see most emoji', async () => {

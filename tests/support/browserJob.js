@@ -2,8 +2,13 @@
 import { readFileSync } from 'node:fs';
 import { readPdf } from './pdf.js';
 
-export const createJob = async (phone, customerName = 'Sample Customer', fields = {}) => {
+export const createJob = async (
+  phone,
+  customerName = 'Sample Customer',
+  { service, ...fields } = {},
+) => {
   await phone.tap('New job');
+  if (service) await phone.tap(phone.page.getByRole('radio', { name: service }));
   for (const [name, text] of Object.entries({ 'Customer name': customerName, ...fields })) {
     await phone.field(name).fill(text);
   }
