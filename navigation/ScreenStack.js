@@ -1,6 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { Platform } from 'react-native';
 import { t } from '../data/i18n';
 import { colors } from '../data/theme';
 import { useSession } from '../hooks/session';
@@ -20,6 +19,7 @@ import SignInScreen from '../screens/SignInScreen';
 import WorkModeScreen from '../screens/WorkModeScreen';
 import { useLinking } from './linking';
 import MainTabs from './MainTabs';
+import StackScene, { DETACHES_COVERED_SCREENS } from './StackScene';
 
 const Stack = createStackNavigator();
 
@@ -48,9 +48,12 @@ const ScreenStack = () => {
     >
       <Stack.Navigator
         initialRouteName={firstScreen}
-        // A browser gives a detached screen no size, and its long list then forgets its place.
-        detachInactiveScreens={Platform.OS !== 'web'}
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenLayout={({ children }) => <StackScene>{children}</StackScene>}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          detachPreviousScreen: DETACHES_COVERED_SCREENS,
+        }}
       >
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Register" component={RegisterScreen} />
