@@ -98,7 +98,7 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
 
   const controls = (
     <>
-      {shotId && shotId === lastPhoto?.id && (
+      {lastPhoto?.id === shotId && lastPhoto.phase === phase && (
         <MarkDamageChip
           photo={lastPhoto}
           onPress={() => showLastPhoto({ isForMarking: true })}

@@ -71,7 +71,7 @@ const PhotoViewer = ({ navigation, route, view }) => {
   );
 
   return (
-    <Screen closes {...header} footer={footer}>
+    <Screen closes={!isMarking} {...header} footer={footer}>
       <PhotoStage
         ref={picture}
         photos={isPairShown ? photos.filter((each) => [photo, partner].includes(each)) : [photo]}

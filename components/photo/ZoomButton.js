@@ -30,6 +30,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.iconIdle,
     borderRadius: radius.round,
     backgroundColor: colors.cameraLabel,
   },

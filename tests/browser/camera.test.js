@@ -32,8 +32,8 @@ const addControls = () => {
 
 const pinch = async (phone, { x, y }, factor) => {
   const session = await phone.context.newCDPSession(phone.page);
-  for (let step = 0; step <= 10; step += 1) {
-    const spread = 20 * factor ** (step / 10);
+  for (let step = 0; step <= 20; step += 1) {
+    const spread = 20 * factor ** (step / 20);
     await session.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
       touchPoints: [-spread, spread].map((away, id) => ({ x: x + away, y, id })),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setCaption, setMarks } from '../../services/photos/editPhoto.js';
 import { newWorker, secondPhone, serveHandsets } from '../support/handset.js';
-import { startCompany } from '../support/serverCast.js';
+import { startCompany } from '../support/serverChecks.js';
 import { aJob, aPhoto } from '../support/serverRecords.js';
 import { shoot, startJob } from '../support/worker.js';
 
