@@ -9,14 +9,15 @@ const PhotoThumbnail = ({ photo, uri = photo.uris?.small, children }) => {
   return (
     <View style={styles.square}>
       {!uri && <PhotoPlaceholder photo={photo} />}
-      <PhotoWithRings photo={photo} uri={uri ?? null} style={StyleSheet.absoluteFill} />
-      <Text
-        maxFontSizeMultiplier={1.3}
-        style={[styles.number, { color: tone.text, backgroundColor: tone.tint }]}
-      >
-        {photo.number}
-      </Text>
-      {children}
+      <PhotoWithRings photo={photo} uri={uri ?? null} style={StyleSheet.absoluteFill}>
+        <Text
+          maxFontSizeMultiplier={1.3}
+          style={[styles.number, { color: tone.text, backgroundColor: tone.tint }]}
+        >
+          {photo.number}
+        </Text>
+        {children}
+      </PhotoWithRings>
     </View>
   );
 };

@@ -10,7 +10,7 @@ import PhotoThumbnail from './PhotoThumbnail';
 const PhotoTile = ({ photo, tag, onOpen, onRetryUpload }) => {
   const { t } = useTranslation();
   const { number, caption } = photo;
-  const label = [t('photo.name', { number }), caption, photo.isDamage && t('photo.damage'), tag]
+  const label = [t('photo.name', { number }), caption, tag, photo.isDamage && t('photo.damage')]
     .filter(Boolean)
     .join(', ');
   return (

@@ -13,7 +13,8 @@ const WORD_FROM = 112;
 
 /**
  * An arranged photo with its rings and, unless `hasBadge` is false, its Damage badge. `style` gives
- * the size, `fit` is `cover` or `contain`, and `uri` is the copy to show. Other props go to the image.
+ * the size, `fit` is `cover` or `contain`, and `uri` is the copy to show. `children` lie over the
+ * picture and under the rings. Other props go to the image.
  */
 const PhotoWithRings = ({
   photo,
@@ -22,6 +23,7 @@ const PhotoWithRings = ({
   hasBadge = true,
   pictureOpacity,
   style,
+  children,
   ...imageProps
 }) => {
   const [box, setBox] = useState(null);
@@ -38,6 +40,7 @@ const PhotoWithRings = ({
         ]}
         {...imageProps}
       />
+      {children}
       {photo.isDamage && (
         <View onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)} style={styles.overlay}>
           {place &&

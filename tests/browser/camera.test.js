@@ -327,7 +327,7 @@ test('a car with a scratch', async (t) => {
     await takePhotos(phone, 1);
     await phone.tap('Done');
     await tile(phone, 'B1').getByTestId('ring').nth(4).waitFor();
-    assert.deepEqual(await tileNames(phone), ['Photo A1, with B1', 'Photo B1, Damage, with A1']);
+    assert.deepEqual(await tileNames(phone), ['Photo A1, with B1', 'Photo B1, with A1, Damage']);
 
     await phone.tap(tile(phone, 'B1'));
     await phone.tap('Damage');
