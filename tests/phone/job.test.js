@@ -132,7 +132,7 @@ test('an empty pad is refused, and an edit of the signer’s name leaves the pad
   expect(padPage()).toBe(first);
 });
 
-test('Share in the viewer hands over the original under the job’s name', async () => {
+test('Share in the viewer hands over the original, named by job, number and time', async () => {
   await startJob();
   await photograph();
   const { job, photos } = await storedJob();
@@ -140,7 +140,8 @@ test('Share in the viewer hands over the original under the job’s name', async
   await tap('Share');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const shared = fileURLToPath(shareAsync.mock.calls[0][0]);
-  expect(shared.endsWith(`/${job.reference} B2.jpg`)).toBe(true);
+  const [day, clock] = photos[1].takenAt.slice(0, 19).replaceAll(':', '.').split('T');
+  expect(shared.endsWith(`/${job.reference} B2 ${day} ${clock}.jpg`)).toBe(true);
   expect(readFileSync(shared).equals(readFileSync(fileURLToPath(photos[1].uris.original)))).toBe(
     true,
   );
