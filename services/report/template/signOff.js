@@ -110,11 +110,11 @@ export const otherOutcomes = (context) =>
     t('pdf.history.title'),
     null,
     context.view.otherOutcomes.map((outcome) => {
-      const standing = t(outcome.isExtra ? 'pdf.history.extra' : 'pdf.history.replaced');
+      const whyListed = t(outcome.isExtra ? 'pdf.history.extra' : 'pdf.history.replaced');
       const { markup, height } = outcomeBlock(outcome, context);
       return {
         markup: html`<div class="entry spaced">
-          <div class="flag">${standing}</div>
+          <div class="flag">${whyListed}</div>
           ${markup}
         </div>`,
         height: GAP + TYPE.body.line + height,
