@@ -8,6 +8,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import DialogProvider from './components/dialog/DialogProvider';
+import { DraftContext } from './components/form/useForm';
 import LoadState from './components/LoadState';
 import TapShield from './components/TapShield';
 import { colors, TITLE_FONT } from './data/theme';
@@ -18,7 +19,7 @@ import ScreenStack from './navigation/ScreenStack';
 
 const App = () => {
   const [areFontsLoaded, fontError] = useFonts({ [TITLE_FONT]: Raleway_700Bold, ...Ionicons.font });
-  const { isStarted, error } = useSession();
+  const { isStarted, error, workspace } = useSession();
 
   useEffect(() => {
     startSession();
@@ -30,15 +31,17 @@ const App = () => {
         <StatusBar style="dark" />
         <QueryClientProvider client={queryClient}>
           <KeyboardProvider preload={false}>
-            <DialogProvider>
-              {isStarted && (areFontsLoaded || fontError) ? (
-                <ScreenStack />
-              ) : (
-                <View style={styles.starting}>
-                  <LoadState query={{ error, refetch: startSession }} />
-                </View>
-              )}
-            </DialogProvider>
+            <DraftContext value={workspace?.drafts}>
+              <DialogProvider>
+                {isStarted && (areFontsLoaded || fontError) ? (
+                  <ScreenStack />
+                ) : (
+                  <View style={styles.starting}>
+                    <LoadState query={{ error, refetch: startSession }} />
+                  </View>
+                )}
+              </DialogProvider>
+            </DraftContext>
           </KeyboardProvider>
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -3,6 +3,7 @@ import * as jobs from '../services/jobs/editJob';
 import { listJobs } from '../services/jobs/jobIndex';
 import { loadJob } from '../services/jobs/jobView';
 import * as notes from '../services/jobs/notes';
+import { contentKeyOf } from '../services/report/contentKey';
 import * as completion from '../services/signOff/completion';
 import * as outcomes from '../services/signOff/outcomes';
 import { inWorkspace, LOCAL, useJobPages, useWorkspaceQuery } from './queries';
@@ -14,19 +15,44 @@ export const useJobList = (filters) =>
     listJobs(workspace, { ...filters, cursor }),
   );
 
+const hasCurrentReport = async (view) => {
+  if (view.job.status !== 'completed' || view.reports.length === 0) return false;
+  const contentKey = await contentKeyOf(view);
+  return view.reports.some((report) => report.contentKey === contentKey);
+};
+
 export const useJob = (jobId) =>
-  useWorkspaceQuery(jobKey(jobId), (workspace) => loadJob(workspace, jobId));
+  useWorkspaceQuery(jobKey(jobId), async (workspace) => {
+    const view = await loadJob(workspace, jobId);
+    return { ...view, hasCurrentReport: await hasCurrentReport(view) };
+  });
 
 /** What the job form starts with, read afresh each time that it opens. */
-export const useJobDraft = (jobId) =>
+export const useStartingJob = ({ jobId, repeatsJobId }) =>
   useWorkspaceQuery(
-    ['draft', jobId],
-    async (workspace) =>
-      jobId ? (await loadJob(workspace, jobId)).job : jobs.suggestJob(workspace),
+    ['startingJob', jobId, repeatsJobId],
+    async (workspace) => {
+      if (jobId) return (await loadJob(workspace, jobId)).job;
+      return repeatsJobId
+        ? jobs.suggestRepeatJob(workspace, repeatsJobId)
+        : jobs.suggestJob(workspace);
+    },
     { gcTime: 0, staleTime: Infinity },
   );
 
-export const createJob = inWorkspace(jobs.createJob);
+const creationListeners = new Set();
+
+/** Calls `listener` whenever the user makes a job. The result stops that. */
+export const onJobCreated = (listener) => {
+  creationListeners.add(listener);
+  return () => void creationListeners.delete(listener);
+};
+
+export const createJob = inWorkspace(async (workspace, input) => {
+  const job = await jobs.createJob(workspace, input);
+  creationListeners.forEach((listener) => listener());
+  return job;
+});
 export const updateJob = inWorkspace(jobs.updateJob);
 export const setAcknowledgement = inWorkspace(jobs.setAcknowledgement);
 export const completeJob = inWorkspace(completion.completeJob);

@@ -7,10 +7,14 @@ export const missingForCompletion = ({ photos, outcome }) => [
 ];
 
 /** What the worker does next: 'before', 'after', 'outcome', 'complete', 'report', and at last 'reports'. */
-export const mainActionOf = ({ job, photos, outcome, reports }) => {
-  if (job.status === 'completed') return reports[0]?.draft === false ? 'reports' : 'report';
+export const mainActionOf = ({ job, photos, outcome, hasCurrentReport }) => {
+  if (job.status === 'completed') return hasCurrentReport ? 'reports' : 'report';
   return missingForCompletion({ photos, outcome })[0] ?? 'complete';
 };
+
+/** Whether the job has before photos, and nothing yet that shows the work to have begun. */
+export const isWorkAhead = ({ photos, outcome }) =>
+  !outcome && photos.length > 0 && photos.every((photo) => photo.phase === 'before');
 
 /** The calendar day that a job is listed and filtered under. */
 export const jobDay = (job) => (job.scheduledAt ?? job.createdAt ?? job.updatedAt).slice(0, 10);

@@ -24,6 +24,9 @@ export const newJobForm = editJobForm.extend({ notes: paragraph(LIMITS.note) });
 
 export const noteForm = z.object({ text: paragraph(LIMITS.note, 'noteRequired') });
 
+/** Where an unsaved edit of a note is kept. It holds the note's text, so it goes when that does. */
+export const noteDraft = ({ id, jobId }) => ({ name: `note ${id}`, jobId });
+
 export const captionForm = z.object({ caption: line(LIMITS.caption) });
 
 export const acknowledgementForm = z.object({

@@ -15,6 +15,7 @@ export const PROBLEM_MESSAGES = {
   badPhone: 'Enter a phone number of 5 to 15 digits, like +44 20 7946 0000.',
   badDate: 'Enter a real date.',
   signatureTooSmall: 'Sign in the box first. A dot is not enough.',
+  notRead: 'Read the wording and check the name, then tap Accept.',
   padSilent: 'The signature pad did not answer. Clear it and sign again.',
 
   jobNotFound: 'This job no longer exists.',

@@ -131,6 +131,18 @@ export const noteChangesSince = (signOff, { notes, deletedNotes }) => {
 
 const SHORTEST_SIGNATURE = 40;
 
+/** The parts of strokes that lie on a pad of this size. A finger that has left it leaves no ink. */
+export const inkOnPad = (strokes, { width, height }) =>
+  strokes.flatMap((points) => {
+    const parts = [[]];
+    for (const point of points) {
+      const isOnPad = point.x >= 0 && point.x <= width && point.y >= 0 && point.y <= height;
+      if (isOnPad) parts.at(-1).push(point);
+      else parts.push([]);
+    }
+    return parts.filter((part) => part.length > 0);
+  });
+
 /** Whether strokes (lists of `{x, y}` in screen points) are more than a dot or a slip of the finger. */
 export const isSignature = (strokes) => {
   const steps = strokes.flatMap((points) =>

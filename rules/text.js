@@ -3,6 +3,9 @@ const CONTROL_CHARACTERS = /(?![\n\t])\p{Cc}/gu;
 const INVISIBLE_MARKS = /[\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const LONE_SURROGATES = /\p{Cs}/gu;
 
+// Joiners, fillers and the blank braille cell belong in some text, but alone they show nothing.
+const NOTHING_TO_SEE = /^[\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]+$/u;
+
 export const countCharacters = (text) => [...text].length;
 
 /** Text that may span lines, as it is stored. */
@@ -13,6 +16,7 @@ export const cleanText = (text) =>
     .replace(INVISIBLE_MARKS, '')
     .replace(LONE_SURROGATES, '\ufffd')
     .normalize('NFC')
+    .replace(NOTHING_TO_SEE, '')
     .trim();
 
 export const cleanLine = (text) => cleanText(text).replace(/\s+/g, ' ');

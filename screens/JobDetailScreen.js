@@ -9,12 +9,12 @@ import { useDialog } from '../components/dialog/DialogProvider';
 import HistoryNotices from '../components/job/HistoryNotices';
 import JobSummary from '../components/job/JobSummary';
 import MainActionBar from '../components/job/MainActionBar';
-import NoteList from '../components/job/NoteList';
 import PhotoGrids from '../components/job/PhotoGrids';
 import Notice from '../components/Notice';
 import { describeFailedPhotos } from '../components/photo/photoWords';
 import Screen from '../components/Screen';
 import Section from '../components/Section';
+import BeforeWorkOffer from '../components/signOff/BeforeWorkOffer';
 import OtherOutcomes from '../components/signOff/OtherOutcomes';
 import OutcomeSection from '../components/signOff/OutcomeSection';
 import { describeError } from '../data/i18n';
@@ -23,6 +23,8 @@ import { retryPhotos } from '../hooks/photos';
 import { retrySync } from '../hooks/sync';
 import { useJobFiles } from '../hooks/useJobFiles';
 import { mainActionOf } from '../rules/completion';
+import BusinessNameOffer from './parts/BusinessNameOffer';
+import JobNotes from './parts/JobNotes';
 import { useJobActions } from './parts/useJobActions';
 import { withJob } from './parts/withJob';
 
@@ -31,7 +33,7 @@ const JobDetailScreen = ({ navigation, view, refresh }) => {
   const { bottom } = useSafeAreaInsets();
   const dialog = useDialog();
   const actions = useJobActions(navigation, view);
-  const { job, photos, notes, isOwn } = view;
+  const { job, photos, letterhead, isOwn } = view;
   const jobId = job.id;
   const step = isOwn ? mainActionOf(view) : null;
 
@@ -45,7 +47,7 @@ const JobDetailScreen = ({ navigation, view, refresh }) => {
 
   const showAllActions = async () => {
     const options = Object.values(actions).filter(Boolean);
-    (await dialog.choose({ title: job.reference, options }))?.onPress();
+    (await dialog.choose({ title: job.reference, options }))?.onPress({ isFromList: true });
   };
 
   // The next step has the main button, so it does not appear in its section as well.
@@ -54,10 +56,13 @@ const JobDetailScreen = ({ navigation, view, refresh }) => {
 
   const reportButtons = ['complete', 'report', 'reports'].map((name) => button(name));
 
+  // It stands by the report's buttons, and moves to the top when the report is the next step.
+  const nameOffer = isOwn && !letterhead.businessName && <BusinessNameOffer />;
+
   const header = (
-    <View style={styles.header}>
+    <View style={styles.group}>
       <OldCopyNotice job={job} refresh={refresh} />
-      <JobSummary job={job} isOwn={isOwn} />
+      <JobSummary view={view} />
       <HistoryNotices view={view} />
       <Notice
         text={describeFailedPhotos(photos)}
@@ -76,6 +81,10 @@ const JobDetailScreen = ({ navigation, view, refresh }) => {
         text={files.error && t('jobDetail.fetchFailed', { cause: describeError(files.error) })}
         action={{ title: t('jobDetail.fetchAgain'), onPress: () => files.refetch() }}
       />
+      {step === 'report' && nameOffer}
+      {actions.beforeWork && !view.acknowledgement && (
+        <BeforeWorkOffer photos={photos} action={actions.beforeWork} />
+      )}
     </View>
   );
 
@@ -88,23 +97,27 @@ const JobDetailScreen = ({ navigation, view, refresh }) => {
         </ButtonRow>
       </OutcomeSection>
       <OtherOutcomes outcomes={view.otherOutcomes} />
-      <NoteList notes={notes} add={actions.note} />
+      <JobNotes view={view} />
       {reportButtons.some(Boolean) && (
         <Section
           title={t('jobDetail.reportSection')}
           hint={actions.complete && t('jobDetail.draftHint')}
         >
+          {step !== 'report' && nameOffer}
           <ButtonRow>{reportButtons}</ButtonRow>
         </Section>
       )}
-      {button('reopen')}
-      {button('remove', 'danger')}
+      <View style={styles.group}>
+        {button('repeat')}
+        {button('reopen')}
+        {button('remove', 'danger')}
+      </View>
     </View>
   );
 
   return (
     <Screen
-      title={job.reference}
+      title={job.customerName}
       onBack={navigation.goBack}
       action={
         isOwn && {
@@ -135,7 +148,7 @@ const JobDetailScreen = ({ navigation, view, refresh }) => {
 };
 
 const styles = StyleSheet.create({
-  header: { gap: space.gap },
+  group: { gap: space.gap },
   sections: { gap: space.section, paddingTop: space.section },
 });
 

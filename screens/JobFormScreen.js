@@ -6,10 +6,10 @@ import FormBody from '../components/form/FormBody';
 import LoadState from '../components/LoadState';
 import Screen from '../components/Screen';
 import Section from '../components/Section';
-import { createJob, updateJob, useJobDraft } from '../hooks/jobs';
-import { changedValues } from '../rules/conflicts';
+import { createJob, updateJob, useJob, useStartingJob } from '../hooks/jobs';
 import { SERVICE_TYPES } from '../rules/forms';
 import { LIMITS } from '../rules/limits';
+import JobNotes from './parts/JobNotes';
 import { useScreenForm } from './parts/useScreenForm';
 
 // In the order of the screen, so the first wrong field is the one that gets the focus.
@@ -22,16 +22,26 @@ const FIELDS = [
   'scheduledAt',
   'customerPhone',
   'customerEmail',
+  'privateNote',
   'notes',
 ];
 
-const JobForm = ({ draft, isNew, save, onSaved, ...header }) => {
+const SavedNotes = ({ jobId }) => {
   const { t } = useTranslation();
-  const startingValues = Object.fromEntries(FIELDS.map((name) => [name, draft[name] ?? '']));
+  const { data: view } = useJob(jobId);
+  return view ? <JobNotes view={view} hint={t('jobs.form.savedNotesHint')} /> : null;
+};
+
+const JobForm = ({ job, draft, onSaved, ...header }) => {
+  const { t } = useTranslation();
+  const isNew = !job.id;
+  const startingValues = Object.fromEntries(FIELDS.map((name) => [name, job[name] ?? '']));
   const form = useScreenForm(startingValues, {
-    // A sync may have changed the other fields while the form was open.
-    save: (values) => save(isNew ? values : changedValues(startingValues, values)),
+    // While the form was open, a sync may have changed the other fields, or the day its reference.
+    save: (values, touched) =>
+      isNew ? createJob({ ...values, reference: touched.reference }) : updateJob(job.id, touched),
     onSaved,
+    draft,
   });
   const field = (name) => ({ label: t(`common.field.${name}`), ...form.field(name) });
 
@@ -40,9 +50,9 @@ const JobForm = ({ draft, isNew, save, onSaved, ...header }) => {
       <FormBody form={form}>
         <Field
           {...field('customerName')}
-          hint={isNew ? t('jobs.form.customerHint') : null}
+          hint={job.customerName ? null : t('jobs.form.customerHint')}
           limit={LIMITS.customerName}
-          autoFocus={isNew}
+          autoFocus={!job.customerName}
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="done"
@@ -77,7 +87,14 @@ const JobForm = ({ draft, isNew, save, onSaved, ...header }) => {
             autoCorrect={false}
           />
         </Section>
-        {isNew && (
+        <Field
+          {...field('privateNote')}
+          hint={t('jobs.form.privateNoteHint')}
+          limit={LIMITS.privateNote}
+          multiline
+          autoCorrect={false}
+        />
+        {isNew ? (
           <Field
             {...form.field('notes')}
             label={t('jobs.form.notes')}
@@ -86,6 +103,8 @@ const JobForm = ({ draft, isNew, save, onSaved, ...header }) => {
             lines={4}
             multiline
           />
+        ) : (
+          <SavedNotes jobId={job.id} />
         )}
       </FormBody>
     </Screen>
@@ -94,23 +113,22 @@ const JobForm = ({ draft, isNew, save, onSaved, ...header }) => {
 
 const JobFormScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { jobId } = route.params;
-  const draft = useJobDraft(jobId);
+  const { jobId, repeatsJobId } = route.params;
+  const query = useStartingJob(route.params);
   const header = { title: t(jobId ? 'jobs.editJob' : 'jobs.newJob'), onBack: navigation.goBack };
 
-  if (!draft.data) {
+  if (!query.data) {
     return (
       <Screen {...header}>
-        <LoadState query={draft} />
+        <LoadState query={query} />
       </Screen>
     );
   }
   return (
     <JobForm
       {...header}
-      draft={draft.data}
-      isNew={!jobId}
-      save={(values) => (jobId ? updateJob(jobId, values) : createJob(values))}
+      job={query.data}
+      draft={{ name: jobId ? 'editJob' : 'newJob', jobId: jobId ?? repeatsJobId }}
       onSaved={(job) =>
         jobId ? navigation.goBack() : navigation.replace('JobDetail', { jobId: job.id })
       }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../components/IconButton';
@@ -7,7 +7,7 @@ import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import StatusFilter from '../components/StatusFilter';
 import { cardShadow, colors, radius, space } from '../data/theme';
-import { useJobList } from '../hooks/jobs';
+import { onJobCreated, useJobList } from '../hooks/jobs';
 import { syncNow, useFirstSync } from '../hooks/sync';
 import AccountNotices from './parts/AccountNotices';
 
@@ -17,6 +17,11 @@ const JobsScreen = ({ navigation }) => {
   const { query, jobs } = useJobList({ status });
   const { firstPull } = useFirstSync();
   const isIncomplete = firstPull === 'running' || firstPull === 'failed';
+  // A new job is open, so the Completed filter would hide it.
+  useEffect(
+    () => onJobCreated(() => setStatus((shown) => (shown === 'open' ? shown : undefined))),
+    [],
+  );
   const startJob = () => navigation.navigate('JobForm', {});
 
   return (

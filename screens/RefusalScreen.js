@@ -1,59 +1,85 @@
-import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import ChipGroup from '../components/ChipGroup';
 import Field from '../components/Field';
 import FormBody from '../components/form/FormBody';
 import Screen from '../components/Screen';
+import { t } from '../data/i18n';
 import { type } from '../data/theme';
 import { recordRefusal } from '../hooks/jobs';
+import { REFUSAL_KINDS } from '../rules/forms';
 import { LIMITS } from '../rules/limits';
 import { useScreenForm } from './parts/useScreenForm';
 import { withJob } from './parts/withJob';
 
+const FOR_ANY_JOB = ['left', 'unattended', 'declined', 'disputed'];
+
+// A usual reason is kept apart from what is typed, so choosing one never alters the other.
+const toRefusal = ({ usualReason, refusalReason, signerName }) => {
+  const typed = refusalReason.trim();
+  if (REFUSAL_KINDS.includes(usualReason)) {
+    return { refusalKind: usualReason, refusalReason: typed, signerName };
+  }
+  const usual = usualReason && t(`signOff.reasons.${usualReason}`);
+  const parts = [!typed.toLowerCase().startsWith(usual.toLowerCase()) && usual, typed];
+  return { refusalReason: parts.filter(Boolean).join('. '), signerName };
+};
+
 const RefusalScreen = ({ navigation, route, view: { job } }) => {
-  const { t } = useTranslation();
   const { replace, signerName = job.customerName } = route.params;
   const form = useScreenForm(
-    { refusalReason: '', signerName },
+    { usualReason: '', refusalReason: '', signerName },
     {
-      save: (values) => recordRefusal(job.id, values, { replace }),
+      save: (values) => recordRefusal(job.id, toRefusal(values), { replace }),
       onSaved: () => navigation.popTo('JobDetail', { jobId: job.id }),
+      draft: { name: 'refusal', jobId: job.id },
     },
   );
 
-  const reasons = t('signOff.reasons', { returnObjects: true });
-  const typed = form.values.refusalReason;
-  const chosen = reasons.find((reason) => typed.startsWith(reason));
-  // A usual reason leads the text; whatever the worker typed stays after it.
-  const choose = (reason) =>
-    form.setValue(
-      'refusalReason',
-      chosen ? reason + typed.slice(chosen.length) : [reason, typed].filter(Boolean).join('. '),
-    );
+  const { usualReason, refusalReason } = form.values;
+  const isUnattended = usualReason === 'unattended';
+  const reasons =
+    job.serviceType === 'delivery' ? ['deliveryRefused', ...FOR_ANY_JOB] : FOR_ANY_JOB;
+  const choose = (reason) => {
+    form.setValue('usualReason', reason === usualReason ? '' : reason);
+    // This clears the field's "Choose or type a reason".
+    form.setValue('refusalReason', refusalReason);
+  };
 
   return (
-    <Screen title={t('signOff.refusalTitle')} onBack={navigation.goBack}>
+    <Screen
+      title={t(isUnattended ? 'signOff.state.unattended' : 'signOff.refusalTitle')}
+      onBack={navigation.goBack}
+    >
       <FormBody form={form}>
         <Text style={type.hint}>{t('signOff.refusalHint')}</Text>
         <ChipGroup
           label={t('signOff.usualReasons')}
-          options={reasons.map((text) => ({ value: text, text }))}
-          value={chosen}
+          options={reasons.map((value) => ({ value, text: t(`signOff.reasons.${value}`) }))}
+          value={usualReason}
           onChange={choose}
         />
         <Field
           label={t('signOff.reason')}
+          hint={
+            usualReason ? t(isUnattended ? 'signOff.unattendedHint' : 'signOff.detailsHint') : null
+          }
           limit={LIMITS.refusalReason}
           multiline
-          lines={4}
+          lines={3}
           {...form.field('refusalReason')}
         />
-        <Field
-          label={t('signOff.refuserName')}
-          limit={LIMITS.personName}
-          autoCapitalize="words"
-          {...form.field('signerName')}
-        />
+        {!isUnattended && (
+          <Field
+            label={t(
+              usualReason === 'deliveryRefused'
+                ? 'signOff.deliveryRefuserName'
+                : 'signOff.refuserName',
+            )}
+            limit={LIMITS.personName}
+            autoCapitalize="words"
+            {...form.field('signerName')}
+          />
+        )}
       </FormBody>
     </Screen>
   );

@@ -1,91 +1,86 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, Text, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
-import { useDialog } from '../components/dialog/DialogProvider';
-import { discardQuestion } from '../components/dialog/QuestionDialog';
 import Field from '../components/Field';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
-import AcknowledgedPhotos from '../components/signOff/AcknowledgedPhotos';
+import Agreement from '../components/signOff/Agreement';
 import SigningBox from '../components/signOff/SigningBox';
-import { colors, radius, space, tones, type } from '../data/theme';
+import { useReadToEnd } from '../components/signOff/useReadToEnd';
 import { recordSignature } from '../hooks/jobs';
-import { jobDay } from '../rules/completion';
+import { missingForCompletion } from '../rules/completion';
 import { LIMITS } from '../rules/limits';
-import { takeSnapshot } from '../rules/signOff';
-import { formatDay } from '../utils/time';
+import { Problem } from '../rules/problems';
+import { asBeforeWork, changesSince, isSignature, takeSnapshot } from '../rules/signOff';
+import { cleanLine } from '../rules/text';
+import ThankYou from './parts/ThankYou';
 import { useScreenForm } from './parts/useScreenForm';
 import { withJob } from './parts/withJob';
 
-const SignatureScreen = ({ navigation, route, view }) => {
-  const { job, photos, letterhead } = view;
+/** `view` is the job as the customer is to see it. `onSigned` gets the signer's name. */
+const Signing = ({ navigation, route, view, title, onSigned }) => {
+  const { job, photos } = view;
+  const { replace, stage } = route.params;
   const { t } = useTranslation();
-  const dialog = useDialog();
   const pad = useRef(null);
-  const [hasInk, setHasInk] = useState(false);
-  const { replace } = route.params;
+  const reading = useReadToEnd();
 
+  // The ink answers what was on the screen at its first stroke. If a sync changes that, it goes.
+  const [shown, setShown] = useState(null);
+  const isOutdated = shown !== null && changesSince(shown, job, photos).length > 0;
+  const hasInk = shown !== null && !isOutdated;
+  useEffect(() => {
+    if (isOutdated) pad.current.clear();
+  }, [isOutdated]);
+
+  const save = async ({ signerName }) => {
+    const ink = await pad.current.read();
+    if (isSignature(ink.strokes) && !reading.isRead) {
+      reading.readOn();
+      throw new Problem('notRead');
+    }
+    await recordSignature(job.id, { signerName, ...ink }, { replace, stage, shown });
+    return cleanLine(signerName);
+  };
   const form = useScreenForm(
     { signerName: job.customerName },
     {
-      save: async (values) => {
-        const shown = takeSnapshot(view);
-        await recordSignature(
-          job.id,
-          { ...values, ...(await pad.current.read()) },
-          { replace, shown },
-        );
-      },
-      onSaved: () => navigation.goBack(),
+      save,
+      onSaved: onSigned,
+      draft: { name: `signer ${stage}`, jobId: job.id },
       hasOtherInput: hasInk,
     },
   );
 
   const startStroke = () => {
     Keyboard.dismiss();
-    setHasInk(true);
+    if (!hasInk) setShown(takeSnapshot(view));
     form.clearFailure();
   };
 
   const clear = () => {
     pad.current.clear();
-    setHasInk(false);
+    setShown(null);
   };
 
-  const refuse = async () => {
-    if (hasInk && !(await dialog.confirm(discardQuestion()))) return;
-    const { signerName } = form.values;
-    clear();
-    form.setValue('signerName', job.customerName);
-    navigation.navigate('Refusal', { ...route.params, signerName });
-  };
+  const refuse = () =>
+    navigation.navigate('Refusal', { jobId: job.id, replace, signerName: form.values.signerName });
 
   const openPhoto = (photo) =>
     navigation.navigate('PhotoViewer', { jobId: job.id, photoId: photo.id, isForCustomer: true });
 
-  const queued = photos.filter((photo) => photo.fileState === 'captured').length;
-
-  const details = [
-    [job.reference, t(`common.service.${job.serviceType}`), formatDay(jobDay(job))],
-    [job.siteAddress?.replaceAll('\n', ', '), job.itemDescription],
-    [job.customerPhone, job.customerEmail],
-  ].map((parts) => parts.filter(Boolean).join(' · '));
-
-  // The pad is outside the scrolling part, so an upright stroke cannot scroll the page.
+  // The pad is outside the scrolling part, so an upright stroke cannot scroll the page. A notice
+  // goes above it, so that the pad never moves under a finger.
   const footer = (
     <>
-      <Notice text={form.failure} />
-      <Notice
-        tone={tones.primary}
-        icon="hourglass-outline"
-        text={form.isBusy && queued > 0 && t('signOff.finishing', { count: queued })}
-      />
+      <Notice text={isOutdated ? t('signOff.padCleared') : form.failure} />
       <SigningBox ref={pad} signerName={form.values.signerName} onInk={startStroke} />
       <ButtonRow>
-        <Button kind="danger" title={t('signOff.refuse')} onPress={refuse} />
+        {stage !== 'beforeWork' && (
+          <Button kind="danger" title={t('signOff.refuse')} onPress={refuse} />
+        )}
         <Button kind="soft" title={t('signOff.clear')} onPress={clear} />
         <Button
           title={t('signOff.accept')}
@@ -98,18 +93,8 @@ const SignatureScreen = ({ navigation, route, view }) => {
   );
 
   return (
-    <Screen
-      title={letterhead.businessName ?? t('signOff.title')}
-      onBack={navigation.goBack}
-      footer={footer}
-    >
-      <ScrollBody persistentScrollbar roomBelow={0} style={styles.body}>
-        <View>
-          <Text style={type.title}>{job.customerName}</Text>
-          <Text style={type.hint}>{details.filter(Boolean).join('\n')}</Text>
-        </View>
-        <Text style={styles.acknowledgement}>{job.ackText}</Text>
-        <AcknowledgedPhotos photos={photos} onOpen={openPhoto} />
+    <Screen title={title} onBack={navigation.goBack} footer={footer}>
+      <Agreement view={view} reading={reading} onOpenPhoto={openPhoto}>
         <Field
           label={t('signOff.signerName')}
           limit={LIMITS.personName}
@@ -118,20 +103,41 @@ const SignatureScreen = ({ navigation, route, view }) => {
           returnKeyType="done"
           {...form.field('signerName')}
         />
-      </ScrollBody>
+      </Agreement>
     </Screen>
   );
 };
 
-const styles = StyleSheet.create({
-  body: { gap: space.gap, paddingTop: space.gap, paddingBottom: space.gap },
-  acknowledgement: {
-    ...type.body,
-    padding: space.gap,
-    borderRadius: radius.control,
-    backgroundColor: colors.primaryTint,
-  },
-  accept: { minWidth: 112 },
-});
+const SignatureScreen = ({ navigation, route, view }) => {
+  const { t } = useTranslation();
+  const [signerName, setSignerName] = useState(null);
+  const { stage } = route.params;
+  const isBeforeWork = stage === 'beforeWork';
+  const title = view.letterhead.businessName ?? t(`signOff.title.${stage}`);
+
+  if (signerName === null) {
+    return (
+      <Signing
+        {...{ navigation, route, title }}
+        view={isBeforeWork ? asBeforeWork(view, t('signOff.beforeWorkWording')) : view}
+        onSigned={setSignerName}
+      />
+    );
+  }
+  return (
+    <Screen title={title}>
+      <ThankYou
+        job={view.job}
+        signedBy={t(`signOff.by.${isBeforeWork ? 'signedBeforeWork' : 'signed'}`, {
+          name: signerName,
+        })}
+        canComplete={!isBeforeWork && missingForCompletion({ ...view, outcome: true }).length === 0}
+        onDone={() => navigation.isFocused() && navigation.goBack()}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ accept: { minWidth: 112 } });
 
 export default withJob(SignatureScreen);

@@ -1,5 +1,6 @@
 import { clearPictureCache, documentsUri, joinUri, listNames, removePath } from '../device/files';
 import { deleteSqlite } from '../device/sqlite';
+import { openDrafts } from './database/drafts';
 import { openDatabase } from './database/openDatabase';
 import { removeLeftovers } from './files/removeLeftovers';
 import { createServerClient } from './http/serverClient';
@@ -39,6 +40,7 @@ export const openWorkspace = async (userId, { tokens = null, onTokens } = {}) =>
       return onTokens?.(next);
     }),
   };
+  workspace.drafts = await openDrafts(workspace.db);
   workspace.photoQueue = createPhotoQueue(workspace);
   workspace.sync = createSyncEngine(workspace);
 

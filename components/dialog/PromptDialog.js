@@ -10,18 +10,30 @@ import Notice from '../Notice';
 import DialogSheet from './DialogSheet';
 import QuestionDialog, { discardQuestion } from './QuestionDialog';
 
-/** One field. It stays open until `save({[name]: text})` succeeds, then closes with true. */
-const PromptDialog = ({ title, message, name, value = '', yes, save, close, ...fieldProps }) => {
+/**
+ * One field. It stays open until `save({[name]: text})` succeeds, then closes with true. `draft` is
+ * as for `useForm`.
+ */
+const PromptDialog = (props) => {
+  const { title, message, name, value = '', draft, yes, save, close, ...fieldProps } = props;
   const { t } = useTranslation();
   const [isLeaving, setLeaving] = useState(false);
-  const form = useForm({ [name]: value }, async (values) => {
-    await save(values);
-    close(true);
-  });
+  const form = useForm(
+    { [name]: value },
+    async (values) => {
+      await save(values);
+      close(true);
+    },
+    draft,
+  );
   const leave = () => (form.isChanged ? setLeaving(true) : close(false));
 
   if (isLeaving) {
-    const answer = (discards) => (discards ? close(false) : setLeaving(false));
+    const answer = (discards) => {
+      if (!discards) return setLeaving(false);
+      form.discard();
+      return close(false);
+    };
     return <QuestionDialog {...discardQuestion()} close={answer} />;
   }
   return (
@@ -40,6 +52,7 @@ const PromptDialog = ({ title, message, name, value = '', yes, save, close, ...f
       <Field
         autoFocus
         lines={4}
+        hint={form.isRestored ? t('common.draftRestored') : undefined}
         onSubmitEditing={fieldProps.multiline ? undefined : form.submit}
         {...fieldProps}
         {...form.field(name)}

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { tones } from '../../data/theme';
 import { KeyboardStickyView } from '../../device/keyboard';
 import Button from '../Button';
 import Footer from '../Footer';
@@ -23,6 +24,11 @@ const FormBody = ({ form, children }) => {
   return (
     <>
       <ScrollBody ref={body} roomBelow={footerHeight - bottom}>
+        <Notice
+          tone={tones.primary}
+          icon="time-outline"
+          text={form.isRestored && t('common.draftRestored')}
+        />
         {children}
       </ScrollBody>
       <KeyboardStickyView offset={{ opened: bottom }}>

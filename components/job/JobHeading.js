@@ -7,7 +7,7 @@ import IconLine from '../IconLine';
 import StatusPill from './StatusPill';
 
 /** The top of a job's card. `lines` cuts long text short, for lists. */
-const JobHeading = ({ job, lines }) => {
+const JobHeading = ({ job, lines, showsName = true }) => {
   const { t } = useTranslation();
   return (
     <>
@@ -16,11 +16,13 @@ const JobHeading = ({ job, lines }) => {
           <Text numberOfLines={lines} style={styles.reference}>
             {job.reference}
           </Text>
-          <StatusPill status={job.status} />
+          <StatusPill job={job} />
         </View>
-        <Text numberOfLines={lines} style={type.title}>
-          {job.customerName}
-        </Text>
+        {showsName && (
+          <Text numberOfLines={lines} style={type.title}>
+            {job.customerName}
+          </Text>
+        )}
       </View>
       <IconLine
         icon="calendar-outline"

@@ -1,5 +1,5 @@
 import { t } from '../../data/i18n';
-import { formatMoment } from '../../utils/time';
+import { formatMomentWithOffset } from '../../utils/time';
 import { isPictureLost } from '../photo/photoWords';
 
 const describeReturn = ({ job, notes, backBecauseOf }) => {
@@ -13,7 +13,8 @@ const describeReturn = ({ job, notes, backBecauseOf }) => {
 };
 
 const describeReopening = (note) =>
-  note && t('jobDetail.reopened', { time: formatMoment(note.createdAt), note: note.text });
+  note &&
+  t('jobDetail.reopened', { time: formatMomentWithOffset(note.createdAt), note: note.text });
 
 const describePhotos = (key, photos) =>
   photos.length > 0 &&

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { space, type } from '../../data/theme';
 import PhotoTile from '../photo/PhotoTile';
+import PhotoStrip from './PhotoStrip';
 
 // Each before photo is followed by its after, which is how a customer compares them.
 const inPairs = (photos) =>
@@ -16,18 +17,12 @@ const AcknowledgedPhotos = ({ photos, onOpen }) => {
   return (
     <View style={styles.block}>
       <Text style={type.label}>{t('signOff.photosShown', { count: photos.length })}</Text>
-      <FlatList
-        horizontal
-        data={inPairs(photos)}
-        initialNumToRender={5}
-        windowSize={3}
-        renderItem={({ item }) => (
-          <View style={styles.tile}>
-            <PhotoTile photo={item} tag={t(`common.phase.${item.phase}`)} onOpen={onOpen} />
-          </View>
+      <PhotoStrip
+        photos={inPairs(photos)}
+        width={96}
+        renderPhoto={(photo) => (
+          <PhotoTile photo={photo} tag={t(`common.phase.${photo.phase}`)} onOpen={onOpen} />
         )}
-        style={styles.strip}
-        contentContainerStyle={styles.tiles}
       />
     </View>
   );
@@ -35,9 +30,6 @@ const AcknowledgedPhotos = ({ photos, onOpen }) => {
 
 const styles = StyleSheet.create({
   block: { gap: space.small },
-  strip: { marginHorizontal: -space.gutter },
-  tiles: { gap: space.small, paddingHorizontal: space.gutter },
-  tile: { width: 96, flexDirection: 'row' },
 });
 
 export default AcknowledgedPhotos;

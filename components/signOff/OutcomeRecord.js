@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, space, tones, type } from '../../data/theme';
-import { formatMoment } from '../../utils/time';
+import { isBeforeWork, outcomeKindOf } from '../../rules/arrangeJob';
+import { formatMomentWithOffset } from '../../utils/time';
 import StoredImage from '../StoredImage';
 
 /** A signature or a refusal, with whose it is and when it was recorded. */
 const OutcomeRecord = ({ outcome }) => {
   const { t } = useTranslation();
   const signer = { name: outcome.signerName };
+  const kind = isBeforeWork(outcome) ? 'signedBeforeWork' : outcomeKindOf(outcome);
+  const tone = kind === 'unattended' ? tones.neutral : tones.danger;
   return (
     <>
       {outcome.signatureUri && (
@@ -18,10 +21,14 @@ const OutcomeRecord = ({ outcome }) => {
           style={styles.signature}
         />
       )}
-      {outcome.refusalReason && <Text style={styles.reason}>{outcome.refusalReason}</Text>}
+      {outcome.refusalReason && (
+        <Text style={[styles.reason, { color: tone.text, backgroundColor: tone.tint }]}>
+          {outcome.refusalReason}
+        </Text>
+      )}
       <View>
-        <Text style={type.label}>{t(`signOff.${outcome.type}By`, signer)}</Text>
-        <Text style={type.hint}>{formatMoment(outcome.recordedAt)}</Text>
+        <Text style={type.label}>{t(`signOff.by.${kind}`, signer)}</Text>
+        <Text style={type.hint}>{formatMomentWithOffset(outcome.recordedAt)}</Text>
       </View>
     </>
   );
@@ -38,8 +45,6 @@ const styles = StyleSheet.create({
     ...type.body,
     padding: space.gap,
     borderRadius: radius.thumbnail,
-    color: tones.danger.text,
-    backgroundColor: tones.danger.tint,
   },
 });
 

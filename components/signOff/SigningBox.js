@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dimensions, Platform, StyleSheet, Text, View } from 'react-native';
 import { colors, radius, space, type } from '../../data/theme';
+import { inkOnPad } from '../../rules/signOff';
 import SignaturePad from './SignaturePad';
 
-const SHARE_OF_SCREEN = 0.27;
+const SHARE_OF_SCREEN = 0.25;
 // Android takes a stroke that starts this near an edge of the screen for its Back gesture.
 const BACK_GESTURE_WIDTH = 40;
 
@@ -12,9 +13,30 @@ const BACK_GESTURE_WIDTH = 40;
 const SigningBox = ({ ref, signerName, onInk }) => {
   const { t } = useTranslation();
   const [height] = useState(() => Math.round(Dimensions.get('window').height * SHARE_OF_SCREEN));
+  const pad = useRef(null);
+  const width = useRef(Dimensions.get('window').width);
+
+  useImperativeHandle(ref, () => ({
+    clear: () => pad.current.clear(),
+    read: async () => {
+      const { strokes, pngBase64 } = await pad.current.read();
+      return { strokes: inkOnPad(strokes, { width: width.current, height }), pngBase64 };
+    },
+  }));
+
+  // A screen that is covered measures 0 in a browser.
+  const measure = ({ nativeEvent }) => {
+    width.current = nativeEvent.layout.width || width.current;
+  };
+
   return (
-    <View role="img" aria-label={t('signOff.pad')} style={[styles.box, { height }]}>
-      <SignaturePad ref={ref} onInk={onInk} />
+    <View
+      role="img"
+      aria-label={t('signOff.pad')}
+      onLayout={measure}
+      style={[styles.box, { height }]}
+    >
+      <SignaturePad ref={pad} onInk={onInk} />
       <View style={styles.line}>
         <Text numberOfLines={1} maxFontSizeMultiplier={1.3} style={type.hint}>
           {t('signOff.padHint', { name: signerName })}

@@ -3,6 +3,8 @@ export default {
   newJob: 'New job',
   editJob: 'Edit job',
   photoCounts: 'B{{before}}/A{{after}}',
+  damage_one: '1 damage photo',
+  damage_other: '{{count}} damage photos',
   empty: {
     all: 'No jobs yet',
     open: 'No open jobs',
@@ -22,5 +24,7 @@ export default {
     contact: 'Contact',
     notes: 'Job notes',
     notesHint: 'Notes are printed in the report.',
+    privateNoteHint: 'For codes and access details. It is never printed, or shown at sign-off.',
+    savedNotesHint: 'A change to a note is saved at once.',
   },
 };

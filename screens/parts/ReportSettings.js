@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import { useDialog } from '../../components/dialog/DialogProvider';
@@ -6,6 +5,7 @@ import { useAction } from '../../components/form/useAction';
 import Section from '../../components/Section';
 import SettingRow from '../../components/settings/SettingRow';
 import StoredImage from '../../components/StoredImage';
+import { t } from '../../data/i18n';
 import { colors } from '../../data/theme';
 import { pickPicture } from '../../device/pickPicture';
 import {
@@ -17,21 +17,22 @@ import {
 } from '../../hooks/settings';
 import { LIMITS } from '../../rules/limits';
 
+export const businessNamePrompt = (business) => ({
+  title: t('settings.businessName'),
+  label: t('settings.businessName'),
+  name: 'name',
+  value: business.businessName ?? '',
+  limit: LIMITS.businessName,
+  draft: { name: 'businessName' },
+  save: setBusinessName,
+});
+
 /** The part of Settings that shows on reports. */
 const ReportSettings = ({ account: { business, defaultAckText, company, isAdmin } }) => {
-  const { t } = useTranslation();
   const dialog = useDialog();
   const workMode = (isAdmin && 'admin') || (company ? 'crew' : 'alone');
 
-  const editName = () =>
-    dialog.prompt({
-      title: t('settings.businessName'),
-      label: t('settings.businessName'),
-      name: 'name',
-      value: business.businessName ?? '',
-      limit: LIMITS.businessName,
-      save: setBusinessName,
-    });
+  const editName = () => dialog.prompt(businessNamePrompt(business));
 
   const editContactLine = () =>
     dialog.prompt({
@@ -41,6 +42,7 @@ const ReportSettings = ({ account: { business, defaultAckText, company, isAdmin 
       name: 'contactLine',
       value: business.contactLine ?? '',
       limit: LIMITS.contactLine,
+      draft: { name: 'contactLine' },
       save: setContactLine,
     });
 
@@ -70,6 +72,7 @@ const ReportSettings = ({ account: { business, defaultAckText, company, isAdmin 
       value: defaultAckText ?? '',
       limit: LIMITS.acknowledgement,
       multiline: true,
+      draft: { name: 'defaultAcknowledgement' },
       save: setDefaultAcknowledgement,
     });
 

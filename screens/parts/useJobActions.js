@@ -2,61 +2,38 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../components/dialog/DialogProvider';
 import { useAction } from '../../components/form/useAction';
 import { reopenJob } from '../../hooks/company';
-import {
-  addNote,
-  completeJob,
-  deleteJob,
-  reopenPersonalJob,
-  setAcknowledgement,
-} from '../../hooks/jobs';
-import { missingForCompletion } from '../../rules/completion';
+import { completeJob, deleteJob, reopenPersonalJob } from '../../hooks/jobs';
+import { isWorkAhead, missingForCompletion } from '../../rules/completion';
 import { LIMITS } from '../../rules/limits';
+import { useNoteActions } from './useNoteActions';
+import { useSignOffActions } from './useSignOffActions';
 
 /** What the user may do with a job now, by name. Each is a Button's props. */
 export const useJobActions = (navigation, view) => {
   const { t } = useTranslation();
   const dialog = useDialog();
-  const { job, outcome, reports, isOwn } = view;
+  const { job, reports, isOwn } = view;
   const open = (screen, params) => navigation.navigate(screen, { jobId: job.id, ...params });
 
-  const completion = useAction(async () => {
+  const notes = useNoteActions(view);
+  const signOff = useSignOffActions(navigation, view);
+
+  // The main button has the warning over it. A row in the list of actions has not, so it asks.
+  const completion = useAction(async ({ isFromList } = {}) => {
     const missing = missingForCompletion(view).map((item) => t(`jobDetail.missing.${item}`));
-    if (missing.length > 0)
+    if (missing.length > 0) {
       dialog.confirm({ title: t('jobDetail.missingTitle'), message: missing });
-    else await dialog.attempt(() => completeJob(job.id));
-  });
-
-  const signOff = async (screen) => {
-    const question = outcome && {
-      title: t(`signOff.replaceTitle.${outcome.type}`),
-      message: t('signOff.replaceMessage'),
-      yes: t('signOff.replace'),
+      return;
+    }
+    const question = {
+      title: t('jobDetail.completeTitle'),
+      message: t('jobDetail.completeHint'),
+      yes: t('jobDetail.completeYes'),
     };
-    if (!question || (await dialog.confirm(question))) open(screen, { replace: Boolean(outcome) });
-  };
-
-  const writeNote = () =>
-    dialog.prompt({
-      title: t('jobDetail.addNote'),
-      message: t('jobDetail.notesHint'),
-      name: 'text',
-      label: t('jobDetail.note'),
-      limit: LIMITS.note,
-      multiline: true,
-      save: (values) => addNote(job.id, values),
-    });
-
-  const writeAcknowledgement = () =>
-    dialog.prompt({
-      title: t('signOff.editAcknowledgement'),
-      message: outcome && t('signOff.editAfterSignOff'),
-      name: 'ackText',
-      label: t('common.field.ackText'),
-      value: job.ackText,
-      limit: LIMITS.acknowledgement,
-      multiline: true,
-      save: (values) => setAcknowledgement(job.id, values),
-    });
+    if (!isFromList || (await dialog.confirm(question))) {
+      await dialog.attempt(() => completeJob(job.id));
+    }
+  });
 
   const remove = async () => {
     const isSure = await dialog.confirm({
@@ -82,6 +59,7 @@ export const useJobActions = (navigation, view) => {
       label: t('jobDetail.reopenReason'),
       limit: LIMITS.reopeningReason,
       multiline: true,
+      draft: { name: 'reopening', jobId: job.id },
       yes: t('jobDetail.reopenYes'),
       save: (values) => (job.orgId ? reopenJob : reopenPersonalJob)(job.id, values),
     });
@@ -94,18 +72,22 @@ export const useJobActions = (navigation, view) => {
 
   return {
     before: shoot('before'),
+    beforeWork: action(
+      isOpen && isWorkAhead(view),
+      'signOff.which.beforeWork',
+      'eye-outline',
+      signOff.signBeforeWork,
+    ),
     after: shoot('after'),
-    note: action(isOwn, 'jobDetail.addNote', 'chatbox-outline', writeNote),
+    note: action(isOwn, 'jobDetail.addNote', 'chatbox-outline', notes.add),
     acknowledgement: action(
       isOpen,
       'signOff.editAcknowledgement',
       'create-outline',
-      writeAcknowledgement,
+      signOff.editWording,
     ),
-    outcome: action(isOpen, 'jobDetail.getSignature', 'pencil-outline', () => signOff('Signature')),
-    refusal: action(isOpen, 'jobDetail.recordRefusal', 'hand-left-outline', () =>
-      signOff('Refusal'),
-    ),
+    outcome: action(isOpen, 'jobDetail.getSignature', 'pencil-outline', signOff.getSignature),
+    refusal: action(isOpen, 'jobDetail.recordRefusal', 'hand-left-outline', signOff.recordRefusal),
     complete: action(isOpen, 'jobDetail.complete', 'checkmark-circle-outline', completion.run, {
       busy: completion.isBusy,
     }),
@@ -114,6 +96,9 @@ export const useJobActions = (navigation, view) => {
     ),
     reports: action(reports.length > 0, 'jobDetail.reports', 'folder-open-outline', () =>
       open('Report'),
+    ),
+    repeat: action(isOwn, 'jobDetail.repeat', 'copy-outline', () =>
+      navigation.navigate('JobForm', { repeatsJobId: job.id }),
     ),
     reopen: action(view.canReopen, 'jobDetail.reopen', 'lock-open-outline', reopen),
     remove: action(isOwn, 'jobDetail.delete', 'trash-outline', remove, { isDanger: true }),

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useDialog } from '../../components/dialog/DialogProvider';
 import { discardQuestion } from '../../components/dialog/QuestionDialog';
@@ -6,21 +6,26 @@ import { useForm } from '../../components/form/useForm';
 
 /**
  * A form that is a whole screen: leaving it with unsaved input asks first. `onSaved` gets what
- * `save` returned and leaves the screen. `hasOtherInput` is for input that is not a field, like ink.
+ * `save` returned and leaves the form. `hasOtherInput` is for input that is not a field, like ink.
+ * `save` and `draft` are as for `useForm`.
  */
-export const useScreenForm = (startingValues, { save, onSaved, hasOtherInput = false }) => {
+export const useScreenForm = (startingValues, { save, onSaved, draft, hasOtherInput = false }) => {
   const navigation = useNavigation();
   const dialog = useDialog();
   const isSaved = useRef(false);
 
-  const form = useForm(startingValues, async (values) => {
-    const saved = await save(values);
+  const saveAndLeave = async (values, touched) => {
+    const saved = await save(values, touched);
     isSaved.current = true;
     onSaved(saved);
-  });
+  };
+  const form = useForm(startingValues, saveAndLeave, draft);
 
-  usePreventRemove(form.isChanged || hasOtherInput, async ({ data }) => {
+  // A screen in front that closes this one, as a saved refusal does, has settled the matter.
+  const isFocused = useIsFocused();
+  usePreventRemove(isFocused && (form.isChanged || hasOtherInput), async ({ data }) => {
     if (isSaved.current || (await dialog.confirm(discardQuestion()))) {
+      form.discard();
       navigation.dispatch(data.action);
     }
   });

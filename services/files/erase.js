@@ -20,7 +20,7 @@ export const dropContents = async (sql, jobId) => {
     "SELECT id FROM photos WHERE jobId = ? AND fileState = 'captured'",
     jobId,
   );
-  for (const table of [...CHILD_TABLES, 'uploads']) {
+  for (const table of [...CHILD_TABLES, 'uploads', 'drafts']) {
     await sql.run(`DELETE FROM ${table} WHERE jobId = ?`, jobId);
   }
   await sql.run('DELETE FROM outbox WHERE jobId = ? AND recordId <> jobId', jobId);

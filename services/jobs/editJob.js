@@ -38,9 +38,26 @@ export const suggestJob = (workspace) =>
     };
   });
 
+const CUSTOMER_FIELDS = [
+  'customerName',
+  'customerPhone',
+  'customerEmail',
+  'siteAddress',
+  'serviceType',
+];
+
+/** What the form starts with for another job of this job's customer. */
+export const suggestRepeatJob = async (workspace, jobId) => {
+  const job = await workspace.db.read((sql) => requireOwnJob(sql, workspace, jobId));
+  const customer = Object.fromEntries(CUSTOMER_FIELDS.map((field) => [field, job[field]]));
+  return { ...(await suggestJob(workspace)), ...customer };
+};
+
+/** Without a `reference`, the job gets today's next one. */
 export const createJob = (workspace, input) =>
   workspace.db.write(async (sql) => {
-    const { notes, ...fields } = validate(newJobForm, input);
+    const reference = input.reference ?? (await nextReference(sql, workspace.userId));
+    const { notes, ...fields } = validate(newJobForm, { ...input, reference });
     const membership = await readActiveMembership(sql);
     const job = {
       ...fields,

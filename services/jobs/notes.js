@@ -1,7 +1,7 @@
 import { newId } from '../../device/crypto';
 import { isOwnWords } from '../../rules/completion';
 import { validate } from '../../rules/fields';
-import { noteForm } from '../../rules/forms';
+import { noteDraft, noteForm } from '../../rules/forms';
 import { LIMITS } from '../../rules/limits';
 import { Problem } from '../../rules/problems';
 import { localNow } from '../../utils/time';
@@ -46,14 +46,15 @@ export const setNoteInReport = (workspace, noteId, inReport) =>
   });
 
 const replaceText = async (workspace, noteId, text) => {
-  await workspace.db.write(async (sql) => {
+  const jobId = await workspace.db.write(async (sql) => {
     const { note, job } = await requireNote(sql, workspace, noteId);
     if (!isOwnWords(note)) throw new Problem('noteFixed');
     if (job.status !== 'open') throw new Problem('notesLocked');
-    if (text === note.text) return;
-    await editRecord(sql, 'notes', note, { text, editId: newId() });
+    if (text !== note.text) await editRecord(sql, 'notes', note, { text, editId: newId() });
     await indexJobs(sql, workspace, [job.id]);
+    return job.id;
   });
+  await workspace.drafts.write(noteDraft({ id: noteId, jobId }), {});
   // SQLite's log holds the pages with the old text until it is emptied.
   await workspace.db.read((sql) => sql.script('PRAGMA wal_checkpoint(TRUNCATE)'));
 };

@@ -60,6 +60,7 @@ const ZIGZAG = [0.2, 0.35, 0.5, 0.65, 0.8].map((across, step) => [across, step %
 /** From Signature, once it is drawn on, back to Job Detail. */
 export const acceptSignature = async (phone) => {
   await phone.tap('Accept');
+  await phone.tap('Done');
   await phone.see('Signed');
 };
 
@@ -77,7 +78,9 @@ export const completeJob = async (phone) => {
 /** From the Job Detail of a new job: photos, signature and completion. */
 export const doWholeJob = async (phone) => {
   await photographJob(phone);
-  await signJob(phone);
+  await phone.tap('Get signature');
+  await drawOnPad(phone, ZIGZAG);
+  await phone.tap('Accept');
   await completeJob(phone);
 };
 

@@ -15,6 +15,12 @@ const NEW_TABLES = `
   );
   CREATE INDEX sealsByJob ON seals (jobId);
 
+  CREATE TABLE drafts (
+    name TEXT PRIMARY KEY,
+    jobId TEXT REFERENCES jobs ON DELETE CASCADE,
+    json TEXT NOT NULL
+  );
+
   -- A job's status, completedAt, reopenCount and deleted, and a photo's deleted, now follow from
   -- the job's rows. indexJobs keeps them so.
   ALTER TABLE jobs ADD editedAt TEXT;
