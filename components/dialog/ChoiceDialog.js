@@ -18,7 +18,11 @@ const ChoiceDialog = ({ title, options, close }) => {
     >
       <View>
         {options.map((option, index) => (
-          <Touchable key={index} onPress={() => close(option)} style={styles.option}>
+          <Touchable
+            key={index}
+            onPress={() => close(option)}
+            style={[styles.option, option.hint && styles.roomy]}
+          >
             {option.icon && (
               <Icon
                 name={option.icon}
@@ -47,6 +51,7 @@ const styles = StyleSheet.create({
     gap: space.gap,
     paddingVertical: space.tight,
   },
+  roomy: { paddingVertical: space.small },
   image: { width: 64, height: 64, borderRadius: radius.thumbnail, backgroundColor: colors.well },
   words: { flex: 1 },
   danger: { color: tones.danger.text },

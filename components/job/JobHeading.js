@@ -38,8 +38,8 @@ const JobHeading = ({ job, lines, showsName = true }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.small },
-  reference: { ...type.hint, flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
+  reference: { ...type.hint, flexGrow: 1, flexShrink: 1 },
 });
 
 export default JobHeading;

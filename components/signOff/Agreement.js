@@ -19,20 +19,29 @@ const Agreement = ({ view: { job, photos }, reading, onOpenPhoto, children }) =>
   const damage = withDamage(photos);
   const service = `${t(`common.service.${job.serviceType}`)} · ${formatDay(jobDay(job))}`;
   const details = [
-    [job.reference, service],
+    [job.reference],
     [job.siteAddress?.replaceAll('\n', ', '), job.itemDescription],
     [job.customerPhone, job.customerEmail],
   ].map((parts) => parts.filter(Boolean).join(' · '));
 
+  const heading = (
+    <View>
+      <Text numberOfLines={2} style={type.title}>
+        {job.customerName}
+      </Text>
+      <Text style={type.hint}>{service}</Text>
+    </View>
+  );
+
   return (
     <>
       <ScrollBody {...bodyProps} persistentScrollbar roomBelow={0} style={styles.body}>
-        {damage.length > 0 && <DamagePhotos photos={damage} onOpen={onOpenPhoto} />}
+        {damage.length > 0 ? <DamagePhotos photos={damage} onOpen={onOpenPhoto} /> : heading}
         <Text style={styles.wording}>{job.ackText}</Text>
         <View onLayout={onEndLayout}>{children}</View>
         <AcknowledgedPhotos photos={photos} onOpen={onOpenPhoto} />
         <View>
-          <Text style={type.title}>{job.customerName}</Text>
+          {damage.length > 0 && heading}
           <Text style={type.hint}>{details.filter(Boolean).join('\n')}</Text>
         </View>
       </ScrollBody>

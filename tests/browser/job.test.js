@@ -14,6 +14,8 @@ import { isNear, readPdf } from '../support/pdf.js';
 
 const openPhone = serveApp();
 
+// A reload is a kill, and nothing on the screen tells when a draft has been written.
+const SAVING_MS = 1000;
 const CAMERA_COLOUR = [0x33, 0x66, 0x99];
 
 test('acceptance 2, 6 and 7: a first job that the customer does not sign', async (t) => {
@@ -172,6 +174,7 @@ test('acceptance 9: a job that stays open', async (t) => {
       assert.equal((await heading.boundingBox()).y, y);
       await phone.field('Name of the person signing').fill('Sample Neighbour');
       await phone.tap('Accept');
+      await phone.tap('Done');
       await phone.see('Signed by Sample Neighbour');
 
       await phone.tap('Get signature');
@@ -182,4 +185,74 @@ test('acceptance 9: a job that stays open', async (t) => {
       await phone.see('Changed their mind');
     },
   );
+});
+
+test('a sign-off on a 360 × 640 screen', async (t) => {
+  const phone = await openPhone(t, { width: 360, height: 640 });
+  const { page } = phone;
+  const nameField = phone.field('Name of the person signing');
+  const bottomOf = async (target) => {
+    const { y, height } = await target.boundingBox();
+    return y + height;
+  };
+  const padTop = async () => (await page.getByLabel('Signature pad').boundingBox()).y;
+
+  await t.test('half a new job outlives the app, and leaves the next form empty', async () => {
+    await phone.tap('New job');
+    await phone.field('Customer name').fill('Sample Customer');
+    await phone.field('Private note').fill('Key safe 4711');
+    await phone.field('Site address').fill('Flat 12, Example Buildings\n'.repeat(10));
+    await page.waitForTimeout(SAVING_MS);
+    await page.reload();
+    await phone.tap('New job');
+    assert.equal(await phone.field('Private note').inputValue(), 'Key safe 4711');
+    await phone.tap('Save');
+    await phone.button('All actions').waitFor();
+    await phone.see('Key safe 4711');
+    await phone.tap('Back');
+    await phone.tap('New job');
+    assert.equal(await phone.field('Customer name').inputValue(), '');
+    await phone.tap('Back');
+    await phone.tap(phone.text('Sample Customer'));
+  });
+
+  await t.test('the wording and the name are in sight, whatever the address', async () => {
+    await photographJob(phone);
+    await phone.tap('Get signature');
+    await nameField.waitFor();
+    assert.ok((await bottomOf(nameField)) <= (await padTop()));
+    await phone.text('Key safe 4711').waitFor({ state: 'hidden' });
+  });
+
+  await t.test('a swipe out of the pad is no signature', async () => {
+    await drawOnPad(
+      phone,
+      [0.03, -0.1, -0.4, -0.8].map((down) => [0.5, down]),
+    );
+    await phone.tap('Accept');
+    await phone.see('Sign in the box first. A dot is not enough.');
+    await phone.tap('Clear');
+    await phone.tap('Back');
+  });
+
+  await t.test('long wording is read to its end before Accept takes the signature', async () => {
+    await phone.tap('Edit acknowledgement');
+    await phone.field('Acknowledgement').fill('I agree to a long list of terms. '.repeat(16));
+    await phone.tap('Save');
+    await phone.tap('Get signature');
+    await drawOnPad(phone);
+    await phone.tap('Accept');
+    await phone.see('Read the wording and check the name, then tap Accept.');
+    await nameField.scrollIntoViewIfNeeded();
+    await phone.button('Read on').waitFor({ state: 'detached' });
+  });
+
+  await t.test('after Accept, nothing stands where it was', async () => {
+    const accept = await phone.button('Accept').boundingBox();
+    await phone.tap('Accept');
+    await phone.see('Please hand the phone back.');
+    for (const name of ['Complete job', 'Done']) {
+      assert.ok((await bottomOf(phone.button(name))) < accept.y, name);
+    }
+  });
 });

@@ -56,6 +56,16 @@ export const launch = async () => {
   render(<App />);
 };
 
+/** Ends the app where it is, and opens it again on the same disk. */
+export const relaunch = async () => {
+  const { workspace } = useSession.getState();
+  screen.unmount();
+  await workspace.sync.stop();
+  await closeWorkspace(workspace);
+  useSession.setState({ isStarted: false, workspace: null });
+  render(<App />);
+};
+
 export const startJob = async () => {
   await launch();
   await tap('New job');

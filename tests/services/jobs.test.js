@@ -1,14 +1,23 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { locale } from '../../scripts/standins/modules/expo-localization.js';
 import { phone } from '../../scripts/standins/phone.js';
 import { deleteJob } from '../../services/jobs/deleteJob.js';
-import { setAcknowledgement, updateJob } from '../../services/jobs/editJob.js';
+import {
+  createJob,
+  setAcknowledgement,
+  suggestJob,
+  updateJob,
+} from '../../services/jobs/editJob.js';
 import { listJobs } from '../../services/jobs/jobIndex.js';
 import { loadJob } from '../../services/jobs/jobView.js';
-import { addNote } from '../../services/jobs/notes.js';
+import { addNote, setNoteInReport } from '../../services/jobs/notes.js';
+import { setDefaultAcknowledgement } from '../../services/letterhead/business.js';
 import { deletePhoto, setCaption, setPair, setPhase } from '../../services/photos/editPhoto.js';
+import { contentKeyOf } from '../../services/report/contentKey.js';
 import { completeJob } from '../../services/signOff/completion.js';
 import { recordRefusal } from '../../services/signOff/outcomes.js';
+import { formatMoment, formatMomentWithOffset, localNow } from '../../utils/time.js';
 import { openNewPhone, shoot, sign, startJob, startSignedJob } from '../support/worker.js';
 
 let workspace;
@@ -125,4 +134,65 @@ test('the 501st note is refused', async () => {
   await assert.rejects(addNote(workspace, job.id, { text: 'One more' }), {
     message: 'A job holds at most 500 notes.',
   });
+});
+
+test('a name that shows nothing is refused', async () => {
+  for (const customerName of ['\u2060', '\u3164 \u200d', '\u00ad\ufe0f', '\u2800']) {
+    await assert.rejects(startJob(workspace, { customerName }), /Enter the customer’s name/);
+  }
+  assert.equal((await startJob(workspace, { customerName: '👩‍🔧' })).customerName, '👩‍🔧');
+});
+
+test('a form left open over midnight gets the new day’s reference', async (t) => {
+  t.mock.timers.enable({ apis: ['Date'], now: new Date(2027, 0, 6, 23, 59) });
+  const { reference, ...untouched } = await suggestJob(workspace);
+  t.mock.timers.tick(120_000);
+  const job = await createJob(workspace, { ...untouched, customerName: 'Sample Customer' });
+  assert.deepEqual([reference, job.reference], ['JOB-20270106-001', 'JOB-20270107-001']);
+});
+
+test('the wording follows the service, unless it was edited or the user has their own', async () => {
+  const wordingAs = async (job, serviceType) =>
+    (await updateJob(workspace, job.id, { serviceType })).ackText;
+  const job = await startJob(workspace, { serviceType: 'cleaning' });
+  assert.match(job.ackText, /cleaning/);
+  assert.match(await wordingAs(job, 'delivery'), /received the goods/);
+  await setAcknowledgement(workspace, job.id, { ackText: 'Edited words' });
+  assert.equal(await wordingAs(job, 'detailing'), 'Edited words');
+
+  await setDefaultAcknowledgement(workspace, { ackText: 'My own words' });
+  assert.equal(await wordingAs(await startJob(workspace), 'delivery'), 'My own words');
+  await setDefaultAcknowledgement(workspace, { ackText: '' });
+  assert.match((await startJob(workspace, { serviceType: 'detailing' })).ackText, /vehicle/);
+});
+
+test('a private note, or a note left out, is in no snapshot and outdates no report', async () => {
+  const job = await startSignedJob(workspace, { privateNote: 'Key safe 4711' });
+  await completeJob(workspace, job.id);
+  const key = async () => contentKeyOf(await loadJob(workspace, job.id));
+  const first = await key();
+  await updateJob(workspace, job.id, { privateNote: 'Key safe 4712' });
+  await addNote(workspace, job.id, { text: 'For the office', inReport: false });
+  assert.equal(await key(), first);
+  const { seal, outcome, notes } = await loadJob(workspace, job.id);
+  assert.doesNotMatch(JSON.stringify([seal, outcome]), /Key safe/);
+  await setNoteInReport(workspace, notes[0].id, true);
+  assert.notEqual(await key(), first);
+});
+
+test('dates follow the region and the clock, and keep the offset where they were recorded', (t) => {
+  const before = { ...locale };
+  t.after(() => Object.assign(locale, { uses24hourClock: undefined }, before));
+  const shownIn = (regionCode, uses24hourClock, moment = '2027-01-06T17:56:09-05:00') => {
+    Object.assign(locale, { regionCode, uses24hourClock });
+    return formatMoment(moment);
+  };
+  assert.equal(shownIn('US', false), 'Jan 6, 2027, 5:56 PM');
+  assert.equal(shownIn('US', true), 'Jan 6, 2027, 17:56');
+  assert.equal(shownIn('JP', true), '2027 Jan 6, 17:56');
+  assert.equal(shownIn('AU', false, '2027-01-06T00:05:00Z'), '6 Jan 2027, 12:05 AM');
+  assert.equal(shownIn(null, true), '6 Jan 2027, 17:56');
+  // An admin's note from another time zone. No place keeps this offset, so it is never the phone's.
+  assert.equal(formatMomentWithOffset('2027-01-06T17:56:09-05:15'), '6 Jan 2027, 17:56 UTC-05:15');
+  assert.doesNotMatch(formatMomentWithOffset(localNow()), /UTC/);
 });

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 export const pad = { ink: null };
 
 const answerTo = (script) => {
+  if (script.startsWith('clearSignature')) pad.ink = null;
   const groups = JSON.stringify(pad.ink?.strokes.map((points) => ({ points })) ?? []);
   const answers = {
     getData: groups,
