@@ -160,6 +160,7 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
       ) : (
         <CaptionStrip
           {...{ photos, phase, caption }}
+          jobId={job.id}
           serviceType={job.serviceType}
           onCaption={setCaption}
         >

@@ -31,6 +31,7 @@ const SettingsScreen = ({ navigation }) => {
       value: account.profile.displayName ?? '',
       limit: LIMITS.personName,
       autoComplete: 'name',
+      draft: { name: 'displayName' },
       save: setDisplayName,
     });
 

@@ -38,7 +38,12 @@ const WorkModeScreen = ({ navigation }) => {
       <WorkModeCard
         icon="business-outline"
         {...wordsFor('create')}
-        onPress={ask('create', { name: 'name', limit: LIMITS.businessName, save: createCompany })}
+        onPress={ask('create', {
+          name: 'name',
+          limit: LIMITS.businessName,
+          draft: { name: 'companyName' },
+          save: createCompany,
+        })}
       />
       <WorkModeCard
         icon="people-outline"

@@ -12,7 +12,7 @@ import Chip from '../Chip';
 import { useDialog } from '../dialog/DialogProvider';
 
 /** Sets the caption for the shots that follow. Tapping the chosen one clears it. */
-const CaptionStrip = ({ serviceType, photos, phase, caption, onCaption, children }) => {
+const CaptionStrip = ({ jobId, serviceType, photos, phase, caption, onCaption, children }) => {
   const { t } = useTranslation();
   const dialog = useDialog();
   // The order is fixed as the strip appears, so the chosen chip stays under the thumb between shots.
@@ -34,6 +34,7 @@ const CaptionStrip = ({ serviceType, photos, phase, caption, onCaption, children
       value: caption ?? '',
       limit: LIMITS.caption,
       selectTextOnFocus: true,
+      draft: { name: 'nextCaption', jobId },
       yes: t('camera.caption.use'),
       save: (values) => {
         const typed = validate(captionForm, values).caption;

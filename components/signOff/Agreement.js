@@ -36,9 +36,11 @@ const Agreement = ({ view: { job, photos }, reading, onOpenPhoto, children }) =>
   return (
     <>
       <ScrollBody {...bodyProps} persistentScrollbar roomBelow={0} style={styles.body}>
-        {damage.length > 0 ? <DamagePhotos photos={damage} onOpen={onOpenPhoto} /> : heading}
-        <Text style={styles.wording}>{job.ackText}</Text>
-        <View onLayout={onEndLayout}>{children}</View>
+        <View onLayout={onEndLayout} style={styles.essentials}>
+          {damage.length > 0 ? <DamagePhotos photos={damage} onOpen={onOpenPhoto} /> : heading}
+          <Text style={styles.wording}>{job.ackText}</Text>
+          {children}
+        </View>
         <AcknowledgedPhotos photos={photos} onOpen={onOpenPhoto} />
         <View>
           {damage.length > 0 && heading}
@@ -60,6 +62,7 @@ const Agreement = ({ view: { job, photos }, reading, onOpenPhoto, children }) =>
 
 const styles = StyleSheet.create({
   body: { gap: space.gap, paddingTop: space.gap, paddingBottom: space.gap },
+  essentials: { gap: space.gap },
   wording: {
     ...type.body,
     paddingHorizontal: space.gap,

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 // The last of a field is its padding and border.
-const SLACK = 12;
+const SLACK = 20;
 // A page turn keeps a line or two of the page before.
 const PAGE_SHARE = 0.7;
 

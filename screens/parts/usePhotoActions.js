@@ -19,6 +19,7 @@ export const usePhotoActions = ({ photos, outcome }, photo, deleteWith) => {
       value: photo.caption ?? '',
       limit: LIMITS.caption,
       multiline: true,
+      draft: { name: `caption ${photo.id}`, jobId: photo.jobId },
       save: (values) => setCaption(photo.id, values),
     });
 

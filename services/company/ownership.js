@@ -1,12 +1,12 @@
 import { companyPath, dismissDeparture, readMemberships } from '../account/membership';
 import { refreshAccount } from '../account/profile';
 import { createCompany } from '../account/workMode';
-import { giveLogoToCompany } from '../letterhead/business';
+import { giveLetterheadToCompany } from '../letterhead/business';
 
 /** After a failure it can be called again with the same name. */
 export const startCompany = async (workspace, input) => {
   await createCompany(workspace, input);
-  await giveLogoToCompany(workspace);
+  await giveLetterheadToCompany(workspace);
 };
 
 // An earlier try may have worked and its answer been lost, so the company's state has the last word.

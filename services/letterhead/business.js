@@ -85,9 +85,12 @@ export const setLogo = (workspace, pictureUri) =>
     removePath(pictureUri),
   );
 
-/** A new company starts with its owner's logo. Their personal jobs keep it too. */
-export const giveLogoToCompany = async (workspace) => {
-  const { logoUri } = await workspace.db.read((sql) => readBusiness(sql, workspace, null));
+/** A new company starts with its owner's logo and contact line. Their personal jobs keep both. */
+export const giveLetterheadToCompany = async (workspace) => {
+  const { logoUri, contactLine } = await workspace.db.read((sql) =>
+    readBusiness(sql, workspace, null),
+  );
+  if (contactLine) await setContactLine(workspace, { contactLine });
   if (logoUri) await withLogoFrom(workspace, logoUri, (uri) => setCompanyLogo(workspace, uri));
 };
 
