@@ -11,6 +11,13 @@ const drawImage = async (pdf, image, { page, ...box }) => {
   page.drawImage(await (isJpeg ? pdf.embedJpg(image.src) : pdf.embedPng(image.src)), box);
 };
 
+const drawWithin = async ({ page, x, y, width, height }, draw) => {
+  const { clip, endPath, popGraphicsState, pushGraphicsState, rectangle } = pdfLibrary();
+  page.pushOperators(pushGraphicsState(), rectangle(x, y, width, height), clip(), endPath());
+  await draw();
+  page.pushOperators(popGraphicsState());
+};
+
 export const printHtml = async (html, paper) => {
   const pdf = await pdfLibrary().PDFDocument.create();
   const drawText = createTextDrawer(pdf);
@@ -24,10 +31,14 @@ export const printHtml = async (html, paper) => {
         if (element.tagName === 'IMG') await drawImage(pdf, element, place(rect));
         else if (rect.height > 0) drawBox(style, place(rect));
       }
-      for (const child of element.childNodes) {
-        if (child.nodeType === Node.TEXT_NODE) await drawText(child, style, place);
-        else await draw(child);
-      }
+      const drawChildren = async () => {
+        for (const child of element.childNodes) {
+          if (child.nodeType === Node.TEXT_NODE) await drawText(child, style, place);
+          else await draw(child);
+        }
+      };
+      if (style.overflow !== 'hidden') await drawChildren();
+      else await drawWithin(place(element.getBoundingClientRect()), drawChildren);
     };
     for (const block of body.children) await draw(block);
   });

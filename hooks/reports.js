@@ -1,7 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { Problem } from '../rules/problems';
+import { loadJob } from '../services/jobs/jobView';
 import { generateReport } from '../services/report/generateReport';
 import { listReports } from '../services/report/listReports';
+import { isFullTooLarge } from '../services/report/photoFiles';
 import * as remoteFiles from '../services/sync/remoteFiles';
 import { inWorkspace, LOCAL, useWorkspaceQuery } from './queries';
 
@@ -10,31 +12,44 @@ export const fetchReportFile = inWorkspace(remoteFiles.fetchReportFile);
 export const useReports = (jobId) =>
   useWorkspaceQuery([LOCAL, 'reports', jobId], (workspace) => listReports(workspace, jobId));
 
-/** One build at a time, with its `progress`, then its `report` or `error`. Leaving cancels it. */
+export const useIsFullTooLarge = (jobId) =>
+  useWorkspaceQuery([LOCAL, 'isFullTooLarge', jobId], async (workspace) =>
+    isFullTooLarge((await loadJob(workspace, jobId)).photos),
+  ).data;
+
+/**
+ * One build at a time, with its `progress`, then its `report` or `error`. Leaving cancels it, and
+ * so does starting one in another format.
+ */
 export const useReportBuild = (jobId) => {
   const running = useRef(null);
   const [state, setState] = useState({});
-  const cancel = () => running.current?.abort();
+  const cancel = () => running.current?.controller.abort();
   useEffect(() => cancel, []);
 
   const start = async (format) => {
-    if (running.current) return;
-    running.current = new AbortController();
-    const { signal } = running.current;
+    if (running.current?.format === format) return;
+    cancel();
+    const build = { format, controller: new AbortController() };
+    running.current = build;
+    const { signal } = build.controller;
     const onProgress = (progress) => signal.aborted || setState({ progress });
     const cancelled = new Promise((_, reject) => {
       signal.addEventListener('abort', () => reject(new Problem('reportCancelled')));
     });
     onProgress({ stage: 'fetching', fraction: 0 });
-    try {
-      await Promise.race([inWorkspace(remoteFiles.fetchJobFiles)(jobId), cancelled]);
-      setState({
-        report: await inWorkspace(generateReport)(jobId, { format, onProgress, signal }),
-      });
-    } catch (error) {
-      setState({ error });
-    }
+    const result = await Promise.race([
+      inWorkspace(remoteFiles.fetchUploadedFiles)(jobId),
+      cancelled,
+    ])
+      .then(() => inWorkspace(generateReport)(jobId, { format, onProgress, signal }))
+      .then(
+        (report) => ({ report }),
+        (error) => ({ error }),
+      );
+    if (running.current !== build) return;
     running.current = null;
+    setState(result);
   };
 
   return { ...state, start, cancel };

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import Button from '../components/Button';
 import OldCopyNotice from '../components/company/OldCopyNotice';
 import { useDialog } from '../components/dialog/DialogProvider';
@@ -15,9 +15,10 @@ import ScrollBody from '../components/ScrollBody';
 import Section from '../components/Section';
 import Segmented from '../components/Segmented';
 import { describeError } from '../data/i18n';
-import { type } from '../data/theme';
+import { tones, type } from '../data/theme';
 import { openPdf, shareFile } from '../device/viewer';
-import { fetchReportFile, useReportBuild, useReports } from '../hooks/reports';
+import { fetchReportFile, useIsFullTooLarge, useReportBuild, useReports } from '../hooks/reports';
+import { isOverDisputeLimits } from '../rules/reports';
 import { withJob } from './parts/withJob';
 
 const FORMATS = ['full', 'compact'];
@@ -28,7 +29,7 @@ const ReportScreen = ({ navigation, route, view: { job, isOwn }, refresh }) => {
   const reports = useReports(job.id);
   const build = useReportBuild(job.id);
   const [format, setFormat] = useState(FORMATS[0]);
-
+  const isFullTooLarge = useIsFullTooLarge(job.id);
   const [wantedId, setWantedId] = useState(null);
 
   const buildIfAsked = useEffectEvent(() => route.params.buildsAtOnce && build.start(format));
@@ -59,26 +60,48 @@ const ReportScreen = ({ navigation, route, view: { job, isOwn }, refresh }) => {
     ? reports.data?.find(({ id }) => id === build.report?.id)
     : reports.data?.[0];
 
+  // A full report that has been made settles what its photos alone could only suggest.
+  const full = reports.data?.find((report) => report.format === 'full' && !report.outOfDate);
+  const suggestsCompact = format === 'full' && (full ? isOverDisputeLimits(full) : isFullTooLarge);
+
+  const chooseFormat = (chosen) => {
+    setFormat(chosen);
+    if (build.progress) build.start(chosen);
+  };
+
   return (
     <Screen title={t('reports.title')} onBack={navigation.goBack}>
       <ScrollBody>
+        <View>
+          <Text style={type.title}>{job.customerName}</Text>
+          <Text style={type.hint}>
+            {job.reference} · {t(`common.service.${job.serviceType}`)}
+          </Text>
+        </View>
         <OldCopyNotice job={job} refresh={refresh} />
         {build.progress && <BuildProgress progress={build.progress} onCancel={build.cancel} />}
         {saved && <SavedReport {...handlers(saved)} />}
         <Notice text={build.error && describeError(build.error)} />
-        {isOwn && !build.progress && (
+        {isOwn && (
           <Section title={t('reports.newVersion')}>
             <Segmented
               options={FORMATS.map((value) => ({ value, text: t(`reports.format.${value}`) }))}
               value={format}
-              onChange={setFormat}
+              onChange={chooseFormat}
             />
             <Text style={type.hint}>{t(`reports.formatHint.${format}`)}</Text>
-            <Button
-              kind={saved ? 'outline' : 'main'}
-              title={t('jobDetail.generateReport')}
-              onPress={() => build.start(format)}
+            <Notice
+              tone={tones.primary}
+              icon="information-circle"
+              text={suggestsCompact && t('reports.suggestCompact')}
             />
+            {!build.progress && (
+              <Button
+                kind={saved ? 'outline' : 'main'}
+                title={t('jobDetail.generateReport')}
+                onPress={() => build.start(format)}
+              />
+            )}
           </Section>
         )}
         {!reports.data && <LoadState query={reports} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { colors, space, tones, type } from '../../data/theme';
+import { shortIdOf } from '../../rules/reports';
 import { formatMoment } from '../../utils/time';
 import Card from '../Card';
 import IconButton from '../IconButton';
@@ -19,7 +20,9 @@ const ReportRow = ({ report, isFetching, onOpen, onShare }) => {
           {report.draft && <Pill tone={tones.waiting} text={t('reports.draft')} />}
           {report.outOfDate && <Pill text={t('reports.outOfDate')} />}
         </View>
-        <Text style={type.hint}>{formatMoment(report.generatedAt)}</Text>
+        <Text style={type.hint}>
+          {formatMoment(report.generatedAt)} · {t('pdf.shortId', { id: shortIdOf(report) })}
+        </Text>
         <Text style={type.hint}>{describeReport(report)}</Text>
       </Touchable>
       {isFetching && <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />}

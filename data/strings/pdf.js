@@ -1,22 +1,30 @@
 export default {
   title: 'Job evidence report',
   documentTitle: 'Job evidence report {{reference}}, version {{version}}',
-  fileName: 'Report {{reference}} v{{version}}',
+  fileName: 'Report {{customer}} {{reference}} v{{version}} {{id}}',
   fileNameDraft: '(draft)',
   version: 'Version {{version}}',
   shortId: 'ID {{id}}',
-  made: 'Made {{time}}',
+  issued: 'Issued {{time}}',
+  firstIssued: 'First final version issued {{time}}',
   page: 'Page {{number}} of {{total}}',
   watermark: 'DRAFT',
   clock: 'Times are from the device’s clock, in {{offset}} unless marked otherwise.',
+  hashes: 'Photos are smaller copies. The code under each is the SHA-256 of its original file.',
 
-  customer: 'Customer',
-  worker: 'Worker',
-  status: 'Status',
-  open: 'Open, not yet completed',
-  completed: 'Completed {{time}}',
-  scheduled: 'Scheduled {{day}}',
-  phasePhotos: { before: 'Before photos', after: 'After photos' },
+  headline: '{{service}} for',
+  otherService: 'Work',
+  contact: 'Customer’s contact',
+  worker: 'Carried out by',
+  status: {
+    title: 'Status',
+    open: 'Open, not yet completed',
+    completed: 'Completed {{time}}',
+    deliveryRefused: 'Delivery refused',
+    closed: 'Job closed {{time}}',
+    reopened_one: 'Reopened once: see Notes',
+    reopened_other: 'Reopened {{count}} times: see Notes',
+  },
   taken: {
     before_zero: 'Before photos',
     before_one: '1 before photo',
@@ -27,41 +35,93 @@ export default {
   },
   none: 'None',
 
+  damage: {
+    before: 'Existing damage',
+    after: 'Damage noted after',
+    uncaptioned: 'See the photo',
+    more: 'Also {{numbers}}',
+    late: 'marked after {{event}}',
+  },
+
   signOff: {
     title: 'Customer sign-off',
-    signed: 'Signed',
-    refused: 'Refusal recorded',
-    pending: 'Signature or refusal',
+    stage: { beforeWork: 'Before work', afterWork: 'After work' },
     acknowledgement: 'Acknowledgement',
     unsignedAcknowledgement: 'Acknowledgement (not signed)',
-    shown: 'Photos in the job at that time: {{before}} before, {{after}} after.',
-    at: { signed: 'Signed {{time}}', refused: 'Did not sign. Recorded {{time}}' },
-    refusal: 'No signature given',
+    shown: {
+      beforeWork: 'Photos in the job at that time: {{before}} before.',
+      afterWork: 'Photos in the job at that time: {{before}} before, {{after}} after.',
+    },
+    onBehalf: 'on behalf of',
+    at: {
+      signed: 'Signed {{time}}',
+      refused: 'Did not sign. Recorded {{time}}',
+      deliveryRefused: 'Did not sign. Recorded {{time}}',
+      unattended: 'Recorded {{time}}',
+    },
+    unsigned: {
+      refused: 'No signature given',
+      deliveryRefused: 'Delivery refused',
+      unattended: 'Unattended: nobody present to sign',
+    },
     workersRecord: 'The worker’s record, not the customer’s statement.',
     none: 'No signature or refusal has been recorded.',
+    notUploaded: 'The signature is missing. The phone that took it has not uploaded it.',
     noSnapshot:
       'This is the job’s present wording. No copy was kept at the time, so later edits cannot be listed.',
-    event: { signed: 'sign-off', refused: 'the refusal' },
-    addedAfter: 'Added after {{event}}',
-    changedAfter: 'Changed after {{event}}',
   },
+
+  event: {
+    beforeWork: 'the signature before work',
+    signed: 'sign-off',
+    refused: 'the refusal',
+    deliveryRefused: 'the refusal',
+    unattended: 'the visit was recorded',
+    completion: 'completion',
+    above: 'that sign-off',
+  },
+  addedAfter: 'Added after {{event}}',
+  changedAfter: 'Changed after {{event}}',
 
   photos: {
-    pairs: 'Before and after',
-    pairsHint: 'Paired by the worker',
     title: 'Photos',
-    other: 'Other photos',
-    unpairedHint: 'Not paired',
+    pairsHint: 'Two in one frame were paired by the worker',
+    damage: 'Damage photos',
+    ringsHint: 'Rings were placed by the worker, and are not part of the original',
     extra: 'Not part of the completed job',
+    extraHint: 'From another phone',
+    uncaptioned: 'Other photos',
+    continued: '(continued)',
+    isDamage: 'Damage',
+    closeUp: 'Close-up of {{number}}',
+    ring: 'Ring {{ring}}',
+    missing: {
+      notUploaded: 'Photo {{number}} is missing. The phone that took it has not uploaded it.',
+      deleted: 'Photo {{number}} is missing. It was deleted before it was uploaded.',
+    },
   },
 
-  notes: { title: 'Notes', hint: 'Not part of the acknowledgement' },
+  notes: {
+    title: 'Notes',
+    hint: 'Not part of the acknowledgement',
+    deleted: 'Note deleted after {{event}}',
+  },
+
+  notices: {
+    changes_one: '1 change was made after {{event}}. It is listed after the photos.',
+    changes_other: '{{count}} changes were made after {{event}}. They are listed after the photos.',
+    corrections_one: '1 detail was corrected after completion. It is listed after the photos.',
+    corrections_other:
+      '{{count}} details were corrected after completion. They are listed after the photos.',
+    others_one: '1 other sign-off was recorded. It is shown after the photos.',
+    others_other: '{{count}} other sign-offs were recorded. They are shown after the photos.',
+    extras: 'Not part of the completed job, and shown last: {{numbers}}.',
+    missing: 'Missing from this report, because not uploaded: {{numbers}}.',
+  },
 
   changes: {
     title: 'Changes after {{event}}',
-    notice_one: '1 change was made after {{event}}. It is listed later in this report.',
-    notice_other:
-      '{{count}} changes were made after {{event}}. They are listed later in this report.',
+    corrections: 'Details corrected after completion',
     photoAdded: 'Photo {{number}} added',
     photoRemoved: { before: 'A before photo was removed', after: 'An after photo was removed' },
     photoChanged: 'Photo {{number}}: {{field}} changed',
@@ -70,23 +130,20 @@ export default {
     was: 'Was',
     now: 'Now',
     blank: '(blank)',
-    field: { sha256: 'SHA-256', pair: 'Pair', number: 'Its number then' },
+    field: {
+      sha256: 'SHA-256',
+      pair: 'Pair',
+      number: 'Number',
+      damage: 'Damage',
+      marks: 'Rings',
+    },
+    damage: { true: 'Marked as damage', false: 'Not marked as damage' },
+    ring: '{{across}}% across, {{down}}% down, size {{size}}%',
     renumbered: '{{now}} (then {{was}})',
   },
 
   history: {
-    title: 'Other sign-offs',
-    notice_one: '1 other signature or refusal was recorded. It is listed later in this report.',
-    notice_other:
-      '{{count}} other signatures or refusals were recorded. They are listed later in this report.',
     replaced: 'Replaced by a later sign-off',
     extra: 'Recorded on another phone, and not part of the completed job',
-  },
-
-  originals: {
-    title: 'Original photos',
-    explanation:
-      'The pictures shown are smaller copies. Each original file can be checked against its SHA-256 below.',
-    unknown: 'Not recorded',
   },
 };

@@ -14,8 +14,11 @@ export default {
   format: { full: 'Full', compact: 'Compact' },
   formatHint: {
     full: 'Large, sharp photos, for customers, landlords and insurers.',
-    compact: 'Smaller photos, for card disputes, which take up to 4.5 MB and 19 pages.',
+    compact: 'Smaller photos, in a smaller file. Close-ups of damage are kept.',
   },
+  suggestCompact:
+    'Full is too large for a card dispute, which takes up to 4.5 MB and 19 pages. For one, choose Compact.',
+  chooseSize: 'Choose report size',
   overLimits: 'Too large for a card dispute',
   versions: 'Versions',
   version: 'Version {{version}}',

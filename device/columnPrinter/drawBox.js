@@ -4,6 +4,11 @@ const CORNERS = ['TopLeft', 'TopRight', 'BottomRight', 'BottomLeft'];
 const SIDES = ['Top', 'Right', 'Bottom', 'Left'];
 
 const drawOutline = (style, { page, x, y, width, height }, inset, paint) => {
+  if (style.borderRadius === '50%') {
+    const [xScale, yScale] = [width / 2 - inset, height / 2 - inset];
+    page.drawEllipse({ x: x + width / 2, y: y + height / 2, xScale, yScale, ...paint });
+    return;
+  }
   const [topLeft, topRight, bottomRight, bottomLeft] = CORNERS.map((corner) =>
     toPoints(style[`border${corner}Radius`]),
   );

@@ -38,7 +38,10 @@ export const withColumns = async (html, { width, height, margins }, pdf, task) =
 
     const pages = [];
     return await task(body, (rect) => {
-      const index = Math.floor((toPoints(rect.left) + GAP / 2) / (columnWidth + GAP));
+      // By its middle, since a ring at a photo's edge can reach into the next column.
+      const index = Math.floor(
+        (toPoints(rect.left + rect.width / 2) + GAP / 2) / (columnWidth + GAP),
+      );
       while (pages.length <= index) pages.push(pdf.addPage([width, height]));
       return {
         page: pages[index],

@@ -1,13 +1,17 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { z } from 'zod';
+import { contactLineForm } from '../../rules/accounts.js';
+import { damageForm } from '../../rules/damage.js';
 import { line, optional, paragraph, validate } from '../../rules/fields.js';
 import {
   captionForm,
+  editJobForm,
   jobForm,
   noteForm,
   PHASES,
   refusalForm,
+  reopeningForm,
   signerForm,
 } from '../../rules/forms.js';
 import { LIMITS } from '../../rules/limits.js';
@@ -18,6 +22,12 @@ const moment = z
   .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(z.iso.datetime({ offset: true, error: 'Write a time like 2027-03-01T09:00:00+01:00.' }));
 
+const withRefusalRules = (refusal, context) => {
+  const { data, error } = refusalForm.safeParse(refusal);
+  for (const issue of error?.issues ?? []) context.addIssue(issue);
+  return { ...refusal, ...data };
+};
+
 const schemaFor = (folder) => {
   const file = z
     .string()
@@ -27,29 +37,44 @@ const schemaFor = (folder) => {
     optional(z.array(item).max(limit)).transform((items) => items ?? []);
   const label = optional(z.union([z.string(), z.number().transform(String)]));
 
+  const flag = (usual) => z.boolean().default(usual);
+
   const photo = captionForm.extend({
+    ...damageForm.shape,
     id: label,
     phase: z.enum(PHASES),
     file,
     takenAt: moment,
     pairedWith: label,
+    isExtra: flag(false),
+    isUploaded: flag(true),
   });
+  const recorded = { recordedAt: moment, ackText: paragraph(LIMITS.acknowledgement) };
+  const signed = signerForm.extend({ ...recorded, signature: file, isUploaded: flag(true) });
   const outcome = z.discriminatedUnion('type', [
-    signerForm.extend({ type: z.literal('signed'), signature: file, recordedAt: moment }),
-    refusalForm.extend({ type: z.literal('refused'), recordedAt: moment }),
+    signed.extend({ type: z.literal('signed') }),
+    refusalForm.in.extend({ ...recorded, type: z.literal('refused') }).transform(withRefusalRules),
   ]);
+  const note = noteForm.extend({ createdAt: moment, inReport: flag(true) });
   return z.object({
-    business: optional(z.object({ reportName: line(LIMITS.businessName), logo: optional(file) })),
+    business: optional(
+      contactLineForm.extend({ reportName: line(LIMITS.businessName), logo: optional(file) }),
+    ),
     worker: line(LIMITS.personName),
-    job: jobForm.extend({
+    job: editJobForm.extend({
       scheduledAt: optional(z.iso.date('Write a date like 2027-03-01.')),
       status: z.enum(['open', 'completed']),
       ackText: paragraph(LIMITS.acknowledgement),
       completedAt: optional(moment),
     }),
     photos: list(photo, LIMITS.photosPerJob),
-    notes: list(noteForm.extend({ createdAt: moment }), LIMITS.notesPerJob),
+    notes: list(note, LIMITS.notesPerJob),
+    acknowledgement: optional(signed),
     outcome: optional(outcome),
+    replacedOutcomes: list(outcome, LIMITS.storedRowsPerJob),
+    reopenings: list(reopeningForm.extend({ createdAt: moment }), LIMITS.notesPerJob),
+    corrections: optional(z.partialRecord(jobForm.keyof(), z.string().nullable())),
+    firstIssuedAt: optional(moment),
   });
 };
 
@@ -78,6 +103,7 @@ export const readJobFile = (path) => {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path));
     const content = validate(schemaFor(dirname(path)), JSON.parse(text));
     checkPairs(content.photos);
+    validate(jobForm, { ...content.job, ...content.corrections });
     return content;
   } catch (error) {
     const causes = {

@@ -5,7 +5,9 @@ import { childColumns, wireRecord } from './records.js';
 
 export const JOBS_PER_PAGE = 50;
 
-const NEWEST_REPORT_FIRST = `(reports.record ->> 'version')::int DESC, reports.received_at DESC`;
+// As `byNewestReport` orders them on a phone.
+const NEWEST_REPORT_FIRST = `(reports.record ->> 'version')::int DESC,
+  (reports.record ->> 'draft')::boolean, reports.received_at DESC`;
 
 const SUMMARY = `${wireRecord('jobs')} || jsonb_build_object(
   'workerName', coalesce(

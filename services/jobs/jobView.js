@@ -1,5 +1,6 @@
 import { arrangeJob } from '../../rules/arrangeJob';
 import { Problem } from '../../rules/problems';
+import { byNewestReport } from '../../rules/reports';
 import { isAdmin, readActiveMembership } from '../account/membership';
 import { readJobRows } from '../database/jobRows';
 import { SYNC_STATE_COLUMNS, UPLOAD_STATE_COLUMN } from '../database/outbox';
@@ -53,7 +54,7 @@ export const readJob = async (sql, workspace, jobId) => {
     canReopen: await canReopen(sql, job, isOwn),
     letterhead: await readLetterhead(sql, workspace, job),
     photos: photos.map(withFiles(workspace, jobId)),
-    reports: rows.reports.sort((a, b) => b.version - a.version),
+    reports: rows.reports.sort(byNewestReport),
   };
 };
 

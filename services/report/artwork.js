@@ -1,6 +1,7 @@
 import { fileSize, readBase64, readRange } from '../../device/files';
 import { signOffsOf } from '../../rules/arrangeJob';
 import { Problem } from '../../rules/problems';
+import { isNotUploaded } from './missingFiles';
 import { pngSize } from './pngSize';
 
 const HEADER_BYTES = 24;
@@ -24,6 +25,7 @@ export const readArtwork = async (view) => {
   const { letterhead } = view;
   const signatures = new Map();
   for (const signed of signOffsOf(view).filter((each) => each.type === 'signed')) {
+    if (isNotUploaded(signed)) continue;
     const signature = await readPng(signed.signatureUri);
     if (!signature) throw new Problem('signatureMissing', { name: signed.signerName });
     signatures.set(signed.id, signature);

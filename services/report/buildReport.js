@@ -1,5 +1,6 @@
 import { t } from '../../data/i18n';
 import { newId } from '../../device/crypto';
+import { shortIdOf } from '../../rules/reports';
 import { cutToBytes, safeFileName } from '../../rules/text';
 import { localNow } from '../../utils/time';
 import { addRecord, queueUpload } from '../database/outbox';
@@ -9,21 +10,26 @@ import { requireOwnJob } from '../jobs/guards';
 import { loadJob } from '../jobs/jobView';
 import { requireProcessed, retryPhotos } from '../photos/processed';
 import { contentKeyOf } from './contentKey';
+import { keyWithGaps, requireSealedRows } from './missingFiles';
 import { writeReportFile } from './writeReportFile';
 
-// A file name's limit is in bytes. Cutting the reference to this many leaves room for the version.
-const REFERENCE_BYTES = 120;
+// A file name's limit is in bytes. Cutting each name to this many leaves room for the version and id.
+const NAME_BYTES = 56;
 
-const fileNameOf = (job, version) => {
-  const reference = cutToBytes(job.reference, REFERENCE_BYTES);
-  const draft = job.status === 'open' ? t('pdf.fileNameDraft') : '';
-  return `${safeFileName(`${t('pdf.fileName', { reference, version })} ${draft}`)}.pdf`;
+const fileNameOf = (job, report) => {
+  const name = t('pdf.fileName', {
+    customer: cutToBytes(job.customerName, NAME_BYTES),
+    reference: cutToBytes(job.reference, NAME_BYTES),
+    version: report.version,
+    id: shortIdOf(report),
+  });
+  return `${safeFileName(`${name} ${report.draft ? t('pdf.fileNameDraft') : ''}`)}.pdf`;
 };
 
 /** The record of the job's next report, less what is known only once it is printed. */
 export const planReport = async (view, format) => {
   const version = (view.reports[0]?.version ?? 0) + 1;
-  return {
+  const report = {
     id: newId(),
     jobId: view.job.id,
     version,
@@ -31,15 +37,16 @@ export const planReport = async (view, format) => {
     photoCount: view.photos.length,
     format,
     draft: view.job.status === 'open',
-    contentKey: await contentKeyOf(view),
-    fileName: fileNameOf(view.job, version),
+    contentKey: await keyWithGaps(await contentKeyOf(view), view),
   };
+  return { ...report, fileName: fileNameOf(view.job, report) };
 };
 
 const loadProcessedJob = async (workspace, jobId) => {
   await workspace.db.read((sql) => requireOwnJob(sql, workspace, jobId));
   await retryPhotos(workspace, jobId);
   const view = await loadJob(workspace, jobId);
+  requireSealedRows(view);
   requireProcessed(view.photos);
   return view;
 };

@@ -38,8 +38,37 @@ test('npm run report turns a job file into a PDF', async () => {
   const { status, stderr } = run({ worker: 'Sample Worker', job, photos: [photo, after] });
   assert.equal(status, 0, stderr);
   const pdf = await readPdf(readFileSync(inFolder('out.pdf')));
-  assert.match(pdf.text, /Sample Worker.*Paired by the worker.*09:02:11.*10:00:05(?! UTC)/);
+  assert.match(pdf.text, /Sample Worker.*paired by the worker.*09:02:11.*10:00:05(?! UTC)/);
   assert.equal(pdf.pictures.length, 2);
+});
+
+test('a job file can hold all that a report prints', async () => {
+  const at = (time) => `2027-01-06T${time}:00+01:00`;
+  const signer = { signerName: 'Pat', signature: 'photo.jpg' };
+  const after = { phase: 'after', file: 'photo.jpg', takenAt: at('10:00') };
+  const { status, stderr } = run({
+    business: { reportName: 'Example Cleaning', contactLine: 'hello@example.com' },
+    job: { ...job, status: 'completed', completedAt: at('11:00'), privateNote: 'Secret' },
+    photos: [
+      { ...photo, caption: 'Dent', marks: [{ x: 0.5, y: 0.5, radius: 0.1 }] },
+      { ...after, isUploaded: false },
+      { ...after, isExtra: true },
+    ],
+    notes: [{ text: 'Secret', createdAt: at('09:00'), inReport: false }],
+    acknowledgement: { ...signer, recordedAt: at('09:05') },
+    replacedOutcomes: [{ ...signer, type: 'signed', recordedAt: at('10:05') }],
+    outcome: { type: 'refused', refusalKind: 'unattended', recordedAt: at('10:30') },
+    reopenings: [{ reason: 'Wrong room', createdAt: at('10:20') }],
+    corrections: { siteAddress: '2 Example Road' },
+    firstIssuedAt: at('10:10'),
+  });
+  assert.equal(status, 0, stderr);
+  const { text } = await readPdf(readFileSync(inFolder('out.pdf')), { pictures: false });
+  assert.match(text, /hello@example\.com.*Version 2.*First final version issued 6 Jan 2027, 10:10/);
+  assert.match(text, /Existing damage B1 Dent.*Before work.*Pat on behalf of Sample.*Unattended/);
+  assert.match(text, /Wrong room.*Close-up of B1.*Photo A1 is missing.*completed job.*After A2/);
+  assert.match(text, /corrected after completion.*2 Example Road.*Replaced by/);
+  assert.doesNotMatch(text, /Secret|Changes after/);
 });
 
 test('a photo that is no picture is named', () => {
@@ -54,6 +83,7 @@ test('a bad job file is refused with its field and the cause', () => {
     [{ job: { ...job, customerName: ' ' } }, /job\.customerName: Enter/],
     [{ job, photos: [{ ...photo, file: 'gone.jpg' }] }, /photos\.0\.file: There is no file/],
     [{ job, photos: [{ ...photo, takenAt: '6/1/2027' }] }, /photos\.0\.takenAt: Write a time like/],
+    [{ job, outcome: { type: 'refused', recordedAt: photo.takenAt } }, /outcome\.refusalReason/],
     [{ job, photos: [photo, photo] }, /photos\.1\.id/],
     [{ job, photos: [{ ...photo, phase: 'after', pairedWith: 'x' }] }, /No before photo/],
   ];

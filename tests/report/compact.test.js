@@ -6,7 +6,9 @@ import sharp from 'sharp';
 import { describeReport } from '../../components/report/reportWords.js';
 import { locale } from '../../scripts/standins/modules/expo-localization.js';
 import { loadJob } from '../../services/jobs/jobView.js';
-import { addNote } from '../../services/jobs/notes.js';
+import { addNote, setNoteInReport } from '../../services/jobs/notes.js';
+import { setMarks } from '../../services/photos/editPhoto.js';
+import { isFullTooLarge } from '../../services/report/photoFiles.js';
 import { filesOnPhone, openNewPhone, shoot, sign, startJob } from '../support/worker.js';
 import { setUpPrinters, switchToBrowserPrinter } from './support/printers.js';
 import { assertPagesSound, printJob, words } from './support/reports.js';
@@ -35,6 +37,7 @@ before(async () => {
   for (let count = 0; count < 10; count += 1)
     await addNote(workspace, job.id, { text: words(200) });
   await sign(workspace, job);
+  await workspace.photoQueue.idle();
 });
 
 const assertFitsADispute = async () => {
@@ -53,6 +56,14 @@ const assertFitsADispute = async () => {
 
 test('100 grainy portrait photos fit a card dispute’s size and page limits', assertFitsADispute);
 
+test('Compact is suggested for them, and not for a few', async () => {
+  const { photos } = await loadJob(workspace, job.id);
+  assert.deepEqual(
+    [await isFullTooLarge(photos), await isFullTooLarge(photos.slice(0, 8))],
+    [true, false],
+  );
+});
+
 test('they fit in a browser too, with 9,000 Cyrillic characters of notes besides', async () => {
   switchToBrowserPrinter();
   const word = fc.string({
@@ -65,6 +76,23 @@ test('they fit in a browser too, with 9,000 Cyrillic characters of notes besides
     await addNote(workspace, job.id, { text });
   }
   await assertFitsADispute();
+});
+
+test('five rings on each of 100 photos keep their close-ups within the limits', async () => {
+  locale.regionCode = 'US';
+  const marks = [0.1, 0.3, 0.5, 0.7, 0.9].map((x) => ({ x, y: x, radius: x > 0.8 ? 0.3 : 0.05 }));
+  const { photos, notes } = await loadJob(workspace, job.id);
+  for (const { id } of notes) await setNoteInReport(workspace, id, false);
+  for (const { id } of photos) await setMarks(workspace, id, marks);
+  await sign(workspace, job, { replace: true });
+  await workspace.db.write((sql) => sql.run('DELETE FROM outcomes WHERE position = 1'));
+
+  const pdf = await printJob(workspace, job, { format: 'compact', pictures: false });
+  assert.ok(pdf.bytes.length <= BYTE_LIMIT, `${pdf.bytes.length} bytes`);
+  assert.ok(pdf.pages.length <= PAGE_LIMIT, `${pdf.pages.length} pages`);
+  assert.equal(pdf.text.match(/Close-up of/g).length, 500);
+  assert.match(pdf.pages[0].text, /Existing damage.*B50.*Damage noted after.*A50.*Signed/);
+  assertPagesSound(pdf);
 });
 
 test('a compact report that is over either limit says so', () => {

@@ -6,8 +6,10 @@ import { phone } from '../../scripts/standins/phone.js';
 import { writeSetting } from '../../services/database/settings.js';
 import { loadJob } from '../../services/jobs/jobView.js';
 import { addNote } from '../../services/jobs/notes.js';
+import { setMarks } from '../../services/photos/editPhoto.js';
 import { generateReport } from '../../services/report/generateReport.js';
 import { listReports } from '../../services/report/listReports.js';
+import { completeJob } from '../../services/signOff/completion.js';
 import { filesOnPhone, openNewPhone, shoot, startSignedJob } from '../support/worker.js';
 import { setUpPrinters, withEachPrinter } from './support/printers.js';
 import { bytesOf } from './support/reports.js';
@@ -18,6 +20,7 @@ let job;
 beforeEach(async () => {
   workspace = await openNewPhone();
   job = await startSignedJob(workspace);
+  await workspace.photoQueue.idle();
 });
 
 const generate = (options) => generateReport(workspace, job.id, options);
@@ -117,9 +120,35 @@ test('photos that are missing, cut short or still on the server are named', asyn
   const { photos } = await loadJob(workspace, job.id);
   rmSync(new URL(photos[0].uris.print));
   truncateSync(new URL(photos[1].uris.print), 400);
-  await write((sql) => sql.update('photos', photos[2].id, { fileState: 'remote' }));
+  await write((sql) =>
+    sql.update('photos', photos[2].id, { fileState: 'remote', remoteKey: 'key' }),
+  );
   printer.intercept = () => Promise.reject(new Error('The missing photos are named first'));
   await assertFailsCleanly({ code: 'photoMissing', message: /B1, A1, A2/ });
+});
+
+test('a completed job is refused until every row that its seal names is here', async () => {
+  await completeJob(workspace, job.id);
+  const { photos, outcome } = await loadJob(workspace, job.id);
+  for (const [table, { id }] of [
+    ['photos', photos[1]],
+    ['outcomes', outcome],
+  ]) {
+    const row = await write((sql) => sql.find(table, id));
+    await write((sql) => sql.run(`DELETE FROM ${table} WHERE id = ?`, id));
+    await assertFailsCleanly({ code: 'jobNotWhole' });
+    await write((sql) => sql.insert(table, row));
+  }
+  assert.equal((await generate()).version, 1);
+});
+
+test('a ringed photo’s damaged original is named, and no close-up outlives a failed build', async () => {
+  const { photos } = await loadJob(workspace, job.id);
+  for (const { id } of photos) await setMarks(workspace, id, [{ x: 0, y: 1, radius: 0.1 }]);
+  printer.intercept = () => Promise.reject(new Error('No printer'));
+  await assertFailsCleanly(/No printer/);
+  truncateSync(new URL(photos[1].uris.original), 400);
+  await assertFailsCleanly({ code: 'photoMissing', message: /photo A1 is/ });
 });
 
 test('a signature that is cut short is named', async () => {

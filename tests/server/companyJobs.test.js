@@ -61,6 +61,15 @@ test('a listed job has its worker, sealed counts and latest report; personal and
   }
 });
 
+test('of two reports with one version, the final one is listed, though the draft came later', async () => {
+  const { admin, crew, orgId } = await startCompany(server);
+  const { job } = await syncWholeJob(crew, { orgId });
+  const [final, draft] = [false, true].map((each) => aReport(job, { version: 3, draft: each }));
+  for (const report of [final, draft]) await crew.push(['reports', report]);
+  const { jobs } = await admin.ok('GET', '/org/jobs');
+  assert.equal(jobs[0].latestReport.id, final.id);
+});
+
 test('filters and search take text as people type it', async () => {
   const { admin, crew, orgId } = await startCompany(server);
   const first = aJob({

@@ -7,6 +7,7 @@ import { completeJob } from '../../services/signOff/completion.js';
 import { resamplingAPlaceholder } from '../report/support/faults.js';
 import { setUpPrinters } from '../report/support/printers.js';
 import * as reports from '../report/support/reports.js';
+import { testRings } from '../report/support/rings.js';
 import { testFaultyPrinters } from '../report/support/wholeReport.js';
 import { isNear } from '../support/pdf.js';
 import { openNewPhone, sign, startJob } from '../support/worker.js';
@@ -63,4 +64,5 @@ test('the inline fallback gives a whole report', async () => {
   assert.deepEqual([pictures.length, printCount], [13, 3]);
 });
 
+testRings();
 testFaultyPrinters();

@@ -43,6 +43,10 @@ export const ImageManipulator = {
     const isFile = typeof source === 'string';
     const picture = isFile ? sharp(fileURLToPath(source)).autoOrient() : source.pixels();
     return {
+      crop({ originX, originY, width, height }) {
+        picture.extract({ left: originX, top: originY, width, height });
+        return this;
+      },
       resize({ width, height }) {
         picture.resize(width, height, { fit: 'fill' });
         return this;

@@ -1,46 +1,29 @@
 import { t } from '../../../data/i18n';
-import { notesInReport } from '../../../rules/arrangeJob';
 import { formatDay } from '../../../utils/time';
-import { html, typed, typedInline } from './html';
+import { eventOf } from './disclosures';
+import { html, typedInline } from './html';
 import { sum, textHeight } from './measure';
 import { section, stack } from './parts';
-import { otherOutcomes } from './signOff';
+import { signOffBlock } from './signOff';
 import { GAP, TYPE } from './styles';
 
-const entry = (markup, texts, { paper }) => ({
-  markup: html`<div class="entry spaced">${markup}</div>`,
-  height:
-    GAP + TYPE.body.line + sum(texts.map((text) => textHeight(text, TYPE.body, paper.textWidth))),
-});
-
-const notes = (context) => {
-  const { view, clock, event, isAfterOutcome } = context;
-  const flag = html` · <span class="flag">${t('pdf.signOff.addedAfter', { event })}</span>`;
-  const entries = notesInReport(view.notes).map(({ text, createdAt }) => {
-    const when = html`${clock.time(createdAt)}${isAfterOutcome(createdAt) && flag}`;
-    return entry(
-      html`<div class="small lead">${when}</div>
-        ${typed(text)}`,
-      [text],
-      context,
-    );
-  });
-  return section(t('pdf.notes.title'), t('pdf.notes.hint'), entries);
+const describeRing = ({ x, y, radius }) => {
+  const [across, down, size] = [x, y, 2 * radius].map((share) => Number((100 * share).toFixed(1)));
+  return t('pdf.changes.ring', { across, down, size });
 };
 
 const VALUE_WRITERS = {
   serviceType: (value) => t(`common.service.${value}`),
   phase: (value) => t(`common.phase.${value}`),
   scheduledAt: formatDay,
+  damage: (isDamage) => t(`pdf.changes.damage.${isDamage}`),
+  marks: (rings) => rings.map(describeRing).join('; ') || t('pdf.none'),
 };
 
 const fieldName = (field) => t([`pdf.changes.field.${field}`, `common.field.${field}`]);
 
-const wasAndNow = (change) =>
-  ['was', 'now'].map((side) => {
-    const write = VALUE_WRITERS[change.field] ?? String;
-    return [t(`pdf.changes.${side}`), change[side] ? write(change[side]) : t('pdf.changes.blank')];
-  });
+const writeValue = (field, value) =>
+  (value ?? '') === '' ? t('pdf.changes.blank') : (VALUE_WRITERS[field] ?? String)(value);
 
 /** A change's title, and its details as `[label, value]`. */
 const describeChange = (change, { clock }) => {
@@ -50,53 +33,58 @@ const describeChange = (change, { clock }) => {
     const number = isRenumbered
       ? t('pdf.changes.renumbered', { now: photo.number, was: shownNumber })
       : photo?.number;
-    const names = { number, field: fieldName(field) };
-    return [t(`pdf.changes.${kind}`, names), wasAndNow(change)];
+    return [
+      t(`pdf.changes.${kind}`, { number, field: fieldName(field) }),
+      ['was', 'now'].map((side) => [t(`pdf.changes.${side}`), writeValue(field, change[side])]),
+    ];
   }
   const taken = [t('pdf.changes.taken'), clock.exactTime(photo.takenAt)];
   if (kind === 'photoAdded')
     return [t('pdf.changes.photoAdded', { number: photo.number }), [taken]];
-  const kept = ['number', 'caption', 'sha256'].filter((name) => photo[name]);
+  const kept = { ...photo, damage: photo.isDamage };
+  const names = ['number', 'caption', 'damage', 'sha256'].filter((name) => kept[name]);
   return [
     t(`pdf.changes.photoRemoved.${photo.phase}`),
-    [taken, ...kept.map((name) => [fieldName(name), photo[name]])],
+    [taken, ...names.map((name) => [fieldName(name), writeValue(name, kept[name])])],
   ];
 };
 
-const changes = (context) => {
-  const entries = context.changes.map((change) => {
-    const [title, details] = describeChange(change, context);
+const changeList = (title, changes, context) => {
+  const entries = changes.map((change) => {
+    const [name, details] = describeChange(change, context);
     const lines = details.map(
       ([label, value]) =>
         html`<div class="detail"><span class="small">${label}</span>${typedInline(value)}</div>`,
     );
-    const values = details.map(([, value]) => value);
-    return entry(
-      html`<div class="strong lead">${title}</div>
-        ${lines}`,
-      values,
-      context,
+    const heights = details.map(([, value]) =>
+      textHeight(value, TYPE.body, context.paper.textWidth),
     );
+    return {
+      markup: html`<div class="entry spaced">
+        <div class="strong lead">${name}</div>
+        ${lines}
+      </div>`,
+      height: GAP + TYPE.body.line + sum(heights),
+    };
   });
-  return section(t('pdf.changes.title', { event: context.event }), null, entries);
+  return section(title, null, entries);
 };
 
-const originals = ({ view }) => {
-  const [first, ...rest] = view.photos.map(({ number, sha256 }) => ({
-    markup: html`<div class="original">
-      <span class="strong">${number}</span>
-      <span class="hash">${sha256 ?? t('pdf.originals.unknown')}</span>
-    </div>`,
-    height: TYPE.small.line,
-  }));
-  const explanation = {
-    markup: html`<div class="small explanation">${t('pdf.originals.explanation')}</div>`,
-    height: 7.5 + TYPE.small.line,
-  };
-  const opening = stack([explanation, first, ...rest.slice(0, 11)]);
-  return first && stack([section(t('pdf.originals.title'), null, [opening]), ...rest.slice(11)]);
+const changesAfter = (signOff, event, context) =>
+  changeList(t('pdf.changes.title', { event }), context.changesAfter(signOff), context);
+
+const otherSignOff = (signOff, context) => {
+  const title = t(signOff.isExtra ? 'pdf.history.extra' : 'pdf.history.replaced');
+  return stack([
+    section(title, null, [signOffBlock(signOff, context)]),
+    changesAfter(signOff, t('pdf.event.above'), context),
+  ]);
 };
 
 /** All that follows the photos. */
 export const appendix = (context) =>
-  stack([notes, changes, otherOutcomes, originals].map((part) => part(context)));
+  stack([
+    ...context.signOffs.map((signOff) => changesAfter(signOff, eventOf(signOff), context)),
+    changeList(t('pdf.changes.corrections'), context.corrections, context),
+    ...context.view.otherOutcomes.map((signOff) => otherSignOff(signOff, context)),
+  ]);

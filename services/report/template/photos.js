@@ -1,97 +1,123 @@
 import { t } from '../../../data/i18n';
-import { html, raw, typed } from './html';
-import { SLACK, SPARE_HEIGHT, textHeight } from './measure';
+import { isNotUploaded } from '../missingFiles';
+import { createFigure } from './figure';
+import { html, typedInline } from './html';
+import { percent, SLACK, SPARE_HEIGHT, textHeight } from './measure';
 import { heading } from './parts';
-import { arrangeRows } from './photoRows';
-import { GAP, HEADING_HEIGHT, TYPE } from './styles';
+import { countSlots } from './photoRows';
+import { HEADING_HEIGHT, TYPE } from './styles';
 
-/** Rows to a page are for portrait photos; landscape ones get one more. */
-const LAYOUTS = {
-  roomy: { name: 'roomy', columns: 2, rows: 2, type: TYPE.caption, labelLines: 1 },
-  dense: { name: 'dense', columns: 4, rows: 3, type: TYPE.small, labelLines: 2 },
-};
-// Above this, a compact report needs the dense layout to stay within Mastercard's 19 pages.
-const MOST_PHOTOS_WITH_ROOM = 40;
-const SHORTEST_FRAME = 110;
-const SHORTEST_FRAME_ON_PAGE_ONE = 190;
+const SHORTEST_FRAME_IN_WIDTHS = 0.5;
 
-const percent = (share) => `${(100 * share).toFixed(2)}%`;
+const widthOf = (slots, { columns, gap }, paper) =>
+  (slots * (paper.textWidth + gap)) / columns - gap;
 
-const createFlagger = ({ changes, event }) => {
-  const flags = new Map();
-  for (const { kind, photo } of changes.filter((change) => change.photo)) {
-    const key = kind === 'photoAdded' ? 'pdf.signOff.addedAfter' : 'pdf.signOff.changedAfter';
-    flags.set(photo.id, t(key, { event }));
-  }
-  return (photo) =>
-    [flags.get(photo.id), photo.isExtra && t('pdf.photos.extra')].filter(Boolean).join('. ');
+/** What stands under a picture: a caption that its heading does not give, and any later change. */
+const linesUnder = (picture, run, { flagTextOf }) => ({
+  caption: picture.caption !== run.caption && picture.caption,
+  flag: flagTextOf(picture),
+});
+
+/** A row's photos by the half of the page that they stand in. A hash needs a half to itself. */
+const inHalves = (pictures, { columns }) => {
+  const middle = Math.floor(columns / 2);
+  return [pictures.slice(0, middle), pictures.slice(middle)].map((half) =>
+    half.filter((picture) => picture.sha256),
+  );
 };
 
-const createSizer = (layout, paper, flagOf) => {
-  const width = (paper.textWidth - GAP * (layout.columns - 1)) / layout.columns;
-  const captionHeight = (photo) => {
-    const lines = [photo.caption, flagOf(photo)].filter(Boolean).join('\n');
-    return lines ? 7.5 + textHeight(lines, layout.type, width - 12) : 0;
-  };
+/** The height of all in a row but its pictures. */
+const trimOf = ({ layout, runs, title }, halves, context) => {
+  const { type, gap, columns } = layout;
+  const width = (slots) => widthOf(slots, layout, context.paper);
+  const headings = runs.map(({ caption, isContinued, cards }) => {
+    const text = caption && (isContinued ? `${caption} ${t('pdf.photos.continued')}` : caption);
+    const space = width(runs.length === 1 ? columns : countSlots(cards));
+    return text ? 2.25 + textHeight(text, columns > 3 ? type : TYPE.body, space) : 0;
+  });
+  const captions = runs.flatMap((run) =>
+    run.cards.flat().map((picture) => {
+      const text = Object.values(linesUnder(picture, run, context))
+        .filter(Boolean)
+        .join('\n');
+      return text ? 7.5 + textHeight(text, type, width(1) - 12) : 0;
+    }),
+  );
+  const label = (columns > 4 ? 3 : 6) + (columns > 2 ? 2 : 1) * type.line;
+  const hashes = 1.5 + Math.max(...halves.map((half) => half.length)) * TYPE.tiny.line;
+  const fixed = (title ? HEADING_HEIGHT : 0) + gap + 1.5 + label + hashes;
+  return SLACK * (fixed + Math.max(...headings) + Math.max(...captions));
+};
 
-  /** The row's frame height: what its photos can use, within its share of a page and `room`. */
-  return (row, rooms) => {
-    const photos = row.cards.flat();
-    const label = 6 + layout.labelLines * layout.type.line;
-    const trim = SLACK * (GAP + 1.5 + label + Math.max(...photos.map(captionHeight)));
-    const natural = width * Math.max(...photos.map((photo) => photo.height / photo.width));
-    const rows = layout.rows + (natural < width ? 1 : 0);
-    const title = row.title ? SLACK * HEADING_HEIGHT : 0;
-    const share = (paper.textHeight - SPARE_HEIGHT) / rows - title - trim;
-    const usual = Math.min(natural, Math.max(SHORTEST_FRAME, share));
-    const room = rooms.find((each) => each - trim >= Math.min(usual, SHORTEST_FRAME_ON_PAGE_ONE));
-    return { width, height: room ? Math.min(natural, room - trim) : usual };
-  };
+/** What the row's pictures can use, within its share of a page or else the first of `rooms` that will do. */
+const frameHeightOf = ({ layout, title }, pictures, trim, rooms, paper) => {
+  const width = widthOf(1, layout, paper);
+  const natural = width * Math.max(...pictures.map((picture) => picture.height / picture.width));
+  const hasRowMore = natural < width && layout.columns <= 4;
+  // Landscape rows leave room on their page for a section's title.
+  const spared = hasRowMore && title ? SLACK * HEADING_HEIGHT : 0;
+  const share =
+    (paper.textHeight - SPARE_HEIGHT) / (layout.rows + Number(hasRowMore)) - trim + spared;
+  const usual = Math.min(natural, Math.max(SHORTEST_FRAME_IN_WIDTHS * width, share));
+  const room = rooms.find(({ height, least }) => height - trim >= Math.min(usual, least));
+  return room ? Math.min(natural, room.height - trim) : usual;
 };
 
 /**
- * The report's rows of photos as blocks. `rooms` are heights that the first row should shrink to
- * fit, best first; it takes the first that leaves its photos a fair size.
+ * Rows of pictures as blocks. The first row shrinks to fit one of `rooms`, each `{height, least}`,
+ * if that leaves its pictures at least that tall.
  */
-export const photoBlocks = (context, roomsFor) => {
-  const { view, report, paper, clock } = context;
-  const isDense = report.format === 'compact' && view.photos.length > MOST_PHOTOS_WITH_ROOM;
-  const layout = isDense ? LAYOUTS.dense : LAYOUTS.roomy;
-  const flagOf = createFlagger(context);
-  const sizeFrame = createSizer(layout, paper, flagOf);
-  const phaseNames = { before: t('common.phase.before'), after: t('common.phase.after') };
+export const photoBlocks = (rows, rooms, context) => {
+  const { paper } = context;
+  const figure = createFigure(context);
 
-  // Sizes are shares of the page's width, which unlike lengths are the same in every engine.
-  const figure = (photo, frame, src) => {
-    const share = Math.min(1, (frame.height * photo.width) / photo.height / frame.width);
-    const size = `width:${percent(share)};aspect-ratio:${photo.width}/${photo.height}`;
-    const flag = flagOf(photo);
-    const below = [typed(photo.caption), flag && html`<div class="flag">${flag}</div>`];
-    return html`<div>
-      <div class="label ${photo.phase}">
-        <div class="strong">${phaseNames[photo.phase]} ${photo.number}</div>
-        <div>${clock.exactTime(photo.takenAt)}</div>
-      </div>
-      <div class="frame" style="aspect-ratio:${(frame.width / frame.height).toFixed(4)}">
-        <img alt="" style="${size}" src="${raw(src)}" />
-      </div>
-      ${below.some(Boolean) && html`<div class="caption">${below}</div>`}
-    </div>`;
-  };
-
-  const rows = arrangeRows(view.photos, layout.columns);
   return rows.map((row, index) => {
-    const frame = sizeFrame(row, index === 0 ? roomsFor(rows.length) : []);
+    const { layout, runs } = row;
+    const pictures = runs.flatMap((run) => run.cards.flat());
+    const halves = inHalves(pictures, layout);
+    const trim = trimOf(row, halves, context);
+    const height = frameHeightOf(row, pictures, trim, index === 0 ? rooms : [], paper);
+    const span = (slots, isFirst) => {
+      const [width, gap] = [widthOf(slots, layout, paper), isFirst ? 0 : layout.gap];
+      return `flex:none;width:${percent(width / paper.textWidth)};margin-left:${percent(gap / paper.textWidth)}`;
+    };
+
+    const headings = runs.map(({ caption, isContinued, cards }, at) => {
+      const style = runs.length > 1 && span(countSlots(cards), at === 0);
+      const continued =
+        isContinued && html` <span class="small">${t('pdf.photos.continued')}</span>`;
+      return html`<h3 style="${style}">${caption && [typedInline(caption), continued]}</h3>`;
+    });
+    const hashes = halves.map(
+      (half) =>
+        html`<div>
+          ${half.map((photo) => html`<div><b>${photo.number}</b> ${photo.sha256}</div>`)}
+        </div>`,
+    );
+
     const toMarkup = (srcOf) => {
-      const cards = Array.from({ length: row.cardsInRow }, (_, at) => {
-        const figures = row.cards[at]?.map((photo) => figure(photo, frame, srcOf(photo)));
-        return html`<div class="${figures && 'card row'}">${figures}</div>`;
-      });
+      const cards = runs.flatMap((run) =>
+        run.cards.map((card) => {
+          const frame = { width: widthOf(card.length, layout, paper) / card.length, height };
+          const figures = card.map((picture) =>
+            figure(picture, frame, linesUnder(picture, run, context), srcOf),
+          );
+          const style = span(card.length, card[0] === pictures[0]);
+          return html`<div class="card row" style="${style}">${figures}</div>`;
+        }),
+      );
       return html`<div class="keep">
         ${row.title && heading(row.title, row.hint)}
-        <div class="photos row spaced ${layout.name}">${cards}</div>
+        <div class="photos ${layout.name} of${layout.columns}">
+          ${runs.some((run) => run.caption) && html`<div class="row headings">${headings}</div>`}
+          <div class="row">${cards}</div>
+          <div class="hashes tiny row">${hashes}</div>
+        </div>
       </div>`;
     };
-    return { pictures: row.cards.flat(), toHtml: (srcOf) => toMarkup(srcOf).text };
+    return {
+      pictures: pictures.filter((picture) => !isNotUploaded(picture)),
+      toHtml: (srcOf) => toMarkup(srcOf).text,
+    };
   });
 };

@@ -2,24 +2,27 @@ import { colors, tones } from '../../../data/theme';
 
 /** Font sizes and line heights, in points. Lines are whole pixels, so every engine agrees on them. */
 export const TYPE = {
-  title: { size: 21, line: 25.5 },
-  business: { size: 12.5, line: 16.5 },
+  title: { size: 20, line: 24 },
+  headline: { size: 14.5, line: 18 },
   heading: { size: 11.5, line: 15 },
   body: { size: 9.5, line: 12.75 },
   caption: { size: 8.5, line: 11.25 },
   small: { size: 7.5, line: 9.75 },
+  // Android's web view enlarges anything smaller.
+  tiny: { size: 6, line: 7.5 },
 };
 
 export const FOOTER = { height: 26, fontSize: TYPE.small.size, baseline: 12 };
 export const GAP = 9;
-export const HEADING_HEIGHT = 13.5 + TYPE.heading.line;
+export const NOTE_GAP = 6;
+export const HEADING_HEIGHT = 12 + TYPE.heading.line;
 export const LOGO = { width: 165, height: 60 };
-export const SIGNATURE_HEIGHT = 54;
+export const SIGNATURE_HEIGHT = 45;
 
 const font = ({ size, line }) => `font-size:${size}pt;line-height:${line}pt`;
 const hairline = '0.75pt solid #D1D5DB';
 
-// The browser's printer draws background colours, solid borders, pictures and text, and no more.
+// The browser's printer draws background colours, solid borders, rings, pictures and text, and no more.
 // Grids, wrapping flex and table rows are avoided: engines split them across pages.
 // Every block is positioned, as the markers need of some, so that all are printed in reading order.
 export const STYLES = `
@@ -34,62 +37,86 @@ body>*{position:relative}
 .row{display:flex;break-inside:avoid}
 .row>*{flex:1 1 0;min-width:0}
 .spaced{margin-top:${GAP}pt}
+.note{margin-top:${NOTE_GAP}pt}
 .strong{font-weight:700}
+.title{${font(TYPE.title)}}
+.headline{${font(TYPE.headline)}}
+.heading{${font(TYPE.heading)}}
+.tiny{${font(TYPE.tiny)};color:${colors.textOnWell}}
+.quiet{color:${colors.textOnWell}}
 .small{${font(TYPE.small)};color:${colors.textOnWell}}
 .fine{${font(TYPE.caption)}}
 .flag{font-weight:700;color:${tones.waiting.text}}
 
 .footer{break-after:page;${font(TYPE.small)};color:${colors.textSecondary};border-top:${hairline};padding:3.75pt 15% 0 0}
 
-header{text-align:center;padding-bottom:7.5pt;border-bottom:1.5pt solid ${colors.primary}}
-.letterhead{display:flex;justify-content:center;align-items:center;${font(TYPE.business)};font-weight:700;margin-bottom:3pt}
-.letterhead img{flex:none;max-height:${LOGO.height}pt;max-width:${LOGO.width}pt;margin:0 4.5pt}
-.letterhead .typed{text-align:center;margin:0 4.5pt}
-h1{${font(TYPE.title)};color:${colors.primary}}
-.identity{${font(TYPE.caption)};color:${colors.textOnWell};margin-top:1.5pt}
-.identity .strong{color:${colors.text}}
+header{align-items:flex-end;padding-bottom:7.5pt;border-bottom:1.5pt solid ${colors.primary}}
+h1{color:${colors.primary}}
+.business{padding-right:12pt}
+.business img{flex:none;max-height:${LOGO.height}pt;max-width:${LOGO.width}pt;margin-bottom:4.5pt}
+.beside{display:flex;align-items:center}
+.beside img{margin:0 10.5pt 0 0}
+.issue,.issue .typed{text-align:right}
 
-h2{display:flex;align-items:baseline;justify-content:space-between;${font(TYPE.heading)};color:${colors.primary};margin-top:13.5pt;break-after:avoid;break-inside:avoid}
-h2 .small{font-weight:400}
-h2+*,h2+.spaced{margin-top:4.5pt}
+h2{display:flex;align-items:baseline;justify-content:space-between;${font(TYPE.heading)};color:${colors.primary};margin-top:12pt;break-after:avoid;break-inside:avoid}
+h2 .small,h3 .small{font-weight:400}
 
 .details{background:${colors.primaryTint};border-radius:6pt;padding:3pt 0 9pt}
 .fact{padding:6pt 10.5pt 0}
-.timeline{border:${hairline};border-radius:6pt}
-.timeline .fact{padding:6pt 9.75pt}
-.timeline .fact+.fact{border-left:${hairline}}
+.columns>*{flex:0 0 30%}
+.columns>*+*{padding-right:0}
+.columns>:last-child{flex-grow:1;padding-right:10.5pt}
 .clock{margin-top:3pt}
-.notice{background:${tones.waiting.tint};color:${tones.waiting.text};border-radius:4.5pt;padding:4.5pt 10.5pt;${font(TYPE.caption)};font-weight:700;break-inside:avoid}
+.notice{background:${tones.waiting.tint};color:${tones.waiting.text};border-radius:4.5pt;padding:3.75pt 10.5pt;${font(TYPE.caption)};white-space:pre-line;break-inside:avoid}
 
-.statement{padding-right:15pt}
+.damage{border:1.5pt solid ${colors.text};border-radius:6pt;padding:0 9pt 6pt}
+.damage>*{margin-top:6pt}
+.damage .title{font-size:${TYPE.heading.size}pt;line-height:${TYPE.body.line}pt;font-weight:700}
+.named{padding-left:24pt;text-indent:-24pt}
+.named .strong{display:inline-block;min-width:24pt;text-indent:0}
+
+.statement{padding:3.75pt 15pt 0 0}
 .statement .typed{margin:1.5pt 0 3pt}
+.stage{font-weight:700;color:${colors.text}}
+.unsigned{color:${colors.textOnWell}}
 .row>.mark{flex:0 0 42%}
-.mark{border:${hairline};border-radius:6pt;padding:6pt 10.5pt;break-inside:avoid}
+.mark{border:${hairline};border-radius:6pt;padding:4.5pt 10.5pt;break-inside:avoid}
 .mark img{max-height:${SIGNATURE_HEIGHT}pt;max-width:100%;margin:0 auto}
 .signer{border-top:${hairline};margin-top:3pt;padding-top:3.75pt}
-.wide{align-items:flex-end}
+.wide{align-items:flex-end;margin-top:${NOTE_GAP}pt}
 .wide .signer{margin-left:15pt}
 .reason{margin:3pt 0}
-.refused{border:1.5pt solid ${colors.text}}
+.refused,.deliveryRefused{border:1.5pt solid ${colors.text}}
 
-.photos>*+*{margin-left:${GAP}pt}
+.photos{margin-top:${GAP}pt}
+h2+.photos,.photos.tight{margin-top:4.5pt}
+.headings{align-items:flex-end;margin-bottom:2.25pt}
+h3{${font(TYPE.body)}}
 .card{border:${hairline};border-radius:4.5pt}
 .card>*+*{border-left:${hairline}}
 .label{display:flex;justify-content:space-between;${font(TYPE.caption)};padding:3pt 6pt;background:${colors.border};white-space:nowrap}
 .label.after{background:${colors.primary};color:${colors.onPrimary}}
+.label.closeUp{background:${colors.text};color:${colors.onPrimary}}
 .card>:first-child .label{border-top-left-radius:3.75pt}
 .card>:last-child .label{border-top-right-radius:3.75pt}
 .frame{display:flex;align-items:center;justify-content:center;background:${colors.well}}
+.missing{${font(TYPE.small)};padding:6pt;text-align:center}
 .caption{${font(TYPE.caption)};padding:3.75pt 6pt}
-.dense .label{display:block;${font(TYPE.small)};white-space:normal}
-.dense .caption{${font(TYPE.small)}}
+.hashes{margin-top:1.5pt}
+.hashes>*{white-space:nowrap}
+.hashes>*+*{margin-left:${GAP}pt}
+.narrow .label{display:block;${font(TYPE.small)};white-space:normal}
+.narrow .caption,.of4 h3{${font(TYPE.small)}}
+.tight .label,.tight .caption,.tight h3,.tight h3 .small,.tight .missing{${font(TYPE.tiny)}}
+.tight .label{padding:1.5pt 0 1.5pt 2.25pt}
+
+.ringed{position:relative;overflow:hidden}
+.ring{position:absolute;box-sizing:content-box;border-radius:50%;border:1.5pt solid ${tones.danger.strong};margin:-2.25pt;padding:0.75pt}
+.halo{border:3pt solid ${colors.card};margin:-3pt;padding:0}
+.badge{position:absolute;width:9pt;margin:-4.5pt;border-radius:50%;background:${tones.danger.text};color:${colors.onPrimary};font-size:${TYPE.tiny.size}pt;line-height:9pt;font-weight:700;text-align:center}
 
 .entry{border-left:1.5pt solid ${colors.border};padding-left:9pt}
 .lead{break-after:avoid}
 .detail{padding-left:42pt;text-indent:-42pt}
 .detail .small{display:inline-block;width:42pt;text-indent:0}
-.original{display:flex;${font(TYPE.small)};break-inside:avoid}
-.original .strong{width:27pt}
-.hash{font-family:Menlo,'Liberation Mono',monospace;white-space:nowrap}
-.explanation{margin-bottom:3pt;break-after:avoid}
 `;

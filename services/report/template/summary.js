@@ -1,114 +1,123 @@
 import { t } from '../../../data/i18n';
-import { withoutExtras } from '../../../rules/arrangeJob';
+import { outcomeKindOf, withoutExtras } from '../../../rules/arrangeJob';
 import { PHASES } from '../../../rules/forms';
 import { inPhase } from '../../../rules/photoOrder';
 import { formatDay } from '../../../utils/time';
-import { html, raw, typed, typedInline } from './html';
+import { isNotUploaded } from '../missingFiles';
+import { html, typed, typedInline } from './html';
 import { inGroupsOf, sum, textHeight } from './measure';
-import { stack } from './parts';
-import { GAP, LOGO, TYPE } from './styles';
+import { notice, stack } from './parts';
+import { GAP, TYPE } from './styles';
 
 const COLUMNS = 3;
 const LONGEST_IN_A_COLUMN = 110;
+const LONGEST_IN_A_HEADLINE = 50;
+const PADDING = 21;
 
-/** Which report this is: the line under the title, and the footer. */
-export const identity = ({ view, report }) => {
-  const version = t('pdf.version', { version: report.version });
-  const shortId = t('pdf.shortId', { id: report.id.slice(0, 8).toUpperCase() });
-  return html`${typedInline(view.job.reference, 'strong')} · ${version} · ${shortId}`;
-};
+const fact = (label, ...lines) => ({ label, lines: lines.filter(Boolean) });
 
-const logoHeight = ({ width, height }) => Math.min(LOGO.height, (LOGO.width * height) / width);
-
-const header = (context) => {
-  const { view, report, paper, artwork, clock } = context;
-  const { businessName } = view.letterhead;
-  const logo = artwork.logo && html`<img alt="" src="${raw(artwork.logo.src)}" />`;
-  const made = t('pdf.made', { time: clock.time(report.generatedAt) });
-  const nameHeight = textHeight(businessName, TYPE.business, paper.textWidth - LOGO.width);
-  return {
-    markup: html`<header>
-      <div class="letterhead">${logo}${typed(businessName)}</div>
-      <h1>${t('pdf.title')}</h1>
-      <div class="identity">${identity(context)} · ${made}</div>
-    </header>`,
-    height: Math.max(logo ? logoHeight(artwork.logo) : 0, nameHeight) + TYPE.title.line + 25,
-  };
-};
-
-const fact = (label, lines, { isLead = false } = {}) => ({
-  label,
-  lines: lines.filter(Boolean),
-  isLead,
+const factCell = ({ label, lines, isStrong }, width, type = TYPE.body) => ({
+  markup: html`<div class="fact">
+    <div class="small">${label}</div>
+    ${lines.map((line, at) => typed(line, isStrong && at === 0 ? 'strong' : ''))}
+  </div>`,
+  height: 6 + TYPE.small.line + textHeight(lines.join('\n'), type, width - PADDING),
 });
 
-const factRow = (facts, columns, { paper }, className = '') => {
-  const width = paper.textWidth / columns - 21;
-  const cells = Array.from({ length: columns }, (_, index) => {
-    const { label, lines = [], isLead } = facts[index] ?? {};
-    const values = lines.map((line, at) => typed(line, isLead && at === 0 ? 'strong' : ''));
-    return html`<div class="fact">
-      <div class="small">${label}</div>
-      ${values}
-    </div>`;
-  });
-  const heights = facts.map(({ lines }) => textHeight(lines.join('\n'), TYPE.body, width));
-  return {
-    markup: html`<div class="row ${className}">${cells}</div>`,
-    height: 6 + TYPE.small.line + Math.max(...heights),
-  };
+const rowOf = (cells, className) => ({
+  markup: html`<div class="row ${className}">${stack(cells).markup}</div>`,
+  height: Math.max(...cells.map((cell) => cell.height)),
+});
+
+const statusOf = ({ view: { job, outcome }, clock }) => {
+  const isRefused = outcomeKindOf(outcome) === 'deliveryRefused';
+  const state = job.completedAt
+    ? t(`pdf.status.${isRefused ? 'closed' : 'completed'}`, { time: clock.time(job.completedAt) })
+    : t('pdf.status.open');
+  const reopened = job.reopenCount > 0 && t('pdf.status.reopened', { count: job.reopenCount });
+  const refused = isRefused && t('pdf.status.deliveryRefused');
+  return { ...fact(t('pdf.status.title'), refused, state, reopened), isStrong: true };
 };
 
-const details = (context) => {
-  const { job, letterhead } = context.view;
-  const status =
-    job.status === 'open'
-      ? t('pdf.open')
-      : t('pdf.completed', { time: job.completedAt ? context.clock.time(job.completedAt) : '' });
-  const scheduled = job.scheduledAt && t('pdf.scheduled', { day: formatDay(job.scheduledAt) });
-  const facts = [
-    fact(t('pdf.customer'), [job.customerName, job.customerPhone, job.customerEmail], {
-      isLead: true,
-    }),
-    fact(t('common.field.siteAddress'), [job.siteAddress]),
-    fact(t('common.field.serviceType'), [t(`common.service.${job.serviceType}`), scheduled]),
-    fact(t('common.field.itemDescription'), [job.itemDescription]),
-    fact(t('pdf.worker'), [letterhead.workerName]),
-    fact(t('pdf.status'), [status]),
-  ].filter(({ lines }) => lines.length > 0);
+/** What was done for whom, and how it stands. */
+const headline = (item, context) => {
+  const { serviceType, customerName } = context.view.job;
+  const service = t(serviceType === 'other' ? 'pdf.otherService' : `common.service.${serviceType}`);
+  const opening = t('pdf.headline', { service });
+  const size = customerName.length > LONGEST_IN_A_HEADLINE ? 'heading' : 'headline';
+  const width = 0.6 * context.paper.textWidth;
+  const words = {
+    markup: html`<div class="fact" style="flex:0 0 60%">
+      <div class="${size} strong">${opening} ${typedInline(customerName)}</div>
+      ${typed(item)}
+    </div>`,
+    height:
+      6 +
+      textHeight(`${opening} ${customerName}`, TYPE[size], width - PADDING) +
+      textHeight(item, TYPE.body, width - PADDING),
+  };
+  return rowOf([words, factCell(statusOf(context), context.paper.textWidth - width)]);
+};
 
+const whenTaken = (phase, { view, clock }) => {
+  const times = inPhase(withoutExtras(view.photos), phase).map((photo) => photo.takenAt);
+  const label = t(`pdf.taken.${phase}`, { count: times.length });
+  return fact(label, times.length > 0 ? clock.span(times) : t('pdf.none'));
+};
+
+/** The tinted box: who did what for whom, where and when. */
+export const details = (context) => {
+  const { view, paper, clock } = context;
+  const { job, letterhead } = view;
   const isLong = ({ lines }) => sum(lines.map((line) => line.length)) > LONGEST_IN_A_COLUMN;
+  const item = fact(t('common.field.itemDescription'), job.itemDescription);
+  const facts = [
+    fact(t('pdf.worker'), letterhead.workerName, letterhead.businessName),
+    fact(t('common.field.siteAddress'), job.siteAddress),
+    fact(t('pdf.contact'), job.customerPhone, job.customerEmail),
+    ...(isLong(item) ? [item] : []),
+  ].filter(({ lines }) => lines.length > 0);
+  const times = [
+    ...PHASES.map((phase) => whenTaken(phase, context)),
+    job.scheduledAt && fact(t('common.field.scheduledAt'), formatDay(job.scheduledAt)),
+  ].filter(Boolean);
+
   const short = facts.filter((each) => !isLong(each));
-  // A fourth fact joins the first row, where it would be alone on the second.
-  const columns = short.length === COLUMNS + 1 ? short.length : COLUMNS;
+  const inColumns = (row) =>
+    rowOf(
+      row.map((each) => factCell(each, (row.indexOf(each) < 2 ? 0.3 : 0.4) * paper.textWidth)),
+      'columns',
+    );
   const rows = stack([
-    isLong(facts[0]) && factRow([facts[0]], 1, context),
-    ...inGroupsOf(columns, short).map((row) => factRow(row, columns, context)),
-    ...facts.slice(1).map((each) => isLong(each) && factRow([each], 1, context, 'fine')),
+    headline(isLong(item) ? null : job.itemDescription, context),
+    ...(short.length + times.length > COLUMNS ? [short, times] : [[...short, ...times]])
+      .flatMap((group) => inGroupsOf(COLUMNS, group))
+      .map(inColumns),
+    ...facts
+      .filter(isLong)
+      .map((each) => rowOf([factCell(each, paper.textWidth, TYPE.caption)], 'fine')),
   ]);
+  const smallPrint = `${clock.statement} ${view.photos.length > 0 ? t('pdf.hashes') : ''}`;
   return {
-    markup: html`<div class="details spaced">${rows.markup}</div>`,
-    height: GAP + 12 + rows.height,
+    markup: html`<div class="details spaced">${rows.markup}</div>
+      <div class="tiny clock">${smallPrint}</div>`,
+    height: GAP + 15 + rows.height + textHeight(smallPrint, TYPE.tiny, 1.1 * paper.textWidth),
   };
 };
 
-const timeline = (context) => {
-  const { view, clock } = context;
-  const phases = PHASES.map((phase) => {
-    const times = inPhase(withoutExtras(view.photos), phase).map((photo) => photo.takenAt);
-    const label = t(`pdf.taken.${phase}`, { count: times.length });
-    return fact(label, [times.length > 0 ? clock.span(times) : t('pdf.none')], { isLead: true });
-  });
-  const { type = 'pending', recordedAt } = view.outcome ?? {};
-  const when = recordedAt ? clock.time(recordedAt) : t('pdf.none');
-  const signOff = fact(t(`pdf.signOff.${type}`), [when], { isLead: true });
-  const row = factRow([...phases, signOff], COLUMNS, context, 'timeline spaced');
-  return {
-    markup: html`${row.markup}
-      <div class="small clock">${clock.statement}</div>`,
-    height: GAP + row.height + 10.5 + TYPE.small.line,
+/** Whatever else a reader of page one alone would miss. */
+export const notices = (context) => {
+  const { view, corrections } = context;
+  const counted = (key, { length: count }) => count > 0 && t(`pdf.notices.${key}`, { count });
+  const numbered = (key, isNamed) => {
+    const numbers = view.photos.filter(isNamed).map((photo) => photo.number);
+    return numbers.length > 0 && t(`pdf.notices.${key}`, { numbers: numbers.join(', ') });
   };
+  const lines = [
+    counted('corrections', corrections),
+    counted('others', view.otherOutcomes),
+    numbered('extras', (photo) => photo.isExtra),
+    numbered('missing', isNotUploaded),
+  ].filter(Boolean);
+  return lines.length > 0 && notice(lines.join('\n'), context);
 };
-
-/** The top of page one: whose report it is, which job, and when its evidence was recorded. */
-export const summary = (context) => stack([header(context), details(context), timeline(context)]);

@@ -83,7 +83,7 @@ const findOnce = (pages, photo) => {
   return found[0];
 };
 
-/** Each photo appears once, whole and in shape, over its own caption and beside its partner. */
+/** Each photo appears once, whole and in shape, with its own caption and beside its partner. */
 export const assertPhotosPlaced = ({ pages }, photos) => {
   for (const photo of photos) {
     const { page, x, top, width, height, pixelWidth } = findOnce(pages, photo);
@@ -91,11 +91,15 @@ export const assertPhotosPlaced = ({ pages }, photos) => {
     assert.ok(Math.abs(width - (height * photo.shape.width) / photo.shape.height) < 4);
     assert.ok(top > 30 && top + height < page.height - 50, `${photo.number} is split`);
 
-    const [caption] = page.runs
-      .filter((run) => /^#\d{3}/.test(run.text) && run.baseline > top + height)
-      .filter((run) => run.x < x + width / 2)
-      .sort((a, b) => Math.round(a.baseline - b.baseline) || b.x - a.x);
-    assert.equal(caption?.text.slice(0, 4), photo.tag);
+    // A caption heads its photo, but for a paired after photo's own, which stands under it.
+    const caption = page.runs.find((run) => run.text.startsWith(photo.tag));
+    const isUnder = photo.phase === 'after' && photo.partnerId;
+    const [from, to] = isUnder ? [top + height, caption.baseline] : [caption.baseline, top];
+    const middle = x + width / 2;
+    const isBetween = (other) =>
+      other.top >= from && other.top + 1 < to && other.x < middle && other.x + other.width > middle;
+    assert.ok(from < to && !page.pictures.some(isBetween), `${photo.number} has another’s caption`);
+    assert.ok(caption.x < middle && middle - caption.x < 135);
     assert.ok(withoutSpaces(page.text).includes(withoutSpaces(photo.caption)));
 
     if (photo.phase === 'before' && photo.partnerId) {

@@ -55,8 +55,8 @@ export const testFaultyPrinters = () => {
   }
 
   for (const [name, fault] of [
-    ['loses a page of the first few', losingPage(1)],
-    ['loses a page in the middle of a note', losingPage(-2)],
+    ['loses page one', losingPage(1)],
+    ['loses a page in the middle of a note', losingPage(2)],
     ['loses the last page', losingPage(-1)],
     ['leaves the signature out', droppingSignatures],
   ]) {
