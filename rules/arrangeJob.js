@@ -2,23 +2,21 @@ import { PHASES } from './forms.js';
 import { isPhotoDeleted, jobStateOf, latestSeal, tablesNotCovered } from './jobState.js';
 import { arrangePhotos, inPhase, photoNumber } from './photoOrder.js';
 
+// Numbers are counted here, not read from the seal, because they become file names.
 const sealedPhotos = (seal, livePhotos) => {
-  const unsealed = new Map(livePhotos.map((photo) => [photo.id, photo]));
-  const sealed = seal.snapshot.photos.flatMap((asSealed) => {
-    const photo = unsealed.get(asSealed.id);
-    unsealed.delete(asSealed.id);
-    return photo ? [{ ...photo, ...asSealed }] : [];
-  });
-  return PHASES.flatMap((phase) => {
-    const sealedCount = inPhase(seal.snapshot.photos, phase).length;
-    const extras = inPhase([...unsealed.values()], phase).map((photo, index) => ({
-      ...photo,
-      number: photoNumber(phase, sealedCount + index),
-      partnerId: null,
-      isExtra: true,
-    }));
-    return [...inPhase(sealed, phase), ...extras];
-  });
+  const stored = new Map(livePhotos.map((photo) => [photo.id, photo]));
+  const sealedIds = new Set(seal.snapshot.photos.map(({ id }) => id));
+  const inOrder = [
+    ...seal.snapshot.photos.map((asSealed) => ({ ...stored.get(asSealed.id), ...asSealed })),
+    ...livePhotos
+      .filter(({ id }) => !sealedIds.has(id))
+      .map((photo) => ({ ...photo, partnerId: null, isExtra: true })),
+  ];
+  return PHASES.flatMap((phase) =>
+    inPhase(inOrder, phase)
+      .map((photo, index) => ({ ...photo, number: photoNumber(phase, index) }))
+      .filter(({ id }) => stored.has(id)),
+  );
 };
 
 const byRecordedOrder = (a, b) =>

@@ -2,7 +2,7 @@
 // fractions of the upright picture's width and height, and its radius as one of the shorter side.
 import { z } from 'zod';
 import { clamp } from './clamp.js';
-import { fail } from './fields.js';
+import { fail, list } from './fields.js';
 
 export const RING_LIMITS = { perPhoto: 5, smallestRadius: 0.02, largestRadius: 0.5 };
 
@@ -24,12 +24,7 @@ const ring = z.object({
 
 export const damageForm = z.object({
   isDamage: z.boolean().default(false),
-  marks: z
-    .array(ring)
-    .superRefine((rings, context) => {
-      if (rings.length > perPhoto) fail(context, 'tooManyRings', { limit: perPhoto });
-    })
-    .default([]),
+  marks: list(ring, perPhoto, 'tooManyRings').default([]),
 });
 
 /** The `isDamage` and `marks` that count for a stored photo, or for one in a snapshot of any release. */

@@ -12,13 +12,17 @@ export const fail = (context, problem, details = {}, field = null) =>
     params: { problem, details },
   });
 
+const MOST_TO_CLEAN_AWAY = 10_000;
+
 const limited = (clean) => (limit, requiredProblem) =>
   z
     .string()
     .nullish()
     .transform((typed, context) => {
-      const text = clean(typed ?? '');
-      const length = countCharacters(text);
+      // Text that no cleaning could bring within the limit is refused unread.
+      const isHopeless = typed?.length > 4 * limit + MOST_TO_CLEAN_AWAY;
+      const text = isHopeless ? typed : clean(typed ?? '');
+      const length = isHopeless ? typed.length : countCharacters(text);
       if (length === 0 && requiredProblem) fail(context, requiredProblem);
       if (length > limit) fail(context, 'tooLong', { limit, length });
       return text || null;
@@ -49,7 +53,18 @@ export const day = formatted(line(10), (text) => z.iso.date().safeParse(text).su
 
 export const id = z.guid().toLowerCase();
 /** A time that keeps the UTC offset where it was recorded. */
-export const moment = z.iso.datetime({ offset: true });
+export const moment = z
+  .string()
+  .max(LIMITS.moment)
+  .pipe(z.iso.datetime({ offset: true }));
+/** A list's length is checked first, so that a huge one is refused unread. */
+export const list = (item, limit, problem = 'tooMany') =>
+  z
+    .custom(Array.isArray, 'Expected a list.')
+    .superRefine((items, context) => {
+      if (items.length > limit) fail(context, problem, { limit });
+    })
+    .pipe(z.array(item));
 export const sha256 = z.string().regex(/^[0-9a-f]{64}$/);
 /** For a query's parameter, which may be there but empty. */
 export const unlessBlank = (field) => z.preprocess((text) => text || undefined, field.optional());

@@ -4,11 +4,11 @@ const MEGABYTE = 1024 * 1024;
 export const LIMITS = {
   photosPerJob: 100,
   notesPerJob: 500,
-  // The server takes more of each kind than one phone makes, so two phones strand nothing.
-  storedRowsPerJob: 1000,
   daysToRestore: 30,
   pushItems: 500,
   pullItems: 2000,
+  search: 200,
+  moment: 35,
   customerName: 100,
   personName: 100,
   businessName: 100,
@@ -25,6 +25,9 @@ export const LIMITS = {
   refusalReason: 500,
   reopeningReason: 500,
 };
+
+/** The server takes more of each kind than one phone makes, so two phones strand nothing. */
+export const ROWS_PER_JOB = { photos: 1000, notes: 1000, outcomes: 200, reports: 200, seals: 200 };
 
 export const UPLOAD_BYTE_LIMITS = {
   photo: 10 * MEGABYTE,

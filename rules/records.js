@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { EDITABLE_FIELDS } from './conflicts.js';
 import { damageForm } from './damage.js';
-import { fail, id, line, moment, optional, paragraph, sha256 } from './fields.js';
+import { fail, id, line, list, moment, optional, paragraph, sha256 } from './fields.js';
 import { captionForm, editJobForm, jobForm, PHASES, REFUSAL_KINDS } from './forms.js';
-import { LIMITS, UPLOAD_BYTE_LIMITS } from './limits.js';
+import { LIMITS, ROWS_PER_JOB, UPLOAD_BYTE_LIMITS } from './limits.js';
 
 const count = z.int32().min(0);
 const byteSize = (kind) => optional(count.max(UPLOAD_BYTE_LIMITS[kind]));
@@ -11,9 +11,13 @@ const flag = z.boolean().default(false);
 const orEmpty = (field) => field.transform((text) => text ?? '');
 const ackText = orEmpty(paragraph(LIMITS.acknowledgement));
 
-const ids = (limit) => z.array(id).max(limit);
+const editTime = z.int().min(0).optional();
 const editedAt = (table) =>
-  z.partialRecord(z.enum(EDITABLE_FIELDS[table]), z.int().min(0)).default({});
+  z
+    .object(Object.fromEntries(EDITABLE_FIELDS[table].map((field) => [field, editTime])))
+    .default({});
+
+const ALL_ROWS_OF_A_JOB = Object.values(ROWS_PER_JOB).reduce((sum, limit) => sum + limit);
 
 // The server's proof that it has taken this very record before. See server/services/receipts.js.
 const receipt = optional(sha256);
@@ -28,7 +32,7 @@ const job = editJobForm.extend({
   editedAt: editedAt('jobs'),
   isDeleteRequested: flag,
   // The ids of the rows that the deleting phones knew. Any other row keeps the job alive.
-  deletionCovers: optional(ids(LIMITS.storedRowsPerJob * 5).transform((list) => list.sort())),
+  deletionCovers: optional(list(id, ALL_ROWS_OF_A_JOB).transform((ids) => ids.sort())),
   // Set if the server had purged the job while a phone held unsent work, which became this job.
   purgedFrom: optional(z.enum(['company', 'account'])),
 });
@@ -77,16 +81,15 @@ const note = noteFields.superRefine(({ text, editId, inReport, reopenCount }, co
 const snapshot = z.object({
   ackText,
   job: jobForm,
-  photos: z
-    .array(
-      photo
-        .pick({ id: true, phase: true, caption: true, takenAt: true, sha256: true })
-        .extend({ number: line(5), partnerId: optional(id), ...damageForm.shape }),
-    )
-    .max(LIMITS.storedRowsPerJob),
-  outcomeIds: ids(LIMITS.storedRowsPerJob).default([]),
+  photos: list(
+    photo
+      .pick({ id: true, phase: true, caption: true, takenAt: true, sha256: true })
+      .extend({ number: line(5), partnerId: optional(id), ...damageForm.shape }),
+    ROWS_PER_JOB.photos,
+  ),
+  outcomeIds: list(id, ROWS_PER_JOB.outcomes).default([]),
   // Never their text, which can be deleted. A snapshot of 1.0.0 has null.
-  notes: optional(z.array(z.object({ id, editId: optional(id) })).max(LIMITS.storedRowsPerJob)),
+  notes: optional(list(z.object({ id, editId: optional(id) }), ROWS_PER_JOB.notes)),
 });
 
 const outcomeFields = z.object({

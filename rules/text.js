@@ -34,14 +34,6 @@ export const foldForSearch = (text) =>
     .replace(/[“”]/g, '"')
     .replace(/[‐-―]/g, '-');
 
-/** A job matches a query when its search text holds every one of these. */
-export const searchTerms = (query) => foldForSearch(query).split(' ').filter(Boolean);
-
-export const jobSearchText = (job, notes) =>
-  foldForSearch(
-    [job.reference, job.customerName, job.siteAddress, ...notes.map((note) => note.text)].join(' '),
-  );
-
 /** As much of the start of `text` as fits in `limit` bytes of UTF-8. */
 export const cutToBytes = (text, limit) => {
   const characters = [...text];

@@ -63,6 +63,17 @@ const readMail = (env) => {
   return url && { url, from: env.MAIL_FROM };
 };
 
+const readQuota = ({ QUOTA_GB }) => {
+  const gigabytes = Number(QUOTA_GB || 200);
+  demand(gigabytes > 0, 'QUOTA_GB must be a number of gigabytes above 0, such as 200 or 0.5.');
+  return gigabytes;
+};
+
+const readSignUp = ({ SIGN_UP }) => {
+  demand(['open', 'closed'].includes(SIGN_UP || 'open'), 'SIGN_UP must be open or closed.');
+  return SIGN_UP !== 'closed';
+};
+
 const LOG_LEVELS = ['info', 'warn', 'error', 'silent'];
 
 export const readConfig = (env) => {
@@ -78,6 +89,8 @@ export const readConfig = (env) => {
     trustProxy: env.TRUST_PROXY || false,
     s3: readS3(env),
     mail: readMail(env),
+    quotaGigabytes: readQuota(env),
+    isSignUpOpen: readSignUp(env),
   };
   const local = isLoopback(config.host) && !config.trustProxy;
   const logLevel = env.LOG_LEVEL || (local ? 'warn' : 'info');

@@ -10,3 +10,4 @@ export { default as reports } from './reports';
 export { default as search } from './search';
 export { default as settings } from './settings';
 export { default as signOff } from './signOff';
+export { default as storage } from './storage';

@@ -1,9 +1,10 @@
 export default {
   title: 'Search',
-  placeholder: 'Name, reference, address, note',
+  placeholder: 'Name, plate, phone, address',
   clear: 'Clear search',
   start: 'Find a past job',
-  startHint: 'Type part of a customer’s name, a reference, an address or a note.',
+  startHint:
+    'Type part of a name, reference, address, item or plate, phone number, email, note or caption.',
   nothing: 'No jobs match',
   nothingHint: 'Try fewer words, other dates or All.',
   reports: 'Reports · version {{version}}',

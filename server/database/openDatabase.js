@@ -19,14 +19,21 @@ export const openDatabase = async (config) => {
     throw error;
   });
   const transaction = (work) => driver.transaction((connection) => work(statements(connection)));
-  const asUser = (userId, work) =>
-    transaction(async (sql) => {
-      await sql.run(
-        "SELECT set_config('role', 'job_photo_user', true), set_config('app.user_id', $1, true)",
-        userId,
-      );
-      return work(sql);
-    });
+  // One at a time for each user, so that no account can take all the connections.
+  const turns = new Map();
+  const asUser = (userId, work) => {
+    const run = () =>
+      transaction(async (sql) => {
+        await sql.run(
+          "SELECT set_config('role', 'job_photo_user', true), set_config('app.user_id', $1, true)",
+          userId,
+        );
+        return work(sql);
+      });
+    const turn = (turns.get(userId) ?? Promise.resolve()).then(run, run);
+    turns.set(userId, turn);
+    return turn.finally(() => turns.get(userId) === turn && turns.delete(userId));
+  };
   const system = { ...statements(driver), transaction };
   return { asUser, system, receiptFor: await loadReceipts(system), close: driver.close };
 };

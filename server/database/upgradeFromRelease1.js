@@ -1,4 +1,5 @@
 import { toRecord } from '../../rules/records.js';
+import { searchEntryOf } from '../../rules/search.js';
 import { upgradeFromRelease1 } from '../../rules/upgradeFromRelease1.js';
 import { loadReceipts } from '../services/receipts.js';
 import { storedStateOf } from '../services/records.js';
@@ -20,6 +21,7 @@ const upgradeJob = (rows, receiptFor) => {
     jobs: [{ ...jobs[0], ...storedStateOf({ ...rows, job: jobs[0], photos, seals, notes }) }],
     photos: photos.map(({ late, ...photo }) => photo),
     notes: notes.map(withReceipt('notes')),
+    search: [{ id: rows.job.id, ...searchEntryOf(rows, seals[0]) }],
     seals: seals.map(withReceipt('seals')),
   };
 };
@@ -33,6 +35,11 @@ const saveUpgraded = async (sql, upgraded) => {
       all(table),
     );
   }
+  await sql.run(
+    `UPDATE jobs SET search_text = value ->> 'searchText', search_codes = value ->> 'searchCodes'
+     FROM jsonb_array_elements($1::text::jsonb) WHERE id = (value ->> 'id')::uuid`,
+    all('search'),
+  );
   await sql.run(
     `INSERT INTO seals (id, job_id, owner_id, record)
      SELECT (value ->> 'id')::uuid, id, owner_id, value FROM jsonb_array_elements($1::text::jsonb)

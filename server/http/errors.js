@@ -3,7 +3,7 @@ import { Problem, problemMessage } from '../../rules/problems.js';
 // Every other problem is a 400.
 const CODES_BY_STATUS = {
   401: ['signedOut', 'wrongCredentials', 'linkInvalid'],
-  403: ['adminOnly', 'ownerOnly', 'jobReadOnly', 'wrongPassword'],
+  403: ['adminOnly', 'ownerOnly', 'jobReadOnly', 'wrongPassword', 'signUpClosed'],
   404: [
     'routeNotFound',
     'jobNotFound',
@@ -22,16 +22,18 @@ const CODES_BY_STATUS = {
     'workerLeft',
   ],
   410: ['inviteUsed', 'inviteExpired'],
-  413: ['fileTooLarge'],
+  413: ['fileTooLarge', 'quotaFull'],
   415: ['fileWrongType'],
-  429: ['tooManyAttempts'],
+  429: ['tooManyAttempts', 'tooManyAtOnce'],
   503: ['mailUnavailable'],
+  507: ['serverFull'],
 };
 
 const statusOf = (code) =>
   Number(Object.keys(CODES_BY_STATUS).find((key) => CODES_BY_STATUS[key].includes(code)) ?? 400);
 
-const describe = (error) => {
+const describe = (thrown) => {
+  const error = thrown.code === 'ENOSPC' ? new Problem('serverFull') : thrown;
   if (error instanceof Problem) {
     const { code, message, details } = error;
     return { status: statusOf(code), code, message, details };

@@ -45,6 +45,46 @@ ALTER TABLE orgs ADD contact_line text;
 GRANT UPDATE (contact_line) ON orgs TO job_photo_user;
 
 CREATE INDEX ON jobs (org_id) WHERE deleted_at IS NOT NULL;
+CREATE INDEX ON media (owner_id) INCLUDE (byte_size);
+
+ALTER TABLE jobs ADD search_codes text NOT NULL DEFAULT '',
+  ALTER search_text SET DEFAULT '', ALTER notes_search_text DROP NOT NULL;
+GRANT UPDATE (search_codes) ON jobs TO job_photo_user;
+
+-- A job's state is worked out from this, without unpacking the text of each of its notes.
+ALTER TABLE notes ADD reopen_count integer GENERATED ALWAYS AS ((record ->> 'reopenCount')::int) STORED;
+
+-- A job's notes are copied into its row only while they are short, so that one more note costs the
+-- same however many there are. Beyond that the copy is null, and a search reads the notes.
+CREATE OR REPLACE FUNCTION index_notes(job uuid) RETURNS void
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  UPDATE jobs SET notes_search_text = CASE
+    WHEN (SELECT sum(octet_length(search_text)) FROM notes WHERE job_id = job) > 8000 THEN NULL
+    ELSE (SELECT coalesce(string_agg(search_text, ' '), '') FROM notes WHERE job_id = job) END
+  WHERE id = job;
+$$;
+
+-- Each update of the user's row makes the next one in that transaction slower. So a transaction
+-- takes its change times a thousand at once, and counts through them in a setting of its own.
+CREATE OR REPLACE FUNCTION stamp_change() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  taken text[] := string_to_array(current_setting('app.change_times', true), '|');
+  last_taken timestamptz;
+  unused integer;
+BEGIN
+  IF taken[1] = NEW.owner_id::text AND taken[3] <> '0' THEN
+    last_taken := taken[2]::timestamptz;
+    unused := taken[3]::integer - 1;
+  ELSE
+    unused := 999;
+    UPDATE users SET last_change = greatest(clock_timestamp(), last_change) + interval '1 millisecond'
+    WHERE id = NEW.owner_id RETURNING last_change INTO last_taken;
+  END IF;
+  NEW.changed_at := last_taken - unused * interval '1 microsecond';
+  PERFORM set_config('app.change_times', concat_ws('|', NEW.owner_id, last_taken, unused), true);
+  RETURN NEW;
+END $$;
 
 -- The key of the receipts. It is in every backup, so a receipt holds after a restore.
 CREATE TABLE receipt_key (key text NOT NULL);
@@ -95,6 +135,13 @@ CREATE FUNCTION own_files(records uuid[]) RETURNS SETOF media
 LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
   SELECT * FROM media WHERE record_id = ANY (records) AND owner_id = me()
 $$;
+
+CREATE FUNCTION stored_bytes() RETURNS bigint
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT coalesce(sum(byte_size), 0) FROM media WHERE owner_id = me()
+$$;
+REVOKE EXECUTE ON FUNCTION stored_bytes FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION stored_bytes TO job_photo_user;
 
 -- Also true of a company that was made after the backup which the server was restored from.
 CREATE FUNCTION is_org_gone(org uuid) RETURNS boolean

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { magicLinkForm, redeemLinkForm, signInForm, signUpForm } from '../../rules/accounts.js';
 import { id, validate } from '../../rules/fields.js';
+import { Problem } from '../../rules/problems.js';
 import { bearerToken } from '../http/signedIn.js';
 import { readAccountState, signIn, signUp } from '../services/accounts.js';
 import { redeemMagicLink, sendMagicLink } from '../services/magicLinks.js';
@@ -29,7 +30,10 @@ export const authRoutes = async (app, { context }) => {
 
   app.post(
     '/auth/signup',
-    signingIn('signUp', signUpForm, (input) => signUp(db, input)),
+    signingIn('signUp', signUpForm, (input) => {
+      if (!context.config.isSignUpOpen) throw new Problem('signUpClosed');
+      return signUp(db, input);
+    }),
   );
 
   app.post(

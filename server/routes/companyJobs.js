@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { day, id, line, moment, unlessBlank, validate } from '../../rules/fields.js';
+import { day, id, moment, unlessBlank, validate } from '../../rules/fields.js';
 import { reopeningForm } from '../../rules/forms.js';
 import { reopenJob, restoreJob } from '../services/adminNotes.js';
 import { countDeletedJobs, listCompanyJobs, readCompanyJob } from '../services/companyJobs.js';
-import { exportJobs } from '../services/exportJobs.js';
+import { exportJobs } from '../services/export/exportJobs.js';
 
 const CURSOR_SEPARATOR = '_';
 
@@ -17,7 +17,7 @@ const filters = z.object({
   from: day,
   to: day,
   status: unlessBlank(z.enum(['open', 'completed', 'deleted'])),
-  q: line(200),
+  q: z.string().optional(),
   cursor: unlessBlank(cursor),
 });
 

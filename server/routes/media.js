@@ -3,9 +3,10 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
-import { id, validate } from '../../rules/fields.js';
+import { id, list, validate } from '../../rules/fields.js';
 import { LIMITS, UPLOAD_BYTE_LIMITS } from '../../rules/limits.js';
 import { Problem } from '../../rules/problems.js';
+import { limitAtOnce } from '../http/limitAtOnce.js';
 import { listHeldFiles, openFile, saveUpload } from '../services/media/files.js';
 import { checkFile, receiveFile } from '../services/media/receive.js';
 
@@ -15,7 +16,7 @@ const uploadForm = z.object({
   file: z.looseObject({ path: z.string() }),
 });
 
-const heldBody = z.object({ recordIds: z.array(id).max(LIMITS.pushItems) });
+const heldBody = z.object({ recordIds: list(id, LIMITS.pushItems) });
 
 // The fields may follow the file, so it is held on disk until the whole form has been read.
 const readForm = async (request, path) => {
@@ -39,12 +40,13 @@ export const mediaRoutes = async (app, { context }) => {
     limits: { files: 1, fields: 10, fieldSize: 1024, fileSize: UPLOAD_BYTE_LIMITS.report },
   });
 
-  app.post('/media', async (request) => {
+  app.post('/media', { onRequest: limitAtOnce() }, async (request) => {
     const path = join(context.uploadsDir, randomUUID());
     try {
       const { kind, recordId, file } = await readForm(request, path);
       const upload = {
         userId: request.session.userId,
+        quotaGigabytes: context.config.quotaGigabytes,
         kind,
         recordId,
         file: checkFile(file, kind),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { id, moment, unlessBlank, validate } from '../../rules/fields.js';
+import { id, list, moment, unlessBlank, validate } from '../../rules/fields.js';
 import { LIMITS } from '../../rules/limits.js';
+import { limitAtOnce } from '../http/limitAtOnce.js';
 import { pull } from '../services/sync/pull.js';
 import { push } from '../services/sync/push.js';
 
@@ -8,10 +9,10 @@ import { push } from '../services/sync/push.js';
 const PUSH_BYTES = 16 * 2 ** 20;
 
 // Items are checked one by one, so that a bad one does not hold up the others.
-const pushBody = z.object({ items: z.array(z.unknown()).max(LIMITS.pushItems) });
+const pushBody = z.object({ items: list(z.unknown(), LIMITS.pushItems) });
 
 // PostgreSQL reads fewer years and offsets than the format allows.
-const changeTime = moment.max(40).regex(/^[12].*(Z|[+-](0\d|1[0-4]):\d\d)$/);
+const changeTime = moment.pipe(z.string().regex(/^[12].*(Z|[+-](0\d|1[0-4]):\d\d)$/));
 const pullQuery = z.object({
   since: unlessBlank(changeTime),
   checkpoint: unlessBlank(id),
@@ -19,7 +20,7 @@ const pullQuery = z.object({
 });
 
 export const syncRoutes = async (app, { context }) => {
-  app.post('/sync/push', { bodyLimit: PUSH_BYTES }, (request) => {
+  app.post('/sync/push', { bodyLimit: PUSH_BYTES, onRequest: limitAtOnce() }, (request) => {
     const { items } = validate(pushBody, request.body);
     const caller = { userId: request.session.userId, receiptFor: context.db.receiptFor };
     return request.asUser((sql) => push(sql, caller, items));

@@ -1,5 +1,5 @@
 import { Problem } from '../../rules/problems.js';
-import { searchTerms } from '../../rules/text.js';
+import { searchTerms } from '../../rules/search.js';
 import { requireAdmin } from './orgs.js';
 import { childColumns, wireRecord } from './records.js';
 
@@ -18,11 +18,16 @@ const SUMMARY = `${wireRecord('jobs')} || jsonb_build_object(
   'latestReport', (SELECT ${wireRecord('reports')} FROM reports WHERE job_id = jobs.id
                    ORDER BY ${NEWEST_REPORT_FIRST} LIMIT 1))`;
 
+const matches = (
+  text,
+  code,
+) => `(strpos(search_text, ${text}) > 0 OR strpos(search_codes, ${code}) > 0
+  OR coalesce(strpos(notes_search_text, ${text}) > 0,
+    (SELECT bool_or(strpos(notes.search_text, ${text}) > 0) FROM notes WHERE job_id = jobs.id)))`;
+
 const buildFilter = (orgId, { member, from, to, status, q, cursor }) => {
   const values = [];
   const bind = (value) => `$${values.push(value)}`;
-  const holds = (term) =>
-    `(strpos(search_text, ${term}) > 0 OR strpos(notes_search_text, ${term}) > 0)`;
   const conditions = [
     `org_id = ${bind(orgId)}`,
     status === 'deleted' ? 'deleted_at IS NOT NULL' : 'deleted_at IS NULL',
@@ -31,7 +36,7 @@ const buildFilter = (orgId, { member, from, to, status, q, cursor }) => {
     to && `day <= ${bind(to)}`,
     status && status !== 'deleted' && `status = ${bind(status)}`,
     cursor && `(day, created_ms, id) < (${cursor.map(bind)})`,
-    ...searchTerms(q ?? '').map((term) => holds(bind(term))),
+    ...searchTerms(q ?? '').map((term) => matches(bind(term.text), bind(term.code))),
   ];
   return { where: conditions.filter(Boolean).join(' AND '), values };
 };
@@ -70,3 +75,6 @@ export const readCompanyJob = async (sql, jobId) => {
   if (!view) throw new Problem('jobNotFound');
   return view;
 };
+
+export const readJobChildren = (sql, jobId) =>
+  sql.first(`SELECT ${childColumns(wireRecord)} FROM jobs WHERE id = $1`, jobId);

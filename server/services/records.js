@@ -27,9 +27,11 @@ export const childColumns = (toRecord) =>
   ).join();
 
 // Texts and the outcomes' snapshots are most of a job's size, and have no bearing on its state.
-const FOR_STATE = childColumns((table) =>
-  table === 'seals' ? 'record' : "record - 'text' - 'snapshot'",
-);
+const NEEDED_FOR_STATE = {
+  notes: "jsonb_build_object('id', id, 'reopenCount', reopen_count)",
+  outcomes: "record - 'snapshot'",
+};
+const FOR_STATE = childColumns((table) => NEEDED_FOR_STATE[table] ?? 'record');
 
 /** As much of a job's rows as its state depends on. */
 export const readStateRows = (sql, jobId) =>

@@ -8,7 +8,8 @@ import { discard, removeDiscarded } from './storage';
 /** Records that these rows of the `files` view are no longer on the phone, and gives their paths. */
 export const dropFiles = async (sql, files) => {
   for (const { kind, id } of files) {
-    await sql.update(FILE_KINDS[kind].table, id, { fileState: 'remote' });
+    const thumbnail = kind === 'photo' && { hasThumbnail: false };
+    await sql.update(FILE_KINDS[kind].table, id, { fileState: 'remote', ...thumbnail });
     await sql.run('DELETE FROM uploads WHERE recordId = ?', id);
   }
   return files.flatMap((file) => FILE_KINDS[file.kind].allPathsOf(file));

@@ -3,7 +3,8 @@ import { jobDay } from '../../rules/completion';
 import { changedValues } from '../../rules/conflicts';
 import { isPhotoDeleted, jobStateOf } from '../../rules/jobState';
 import { countPhotos } from '../../rules/photoOrder';
-import { jobSearchText, searchTerms } from '../../rules/text';
+import { searchEntryOf, searchTerms } from '../../rules/search';
+import { foldForSearch } from '../../rules/text';
 import { readJobRows } from '../database/jobRows';
 import { SYNC_STATE_COLUMNS } from '../database/outbox';
 import { readSetting, writeSetting } from '../database/settings';
@@ -19,21 +20,24 @@ const ENTRY_COLUMNS = [
   'status',
   'day',
   'searchText',
+  'searchCodes',
+  'notesText',
   'outcomeKind',
   'sealedCounts',
 ];
 const NEEDED_COLUMNS = {
-  photos: 'id, jobId, deleted, reopenCountAtDeletion',
-  outcomes: 'id, jobId, type, stage, refusalKind, position, reopenCount, recordedAt',
+  photos: 'id, jobId, caption, deleted, reopenCountAtDeletion',
+  outcomes: 'id, jobId, signerName, type, stage, refusalKind, position, reopenCount, recordedAt',
   reports: 'id, jobId',
 };
 
-const entryOf = ({ job, notes, outcomes, seals }, { status, seal }) => ({
+const entryOf = ({ job, photos, notes, outcomes, seals }, { status, seal }) => ({
   createdMs: Date.parse(job.createdAt ?? job.updatedAt),
   jobId: job.id,
   status,
   day: jobDay(job),
-  searchText: jobSearchText(job, notes),
+  ...searchEntryOf({ job, photos, outcomes }, seal),
+  notesText: foldForSearch(notes.map((note) => note.text).join(' ')),
   outcomeKind: outcomeKindOf(arrangeOutcomes({ outcomes, seals }, seal).outcome),
   sealedCounts: seal && countPhotos(seal.snapshot.photos),
 });
@@ -50,7 +54,7 @@ export const indexJobs = async (sql, workspace, jobIds) => {
     if (Object.keys(changedValues(job, state)).length > 0) jobs.push({ ...state, id: job.id });
     for (const photo of rows.photos) {
       const deleted = isPhotoDeleted(photo, rows);
-      if (deleted !== photo.deleted) photos.push({ id: photo.id, deleted });
+      if (deleted !== photo.deleted) photos.push(Object.assign(photo, { deleted }));
     }
     const isListed = job.ownerId === workspace.userId && !state.deleted && !job.isHandingOver;
     if (isListed) entries.push(entryOf(rows, { ...state, seal }));
@@ -60,6 +64,14 @@ export const indexJobs = async (sql, workspace, jobIds) => {
   await sql.run(`DELETE FROM jobIndex WHERE jobId ${AMONG}`, jobIds);
   await sql.saveAll('jobIndex', ENTRY_COLUMNS, entries);
 };
+
+/** Makes a new note searchable, without reading the job's hundreds of others. */
+export const indexNote = (sql, jobId, text) =>
+  sql.run(
+    "UPDATE jobIndex SET notesText = notesText || ' ' || ? WHERE jobId = ?",
+    foldForSearch(text),
+    jobId,
+  );
 
 /** Indexes every job again if a migration has asked for it. */
 export const renewStaleIndex = async (workspace) => {
@@ -74,6 +86,8 @@ export const renewStaleIndex = async (workspace) => {
 const countOf = (kind, condition = `phase = '${kind}'`) => `coalesce(sealedCounts ->> '${kind}',
   (SELECT count(*) FROM photos WHERE jobId = jobs.id AND deleted = 0 AND (${condition})))`;
 
+const MATCHES_TERM = '(instr(searchText, ?) OR instr(notesText, ?) OR instr(searchCodes, ?))';
+
 /** One page of the user's jobs, newest first. Every filter is optional; `from` and `to` are days. */
 export const listJobs = async (workspace, { text = '', status, from, to, cursor } = {}) => {
   const conditions = [
@@ -82,7 +96,7 @@ export const listJobs = async (workspace, { text = '', status, from, to, cursor 
     from && ['day >= ?', from],
     to && ['day <= ?', to],
     cursor && ['(createdMs, jobId) < (?, ?)', ...cursor],
-    ...searchTerms(text).map((term) => ['instr(searchText, ?)', term]),
+    ...searchTerms(text).map((term) => [MATCHES_TERM, term.text, term.text, term.code]),
   ].filter(Boolean);
 
   const jobs = await workspace.db.read((sql) =>

@@ -19,6 +19,7 @@ const withFiles = (workspace, jobId) => {
       failure: workspace.photoQueue.failureOf(photo),
       // The shot as the camera gave it, to show until its copies are made.
       cameraUri: photo.fileState === 'captured' ? fileUri(workspace, cameraFilePath(photo)) : null,
+      thumbnailUri: photo.fileState === 'ready' || photo.hasThumbnail ? uriOf('small') : null,
       uris:
         photo.fileState === 'ready'
           ? { original: uriOf('original'), print: uriOf('print'), small: uriOf('small') }

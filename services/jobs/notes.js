@@ -7,7 +7,7 @@ import { Problem } from '../../rules/problems';
 import { localNow } from '../../utils/time';
 import { addRecord, editRecord } from '../database/outbox';
 import { requireOwnJob } from './guards';
-import { indexJobs } from './jobIndex';
+import { indexJobs, indexNote } from './jobIndex';
 
 export const insertNote = (sql, workspace, jobId, text, fields) =>
   addRecord(sql, 'notes', {
@@ -28,7 +28,7 @@ export const addNote = (workspace, jobId, input) =>
     if (count >= LIMITS.notesPerJob)
       throw new Problem('tooManyNotes', { limit: LIMITS.notesPerJob });
     await insertNote(sql, workspace, jobId, text, { inReport: input.inReport !== false });
-    await indexJobs(sql, workspace, [jobId]);
+    await indexNote(sql, jobId, text);
   });
 
 const requireNote = async (sql, workspace, noteId) => {

@@ -23,7 +23,11 @@ const explained = async (error) => {
 
 const changePhoto = (workspace, photoId, change) =>
   workspace.db
-    .write(async (sql) => change(sql, (await requireOpenPhoto(sql, workspace, photoId)).photo))
+    .write(async (sql) => {
+      const { photo } = await requireOpenPhoto(sql, workspace, photoId);
+      await change(sql, photo);
+      await indexJobs(sql, workspace, [photo.jobId]);
+    })
     .catch(explained);
 
 /** A pair has one caption, unless the worker gives the after photo its own. */

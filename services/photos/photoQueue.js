@@ -6,6 +6,7 @@ import { createSerialQueue } from '../../utils/serialQueue';
 import { queueUpload } from '../database/outbox';
 import { cameraFilePath, fileUri, photoPath } from '../files/paths';
 import { explainFullDisk } from '../files/storage';
+import { indexJobs } from '../jobs/jobIndex';
 import { writeCopies } from './copies';
 
 const isWaiting = async (sql, photo) => {
@@ -24,6 +25,8 @@ const processPhoto = async (workspace, photo) => {
     if (!(await isWaiting(sql, photo))) return;
     await sql.update('photos', photo.id, { ...facts, fileState: 'ready' });
     await queueUpload(sql, 'photo', photo);
+    // Its caption becomes searchable here, and not at the shot, so that the shutter does not wait.
+    await indexJobs(sql, workspace, [photo.jobId]);
   });
   await removePath(cameraUri);
 };

@@ -1,5 +1,6 @@
 // The files that a sync takes off the phone. Run these only after a push and a whole pull.
 import { dropFiles, dropJob, erase } from '../files/erase';
+import { jobFolder } from '../files/paths';
 import { confirmHeld } from './heldFiles';
 
 const none = (table, condition) => `NOT EXISTS (SELECT 1 FROM ${table} WHERE ${condition})`;
@@ -36,7 +37,12 @@ export const eraseDeletedFiles = async (workspace) => {
   await erase(workspace, async (sql) => {
     const confirmed = (await sql.all(...uploaded)).filter(({ id }) => held.has(id));
     const paths = await dropFiles(sql, [...confirmed, ...(await sql.all(DELETED_HERE))]);
-    await sql.run(`UPDATE jobs SET areFilesErased = 1 WHERE ${EMPTIED}`);
+    // The folder also holds the thumbnails of photos whose space was freed.
+    for (const { id } of await sql.all(`SELECT id FROM jobs WHERE ${EMPTIED}`)) {
+      await sql.update('jobs', id, { areFilesErased: true });
+      await sql.run('UPDATE photos SET hasThumbnail = 0 WHERE jobId = ?', id);
+      paths.push(jobFolder(id));
+    }
     return paths;
   });
 };

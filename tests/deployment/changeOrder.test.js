@@ -38,7 +38,7 @@ test('a change whose transaction began before the last pull still arrives', { sk
   const worker = await server.signUp();
   const slow = aJob();
   await worker.push(['jobs', slow]);
-  const { since } = await server.db.asUser(worker.id, async (sql) => {
+  const { since } = await server.db.system.transaction(async (sql) => {
     await worker.push(['jobs', aJob()]);
     const page = await worker.pull();
     await sql.run('UPDATE jobs SET changed_at = now() WHERE id = $1', slow.id);

@@ -3,7 +3,8 @@ import { before, test } from 'node:test';
 import { updateJob } from '../../services/jobs/editJob.js';
 import { listJobs } from '../../services/jobs/jobIndex.js';
 import { addNote } from '../../services/jobs/notes.js';
-import { openNewPhone, startJob } from '../support/worker.js';
+import { setCaption } from '../../services/photos/editPhoto.js';
+import { openNewPhone, shoot, sign, startJob } from '../support/worker.js';
 
 let workspace;
 before(async () => {
@@ -47,4 +48,35 @@ test('an edit or a new note is searchable at once, and the old words are not', a
     [await found({ text: 'corrected 4471' }), await found({ text: 'misspelt' })],
     [['N'], []],
   );
+});
+
+test('a plate or phone number matches however it is spaced, as do the email, signer and captions', async () => {
+  const job = await startJob(workspace, {
+    reference: 'V',
+    customerName: 'Sample Neighbour',
+    itemDescription: 'Van AB12 CDE',
+    customerPhone: '020 7946-0958',
+    customerEmail: 'sample@example.org',
+  });
+  const photo = await shoot(workspace, job, 'before', { caption: 'Tailgate' });
+  await workspace.photoQueue.idle();
+  await sign(workspace, job);
+  await updateJob(workspace, job.id, { customerName: 'Sample Owner' });
+  for (const text of [
+    'ab12cde',
+    'AB-12 c.d.e',
+    '79460958',
+    '(020) 7946 09',
+    'example.org',
+    'neighbour',
+    'tailgate',
+  ]) {
+    assert.deepEqual(await found({ text }), ['V'], text);
+  }
+  await setCaption(workspace, photo.id, { caption: 'Bumper' });
+  assert.deepEqual(
+    [await found({ text: 'tailgate' }), await found({ text: 'bumper' })],
+    [[], ['V']],
+  );
+  await assert.rejects(found({ text: 'x '.repeat(101) }), /Search for at most 200 characters/);
 });

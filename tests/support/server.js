@@ -41,6 +41,8 @@ export const startTestServer = async ({ env = {}, webRoot, dump } = {}) => {
     url,
     dataDir,
     settings,
+    /** The settings as the running server reads them. */
+    config: context.config,
     /** Log lines and mail, as the console would show them. */
     printed,
     /** `db.system` is outside the row rules; `db.asUser(id, work)` is inside them. */
@@ -73,6 +75,8 @@ export const startTestServer = async ({ env = {}, webRoot, dump } = {}) => {
       }
       await keepHouse(context);
     },
+    /** Stops the server and keeps its data. */
+    stop: close,
     close: async () => {
       await close();
       await database.drop();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Problem } from '../../../rules/problems.js';
 import { requireAdmin } from '../orgs.js';
 import { checkStore, FILE_TABLES, noteMissing } from './missingFiles.js';
+import { requireRoom } from './quota.js';
 
 const requireRecord = async (sql, { userId, kind, recordId, file }) => {
   const row = await sql.first(
@@ -30,6 +31,7 @@ const findPlace = async (sql, upload) => {
   );
   if (stored?.sha256 === file.sha256) return { stored };
   if (stored && kind !== 'logo') throw new Problem('fileExists');
+  if (place.ownerId) await requireRoom(sql, upload.quotaGigabytes, file.byteSize);
   return place;
 };
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { clampToNow, EDITABLE_FIELDS } from '../../../rules/conflicts.js';
-import { LIMITS } from '../../../rules/limits.js';
+import { ROWS_PER_JOB } from '../../../rules/limits.js';
 import { Problem } from '../../../rules/problems.js';
 import { RECORD_SCHEMAS } from '../../../rules/records.js';
 import { foldForSearch } from '../../../rules/text.js';
@@ -8,13 +8,16 @@ import { editNote } from './editNote.js';
 import { applyEdit, findJob, isPurged } from './pushedJob.js';
 import { receiveSeal } from './receiveSeal.js';
 
+const USERS_WORDS = { outcomes: 'sign-offs', seals: 'completions' };
+
 // A job's rows are counted once a push.
 const withinLimit = async ({ sql, rowCounts }, table, jobId, add) => {
   const key = `${table} ${jobId}`;
   const counting = `SELECT count(*)::int FROM ${table} WHERE job_id = $1`;
   if (!rowCounts.has(key)) rowCounts.set(key, (await sql.first(counting, jobId)).count);
-  const limit = LIMITS.storedRowsPerJob;
-  if (rowCounts.get(key) >= limit) throw new Problem('tooManyRows', { limit, table });
+  const limit = ROWS_PER_JOB[table];
+  if (rowCounts.get(key) >= limit)
+    throw new Problem('tooManyRows', { limit, things: USERS_WORDS[table] ?? table });
   await add();
   rowCounts.set(key, rowCounts.get(key) + 1);
 };

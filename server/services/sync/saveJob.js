@@ -3,7 +3,6 @@ import { clampToNow } from '../../../rules/conflicts.js';
 import { validate } from '../../../rules/fields.js';
 import { Problem } from '../../../rules/problems.js';
 import { RECORD_SCHEMAS } from '../../../rules/records.js';
-import { jobSearchText } from '../../../rules/text.js';
 import { applyEdit, findJob, isHandover, isPurged } from './pushedJob.js';
 
 const requireCompany = async (batch, orgId, jobId) => {
@@ -28,15 +27,14 @@ const addJob = async (batch, orgId, pushed) => {
   // A fixed creation time keeps the job's place in lists through later edits.
   job.createdAt ??= job.updatedAt;
   const added = await batch.sql.first(
-    `INSERT INTO jobs (id, owner_id, org_id, record, day, created_ms, search_text)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING RETURNING id`,
+    `INSERT INTO jobs (id, owner_id, org_id, record, day, created_ms)
+     VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING RETURNING id`,
     job.id,
     batch.userId,
     orgId,
     job,
     jobDay(job),
     Date.parse(job.createdAt),
-    jobSearchText(job, []),
   );
   if (!added) throw new Problem('recordTaken');
   batch.jobs.set(job.id, { orgId, status: job.status });
@@ -49,13 +47,7 @@ const editJob = async (batch, found, pushed) => {
   // What deletions cover adds up, so the limit on it holds for the sum.
   validate(RECORD_SCHEMAS.jobs.shape.deletionCovers, job.deletionCovers);
   // Written even if nothing changed, because a phone waits for the pull to bring its row back.
-  await sql.run(
-    'UPDATE jobs SET record = $2, day = $3, search_text = $4 WHERE id = $1',
-    job.id,
-    job,
-    jobDay(job),
-    jobSearchText(job, []),
-  );
+  await sql.run('UPDATE jobs SET record = $2, day = $3 WHERE id = $1', job.id, job, jobDay(job));
 };
 
 /** The owner is the caller, and the company is the one that the job first arrived with. */

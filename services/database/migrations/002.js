@@ -31,11 +31,15 @@ const NEW_TABLES = `
   ALTER TABLE jobs RENAME isWithheld TO isHandingOver;
   CREATE INDEX jobsByCompany ON jobs (orgId, isHandingOver) WHERE orgId IS NOT NULL;
   ALTER TABLE jobs ADD privateNote TEXT;
+  ALTER TABLE jobIndex ADD searchCodes TEXT;
+  ALTER TABLE jobIndex ADD notesText TEXT;
   ALTER TABLE jobIndex ADD outcomeKind TEXT;
   ALTER TABLE jobIndex ADD sealedCounts TEXT;
 
   ALTER TABLE photos ADD editedAt TEXT;
   ALTER TABLE photos ADD reopenCountAtDeletion INTEGER;
+  -- A remote photo whose small copy was kept when its space was freed.
+  ALTER TABLE photos ADD hasThumbnail INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE photos ADD isDamage INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE photos ADD marks TEXT NOT NULL DEFAULT '[]';
   CREATE INDEX photosWithDamage ON photos (jobId, deleted) WHERE isDamage OR marks <> '[]';
