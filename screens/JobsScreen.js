@@ -10,6 +10,7 @@ import { cardShadow, colors, radius, space } from '../data/theme';
 import { onJobCreated, useJobList } from '../hooks/jobs';
 import { syncNow, useFirstSync } from '../hooks/sync';
 import AccountNotices from './parts/AccountNotices';
+import LowStorageNotice from './parts/LowStorageNotice';
 
 const JobsScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ const JobsScreen = ({ navigation }) => {
   return (
     <Screen title={t('jobs.title')}>
       <AccountNotices />
+      <LowStorageNotice />
       <View style={styles.filter}>
         <StatusFilter value={status} onChange={setStatus} />
       </View>

@@ -14,12 +14,14 @@ import { setDisplayName, useAccount } from '../hooks/settings';
 import { syncNow, useSyncStatus } from '../hooks/sync';
 import { LIMITS } from '../rules/limits';
 import ReportSettings from './parts/ReportSettings';
+import { useFreeSpace } from './parts/useFreeSpace';
 
 const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dialog = useDialog();
   const query = useAccount();
   const sync = useSyncStatus();
+  const freeSpace = useFreeSpace();
   const account = query.data;
   const open = (screen) => () => navigation.navigate(screen);
 
@@ -82,6 +84,7 @@ const SettingsScreen = ({ navigation }) => {
               )}
             </Card>
           </Section>
+          <Button kind="outline" icon="save-outline" {...freeSpace} />
           <Button
             kind="outline"
             icon="log-out-outline"

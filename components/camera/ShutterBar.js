@@ -26,7 +26,7 @@ const ShutterBar = ({
             onPress={onLastPhoto}
             style={styles.last}
           >
-            <PhotoThumbnail photo={lastPhoto} uri={lastPhoto.uris?.small ?? lastPhoto.cameraUri} />
+            <PhotoThumbnail photo={lastPhoto} uri={lastPhoto.thumbnailUri ?? lastPhoto.cameraUri} />
           </Touchable>
         )}
         <View style={styles.damage}>

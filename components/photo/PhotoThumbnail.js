@@ -4,7 +4,7 @@ import PhotoPlaceholder from './PhotoPlaceholder';
 import PhotoWithRings from './PhotoWithRings';
 
 /** A square of the small copy, with the photo's number. */
-const PhotoThumbnail = ({ photo, uri = photo.uris?.small, children }) => {
+const PhotoThumbnail = ({ photo, uri = photo.thumbnailUri, children }) => {
   const tone = phaseTones[photo.phase];
   return (
     <View style={styles.square}>

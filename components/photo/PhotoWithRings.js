@@ -18,7 +18,7 @@ const WORD_FROM = 112;
  */
 const PhotoWithRings = ({
   photo,
-  uri = photo.uris?.small ?? photo.cameraUri,
+  uri = photo.thumbnailUri ?? photo.cameraUri,
   fit = 'cover',
   hasBadge = true,
   pictureOpacity,

@@ -22,7 +22,7 @@ const ZoomablePhoto = ({ ref, photo, editor, onSwipe }) => {
   const [zoom] = useState(() => createZoom(setView));
   const [box, setBox] = useState(null);
   const { size, onLoad } = usePictureSize(photo);
-  const uri = photo.uris?.original ?? photo.cameraUri;
+  const uri = photo.uris?.original ?? photo.cameraUri ?? photo.thumbnailUri;
   const place = uri && box && size && placeInView(size, box, view);
   const { scale, x, y, held } = view;
   const marks = editor?.marks ?? photo.marks;

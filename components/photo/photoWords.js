@@ -31,7 +31,7 @@ export const photoOptions = (choices, allPhotos) =>
         [photo.isDamage && t('photo.damage'), partner && t('photo.pairedWith', partner)]
           .filter(Boolean)
           .join(' · ') || undefined,
-      imageUri: photo.uris?.small,
+      imageUri: photo.thumbnailUri,
     };
   });
 

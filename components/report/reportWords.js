@@ -2,7 +2,7 @@ import { t } from '../../data/i18n';
 import { isOverDisputeLimits } from '../../rules/reports';
 
 // Decimal megabytes, as upload limits are stated.
-const formatSize = (bytes) =>
+export const formatSize = (bytes) =>
   bytes < 999_500
     ? t('reports.kilobytes', { size: Math.round(bytes / 1e3) })
     : t('reports.megabytes', { size: (bytes / 1e6).toFixed(1) });

@@ -14,7 +14,7 @@ import {
   reopeningForm,
   signerForm,
 } from '../../rules/forms.js';
-import { LIMITS } from '../../rules/limits.js';
+import { LIMITS, ROWS_PER_JOB } from '../../rules/limits.js';
 
 // Databases and other languages write a space for the T, or leave the offset's colon out.
 const moment = z
@@ -71,7 +71,7 @@ const schemaFor = (folder) => {
     notes: list(note, LIMITS.notesPerJob),
     acknowledgement: optional(signed),
     outcome: optional(outcome),
-    replacedOutcomes: list(outcome, LIMITS.storedRowsPerJob),
+    replacedOutcomes: list(outcome, ROWS_PER_JOB.outcomes),
     reopenings: list(reopeningForm.extend({ createdAt: moment }), LIMITS.notesPerJob),
     corrections: optional(z.partialRecord(jobForm.keyof(), z.string().nullable())),
     firstIssuedAt: optional(moment),
