@@ -23,7 +23,7 @@ export const useCameraState = (isShown) => {
     return () => clearTimeout(timer);
   }, [isStarting]);
 
-  useEffect(() => () => setState({}), [isShown]);
+  useEffect(() => (isShown ? () => setState({}) : undefined), [isShown]);
 
   return {
     key,
