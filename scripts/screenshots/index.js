@@ -76,7 +76,7 @@ const doSampleJob = async (phone) => {
       if (phase === 'before') await choose(room);
       if (phase === 'before' ? screens.length === 0 : room === ROOM_NAMES.at(-1)) await capture();
       await phone.tap('Take photo');
-      await phone.button('Take photo').tap({ trial: true });
+      await phone.button('Take photo').and(phone.page.locator('[aria-busy=false]')).waitFor();
     }
   }
   await phone.tap('Done');
