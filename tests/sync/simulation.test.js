@@ -37,7 +37,9 @@ const createDice = (seed) => {
 };
 
 const viewsOn = async (phone) => {
-  const jobs = (await phone.jobs()).sort((a, b) => (a.reference < b.reference ? -1 : 1));
+  const jobs = await phone.rows(
+    'SELECT id FROM jobIndex JOIN jobs ON id = jobId ORDER BY reference',
+  );
   return Promise.all(jobs.map(phone.job));
 };
 
