@@ -1,5 +1,6 @@
 // An ended sign-in does not say why it ended. Only the server's answer to this question does.
 import { watchConnection, watchReturnToApp } from '../../device/network';
+import { queueWholeJobs } from '../database/outbox';
 import { readSetting, writeSetting } from '../database/settings';
 import { requireAnswer } from '../http/answers';
 import { postAsGuest } from '../http/serverClient';
@@ -12,19 +13,29 @@ export const readAccountLoss = (sql) => readSetting(sql, 'accountLoss');
 
 export const writeAccountLoss = (sql, loss) => writeSetting(sql, 'accountLoss', loss);
 
-/** Asks the server, and gives what `readAccountLoss` gives from then on. */
-export const askAccountLoss = async ({ userId, db }) => {
-  const answer = await postAsGuest('/auth/account-state', { userId });
-  requireAnswer(answer.userId === userId && STATES.includes(answer.state));
-  const loss = answer.state === 'active' ? null : answer.state;
-  // A full disk must not hide the answer from the caller.
-  await db.write((sql) => writeAccountLoss(sql, loss)).catch(() => {});
-  return loss;
-};
-
 /** Whether the phone may erase an account's data without asking its user. */
 export const mayEraseUnasked = async (data, loss) =>
   loss === 'deleted' && (await readBacklog(data)).waitingJobs === 0;
+
+const noteLoss = async (data, loss) => {
+  if (loss === (await data.db.read(readAccountLoss))) return;
+  const staysOnPhone = loss && !(await mayEraseUnasked(data, loss));
+  await data.db.write(async (sql) => {
+    await writeAccountLoss(sql, loss);
+    // The account's jobs went with it, so none of them may go on saying Synced.
+    if (staysOnPhone) await queueWholeJobs(sql, 'ownerId = ?', data.userId);
+  });
+};
+
+/** Asks the server, and gives what `readAccountLoss` gives from then on. */
+export const askAccountLoss = async (data) => {
+  const answer = await postAsGuest('/auth/account-state', { userId: data.userId });
+  requireAnswer(answer.userId === data.userId && STATES.includes(answer.state));
+  const loss = answer.state === 'active' ? null : answer.state;
+  // A full disk must not hide the answer from the caller.
+  await noteLoss(data, loss).catch(() => {});
+  return loss;
+};
 
 /**
  * Asks about the account whenever its sign-in has ended and the server may be within reach. Calls

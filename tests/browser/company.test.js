@@ -106,8 +106,11 @@ test('acceptance 10: an admin sees crew jobs read-only, and crew do not see the 
     await card(admin, 'Crew’s Customer').waitFor();
     assert.equal(await card(admin, 'Customer').count(), 2);
     const place = await card(admin, 'Crew’s Customer').boundingBox();
+    await admin.page.route('**/org/jobs/*', (route) => route.abort(), { times: 1 });
     await admin.tap(card(admin, 'Crew’s Customer'));
-    await admin.see(/read-only/);
+    await admin.see(/^This is the job as it was on .*\d.* could not be reached/);
+    await admin.tap('Refresh');
+    await admin.button('Refresh').waitFor({ state: 'detached' });
     await admin.tap('Back');
     await card(admin, 'Crew’s Customer').waitFor();
     assert.deepEqual(await card(admin, 'Crew’s Customer').boundingBox(), place);

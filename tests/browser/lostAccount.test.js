@@ -19,6 +19,7 @@ test('a phone outlives an account that the server has lost, and erases one that 
   await phone.see(/^The server does not know the account .* you can move them there\.$/);
   await phone.tap('Keep working offline');
   await phone.see('B1/A0');
+  await phone.see('Waiting to sync');
   await phone.tap('Move or erase');
   await phone.tap(phone.text('Move to a new sign-in'));
   await phone.tap('Sign up');

@@ -1,5 +1,6 @@
-// A company whose admin works through the API, and whose crew have real phones.
-import { createHandset } from './handset.js';
+import * as workMode from '../../services/account/workMode.js';
+import { invite, removeMember } from '../../services/company/crew.js';
+import { createHandset, newWorker } from './handset.js';
 import { joinCompany } from './server.js';
 
 /** A worker's phones, each after its first sync. `account` calls the API as that worker. */
@@ -12,6 +13,16 @@ export const phonesOf = async (account, count) => {
   return phones;
 };
 
+/** A company whose admin and one crew member each have a phone. */
+export const hire = async () => {
+  const [admin, crew] = [await newWorker(), await newWorker()];
+  await admin.act(workMode.createCompany, { name: 'Sample Company' });
+  const invitation = await admin.act(invite);
+  await crew.act(workMode.joinCompany, invitation);
+  return { admin, crew, remove: () => admin.act(removeMember, invitation.id) };
+};
+
+/** A company whose admin works through the API, and whose crew have real phones. */
 export const startCompany = async (server) => {
   const [admin, account] = [await server.signUp(), await server.signUp()];
   const { id: orgId } = await admin.ok('POST', '/orgs', { name: 'Sample Cleaning' });

@@ -5,8 +5,6 @@ import { after, afterEach, before, test } from 'node:test';
 import { phone, systemEvents } from '../../scripts/standins/phone.js';
 import { register } from '../../services/account/credentials.js';
 import { setPassword } from '../../services/account/profile.js';
-import { createCompany, joinCompany } from '../../services/account/workMode.js';
-import { invite, removeMember } from '../../services/company/crew.js';
 import { listCompanyJobs } from '../../services/company/evidence.js';
 import { deleteJob } from '../../services/jobs/deleteJob.js';
 import { deleteAccount } from '../../services/session/deletion.js';
@@ -24,6 +22,7 @@ import { openSession } from '../../services/session/session.js';
 import { completeJob } from '../../services/signOff/completion.js';
 import { fetchCompanyJob } from '../../services/sync/crewJobs.js';
 import { downloadJobFiles } from '../../services/sync/downloads.js';
+import { hire } from '../support/crew.js';
 import { newWorker, secondPhone, serveHandsets } from '../support/handset.js';
 import { loseAnswer, loseRequest, SERVER_FAULT } from '../support/network.js';
 import { PASSWORD, startTestServer } from '../support/server.js';
@@ -48,14 +47,6 @@ const signUpAgain = async (worker) => {
 };
 
 const moveAll = async (worker) => worker.act(moveEarlierJobs, await worker.act(findEarlierAccount));
-
-const hire = async () => {
-  const [admin, crew] = [await newWorker(), await newWorker()];
-  await admin.act(createCompany, { name: 'Sample Company' });
-  const invitation = await admin.act(invite);
-  await crew.act(joinCompany, invitation);
-  return { admin, crew, remove: () => admin.act(removeMember, invitation.id) };
-};
 
 const doWholeJob = async (worker) => {
   const job = await worker.act(startSignedJob);

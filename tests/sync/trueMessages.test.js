@@ -5,7 +5,7 @@ import { describeHistory } from '../../components/job/historyWords.js';
 import { describeSync } from '../../components/settings/syncWords.js';
 import { dismissDeparture, readDeparture } from '../../services/account/membership.js';
 import { joinCompany } from '../../services/account/workMode.js';
-import { invite, removeMember } from '../../services/company/crew.js';
+import { invite } from '../../services/company/crew.js';
 import { listCompanyJobs } from '../../services/company/evidence.js';
 import { deleteCompany, startCompany, transferCompany } from '../../services/company/ownership.js';
 import { deleteJob } from '../../services/jobs/deleteJob.js';
@@ -14,6 +14,7 @@ import { loadAccount } from '../../services/letterhead/overview.js';
 import { deletePhoto } from '../../services/photos/editPhoto.js';
 import { completeJob, reopenPersonalJob } from '../../services/signOff/completion.js';
 import { readBacklog } from '../../services/sync/backlog.js';
+import { hire } from '../support/crew.js';
 import { newWorker, secondPhone, serveHandsets } from '../support/handset.js';
 import { loseAnswer, loseRequest, SERVER_FAULT } from '../support/network.js';
 import { drawJpeg, putInCameraCache } from '../support/pictures.js';
@@ -22,14 +23,6 @@ import { shoot, startJob, startSignedJob } from '../support/worker.js';
 const world = serveHandsets();
 
 const COMPANY = { name: 'Sample Company' };
-
-const hire = async () => {
-  const [admin, crew] = [await newWorker(), await newWorker()];
-  await admin.act(startCompany, COMPANY);
-  const invitation = await admin.act(invite);
-  await crew.act(joinCompany, invitation);
-  return { admin, crew, remove: () => admin.act(removeMember, invitation.id) };
-};
 
 const answerUploads = (answer) => {
   world.network.rule = ({ call }, pass) => (call === 'POST /media' ? answer : pass());
