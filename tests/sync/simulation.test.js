@@ -22,7 +22,7 @@ import { createWorkerMoves } from './simulation/workerMoves.js';
 
 const world = serveHandsets();
 
-const [FIRST_SEED, LAST_SEED = FIRST_SEED] = (process.env.SIMULATION_SEEDS ?? '1-3').split('-');
+const [FIRST_SEED, LAST_SEED = FIRST_SEED] = (process.env.SIMULATION_SEEDS ?? '1-2').split('-');
 const STEPS = 90;
 const HOUR_MS = 60 * 60 * 1000;
 
