@@ -39,6 +39,9 @@ const copyRows = async (sql, workspace, jobIds, rowsOf) => {
   await indexJobs(sql, workspace, jobIds);
 };
 
+// Of a photo whose space was freed, the thumbnail may now be all that is left anywhere.
+const isOnPhone = ({ fileState, hasThumbnail }) => fileState !== 'remote' || hasThumbnail;
+
 /** Gives whether the record's file is now in the workspace. */
 const moveFilesOf = async (earlier, workspace, { kind, record }) => {
   const { pathOf, allPathsOf } = FILE_KINDS[kind];
@@ -64,7 +67,7 @@ const moveSome = async (earlier, workspace, jobIds) => {
 
   const arrived = [];
   for (const [kind, { table }] of Object.entries(FILE_KINDS)) {
-    for (const record of rowsOf(table).filter(({ fileState }) => fileState !== 'remote')) {
+    for (const record of rowsOf(table).filter(isOnPhone)) {
       if (await moveFilesOf(earlier, workspace, { kind, record })) arrived.push({ kind, record });
       if (record.fileState === 'captured') workspace.photoQueue.add(record);
     }

@@ -22,6 +22,7 @@ import { openSession } from '../../services/session/session.js';
 import { completeJob } from '../../services/signOff/completion.js';
 import { fetchCompanyJob } from '../../services/sync/crewJobs.js';
 import { downloadJobFiles } from '../../services/sync/downloads.js';
+import { freeUpSpace } from '../../services/sync/freeSpace.js';
 import { hire } from '../support/crew.js';
 import { newWorker, secondPhone, serveHandsets } from '../support/handset.js';
 import { loseAnswer, loseRequest, SERVER_FAULT } from '../support/network.js';
@@ -130,6 +131,19 @@ test('a move that is killed at any step is finished after the next launch', asyn
     assert.equal(worker.files().length, 7);
     assert.equal((await worker.rows('SELECT * FROM uploads')).length, 3);
   }
+});
+
+test('a move keeps the thumbnails of a job whose space was freed', async () => {
+  const worker = await newWorker();
+  const job = await doWholeJob(worker);
+  await worker.sync();
+  await worker.act(freeUpSpace);
+  replaceServer();
+  await signUpAgain(worker);
+  await moveAll(worker);
+  const { photos } = await worker.job(job);
+  const kept = photos.map(({ uris, thumbnailUri }) => [uris, existsSync(new URL(thumbnailUri))]);
+  assert.deepEqual(kept, Array(2).fill([null, true]));
 });
 
 test('two phones move one job into one account, and it has the work of both', async () => {
