@@ -13,14 +13,18 @@ import { withJob } from './parts/withJob';
 
 const FOR_ANY_JOB = ['left', 'unattended', 'declined', 'disputed'];
 
+const wordsOf = (reason) => t(`signOff.reasons.${reason}`);
+
 // A usual reason is kept apart from what is typed, so choosing one never alters the other.
 const toRefusal = ({ usualReason, refusalReason, signerName }) => {
   const typed = refusalReason.trim();
-  if (REFUSAL_KINDS.includes(usualReason)) {
-    return { refusalKind: usualReason, refusalReason: typed, signerName };
+  const isTyped = (reason) => typed.toLowerCase() === wordsOf(reason).toLowerCase();
+  const reason = usualReason || REFUSAL_KINDS.find(isTyped);
+  const details = reason && isTyped(reason) ? '' : typed;
+  if (REFUSAL_KINDS.includes(reason)) {
+    return { refusalKind: reason, refusalReason: details, signerName };
   }
-  const usual = usualReason && t(`signOff.reasons.${usualReason}`);
-  const parts = [!typed.toLowerCase().startsWith(usual.toLowerCase()) && usual, typed];
+  const parts = [reason && wordsOf(reason), details];
   return { refusalReason: parts.filter(Boolean).join('. '), signerName };
 };
 
@@ -38,7 +42,9 @@ const RefusalScreen = ({ navigation, route, view: { job } }) => {
   const { usualReason, refusalReason } = form.values;
   const isUnattended = usualReason === 'unattended';
   const reasons =
-    job.serviceType === 'delivery' ? ['deliveryRefused', ...FOR_ANY_JOB] : FOR_ANY_JOB;
+    job.serviceType === 'delivery' || usualReason === 'deliveryRefused'
+      ? ['deliveryRefused', ...FOR_ANY_JOB]
+      : FOR_ANY_JOB;
   const choose = (reason) => {
     form.setValue('usualReason', reason === usualReason ? '' : reason);
     // This clears the field's "Choose or type a reason".
@@ -54,7 +60,7 @@ const RefusalScreen = ({ navigation, route, view: { job } }) => {
         <Text style={type.hint}>{t('signOff.refusalHint')}</Text>
         <ChipGroup
           label={t('signOff.usualReasons')}
-          options={reasons.map((value) => ({ value, text: t(`signOff.reasons.${value}`) }))}
+          options={reasons.map((value) => ({ value, text: wordsOf(value) }))}
           value={usualReason}
           onChange={choose}
         />

@@ -4,6 +4,7 @@ import { colors, radius, space, tones, type } from '../../data/theme';
 import { PHASES } from '../../rules/forms';
 import { inPhase } from '../../rules/photoOrder';
 import Icon from '../Icon';
+import PhotoPlaceholder from '../photo/PhotoPlaceholder';
 import PhotoWithRings from '../photo/PhotoWithRings';
 import Touchable from '../Touchable';
 import PhotoStrip from './PhotoStrip';
@@ -27,7 +28,10 @@ const DamagePhotos = ({ photos, onOpen }) => {
         onPress={() => onOpen(photo)}
         style={styles.photo}
       >
-        <PhotoWithRings photo={photo} hasBadge={false} style={[styles.picture, { height }]} />
+        <View style={[styles.picture, { height }]}>
+          {!photo.uris && <PhotoPlaceholder photo={photo} />}
+          <PhotoWithRings photo={photo} hasBadge={false} style={StyleSheet.absoluteFill} />
+        </View>
         <Text numberOfLines={1} style={styles.caption}>
           {words}
         </Text>
@@ -53,7 +57,7 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.small },
   count: { ...type.strong, flex: 1, color: tones.danger.text },
   photo: { flex: 1, gap: 2 },
-  picture: { borderRadius: radius.thumbnail, backgroundColor: colors.border },
+  picture: { overflow: 'hidden', borderRadius: radius.thumbnail, backgroundColor: colors.border },
   caption: { ...type.small, color: colors.text },
 });
 

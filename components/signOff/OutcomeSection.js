@@ -14,6 +14,7 @@ const SignOffCard = ({ signOff, view, onEditWording }) => {
   const count = signOff?.snapshot ? changesSinceSignOff(signOff, view).length : 0;
   return (
     <Card>
+      {signOff?.type === 'refused' && <Text style={type.small}>{t('signOff.notSigned')}</Text>}
       <View style={styles.wording}>
         <Text style={styles.words}>{signOff?.snapshot?.ackText ?? view.job.ackText}</Text>
         {onEditWording && (

@@ -38,6 +38,7 @@ export default {
     afterWorkHint: 'The final sign-off. This job has no after photo yet.',
   },
   damageOffer: 'Have the customer agree the existing damage before you start.',
+  notSigned: 'This wording was not signed',
   signatureOf: 'Signature of {{name}}',
   editAcknowledgement: 'Edit acknowledgement',
   editAfterSignOff: 'The sign-off keeps the words that were shown. Get a new one for these.',

@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../components/dialog/DialogProvider';
 import { photoOptions } from '../../components/photo/photoWords';
 import { deletePhoto, setCaption, setDamage, setPair, setPhase } from '../../hooks/photos';
+import { signOffsOf } from '../../rules/arrangeJob';
 import { LIMITS } from '../../rules/limits';
 
 /** The viewer's edits to a photo, with their questions. `deleteWith` runs the deletion that it is given. */
-export const usePhotoActions = ({ photos, outcome }, photo, deleteWith) => {
+export const usePhotoActions = (view, photo, deleteWith) => {
+  const { photos } = view;
   const { t } = useTranslation();
   const dialog = useDialog();
   const partner = photos.find(({ id }) => id === photo.partnerId);
@@ -58,7 +60,9 @@ export const usePhotoActions = ({ photos, outcome }, photo, deleteWith) => {
   };
 
   const remove = async () => {
-    const wasSignedFor = outcome?.snapshot?.photos.some(({ id }) => id === photo.id);
+    const wasSignedFor = signOffsOf(view).some(({ snapshot }) =>
+      snapshot?.photos.some(({ id }) => id === photo.id),
+    );
     const isSure = await dialog.confirm({
       title: t('photo.deleteTitle', photo),
       message: [t('photo.deleteMessage'), ...(wasSignedFor ? [t('photo.deleteAfterSignOff')] : [])],

@@ -55,6 +55,8 @@ export const openDatabase = async (name) => {
       announceChange();
       return result;
     },
+    /** Empties SQLite's log, which holds the pages of text that has been deleted or replaced. */
+    eraseOldPages: () => enqueue(() => sql.script('PRAGMA wal_checkpoint(TRUNCATE)')),
     announceChange,
     onChange: (listener) => {
       listeners.add(listener);

@@ -55,8 +55,7 @@ const replaceText = async (workspace, noteId, text) => {
     return job.id;
   });
   await workspace.drafts.write(noteDraft({ id: noteId, jobId }), {});
-  // SQLite's log holds the pages with the old text until it is emptied.
-  await workspace.db.read((sql) => sql.script('PRAGMA wal_checkpoint(TRUNCATE)'));
+  await workspace.db.eraseOldPages();
 };
 
 export const editNote = async (workspace, noteId, input) =>

@@ -84,4 +84,5 @@ export const applyChanges = async (workspace, changes, finish) => {
     await saveChanges(sql, workspace, live);
     await finish?.(sql);
   });
+  if (changes.some(({ record }) => record.editId)) await workspace.db.eraseOldPages();
 };

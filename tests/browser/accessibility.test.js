@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import axe from 'axe-core';
 import { TOUCH_SIZE } from '../../data/theme.js';
 import { register, signInNewWorker } from '../support/account.js';
-import { acceptSignature, createJob, drawOnPad, takePhotos } from '../support/browserJob.js';
+import { createJob, drawOnPad, takePhotos } from '../support/browserJob.js';
 import { serveNewPhones } from '../support/servedPhones.js';
 
 const { world, openPhone } = serveNewPhones();
@@ -66,7 +66,9 @@ test('the core screens have nothing serious for axe, and no small target, at 320
   await check('Signature', 'Refuse', 'Save');
   await check('Refusal', 'Back');
   await drawOnPad(phone);
-  await acceptSignature(phone);
+  await phone.tap('Accept');
+  await phone.see('Thank you');
+  await check('Thank you', 'Done');
   await check('Job Detail', 'Generate report');
   await phone.button('Open PDF').waitFor();
   await check('Report', 'Back', 'Back');

@@ -70,7 +70,8 @@ test('a typed name and reason are kept, and an empty property is no refusal', as
 
   await tap('Refuse');
   await type('Reason', 'Box is wet');
-  await choose('Customer left');
+  await choose('Nobody present');
+  expect(screen.queryByLabelText('Who was asked to sign')).toBeNull();
   await choose('Delivery refused');
   expect(await typed('Reason')).toBe('Box is wet');
   await tap('Save');
@@ -79,7 +80,7 @@ test('a typed name and reason are kept, and an empty property is no refusal', as
 
   await tap('Record refusal');
   await tap('Replace');
-  await choose('Nobody present');
+  await type('Reason', 'nobody present');
   await tap('Save');
   await screen.findByText('Unattended: nobody present to sign');
   await tap('Back');

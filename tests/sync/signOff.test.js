@@ -34,7 +34,7 @@ test('a deleted note’s text leaves both phones, the server and search', async 
   await worker.act(deleteNote, (await notesOf(worker, job))[0].id);
   assert.equal(isOnPhone(worker, 'zebra4711'), false);
   await syncAll(worker, other);
-  assert.deepEqual(await notesOf(other, job), []);
+  assert.deepEqual([await notesOf(other, job), isOnPhone(other, 'zebra4711')], [[], false]);
   assert.deepEqual((await other.act(listJobs, { text: 'zebra' })).jobs, []);
   for (const table of ['jobs', 'notes', 'outcomes']) {
     const query = `SELECT FROM ${table} WHERE ${table}::text LIKE '%zebra4711%'`;
