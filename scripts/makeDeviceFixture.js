@@ -4,8 +4,9 @@
 import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { writeProfile } from '../services/account/profile.js';
+import { setMarks } from '../services/photos/editPhoto.js';
 import { generateReport } from '../services/report/generateReport.js';
-import { completeJob } from '../services/signOff/completion.js';
+import { completeJob, reopenPersonalJob } from '../services/signOff/completion.js';
 import { recordRefusal } from '../services/signOff/outcomes.js';
 import { closeWorkspace } from '../services/workspace.js';
 import { holdPhotoQueue, openNewPhone, shoot, sign, startJob } from '../tests/support/worker.js';
@@ -20,11 +21,14 @@ const done = await startJob(workspace, {
   reference: 'SAMPLE-1',
   customerName: 'Élodie Sample',
   notes: 'Sample note',
+  privateNote: 'Sample code',
 });
 const before = await shoot(workspace, done, 'before', {
   caption: 'Kitchen',
   takenAt: '2027-01-06T09:02:11.000+01:00',
 });
+await setMarks(workspace, before.id, [{ x: 0.25, y: 0.5, radius: 0.1 }]);
+await sign(workspace, done, { stage: 'beforeWork' });
 await shoot(workspace, done, 'after', { caption: 'Kitchen', pairedWith: before.id });
 await recordRefusal(workspace, done.id, {
   signerName: 'Élodie Sample',
@@ -32,11 +36,14 @@ await recordRefusal(workspace, done.id, {
 });
 await sign(workspace, done, { replace: true });
 await completeJob(workspace, done.id);
+await reopenPersonalJob(workspace, done.id, { reason: 'Sample reason' });
+await completeJob(workspace, done.id);
 await generateReport(workspace, done.id);
 
 // A shot that was still in the queue when the app was updated.
 const release = holdPhotoQueue();
 await shoot(workspace, await startJob(workspace, { reference: 'SAMPLE-2' }), 'before');
+await workspace.drafts.write({ name: 'newJob' }, { customerName: 'Half typed' });
 await workspace.db.read((sql) => sql.all('PRAGMA wal_checkpoint(TRUNCATE)'));
 
 const { version } = JSON.parse(readFileSync('package.json', 'utf8'));

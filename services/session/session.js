@@ -7,6 +7,7 @@ import { readProfile, saveAccount } from '../account/profile';
 import { startOnboarding } from '../account/workMode';
 import { postAsGuest } from '../http/serverClient';
 import { forgetCrewJobs } from '../sync/crewJobs';
+import { noteFirstPullDone } from '../sync/pull';
 import { closeWorkspace, eraseWorkspace, openWorkspace } from '../workspace';
 import { writeSuccessor } from './earlierAccounts';
 import { askAccountLoss, readAccountLoss, writeAccountLoss } from './lostAccount';
@@ -96,7 +97,9 @@ export const openSession = async (authenticate, { current = null, isNewAccount =
     await workspace.db.write(async (sql) => {
       await writeAccountLoss(sql, null);
       await writeSuccessor(sql, null);
-      if (isNewAccount) await startOnboarding(sql);
+      if (!isNewAccount) return;
+      await startOnboarding(sql);
+      await noteFirstPullDone(sql);
     });
     // Last, because from here on a launch opens this user's jobs.
     await workspace.server.setTokens({ accessToken, refreshToken });

@@ -50,6 +50,9 @@ const pullPages = async (workspace, { limit, afterPage } = {}) => {
   }
 };
 
+/** Also for a new account, which has no jobs to wait for. */
+export const noteFirstPullDone = (sql) => writeSetting(sql, 'hasPulled', true);
+
 const pullFirstTime = async (workspace) => {
   const { db, sync } = workspace;
   // Long pages are quicker in all, but the shutter waits behind one, and a weak signal may not carry it.
@@ -61,7 +64,7 @@ const pullFirstTime = async (workspace) => {
   try {
     await showProgress();
     await pullPages(workspace, { limit, afterPage: showProgress });
-    await db.write((sql) => writeSetting(sql, 'hasPulled', true));
+    await db.write(noteFirstPullDone);
   } catch (error) {
     sync.status.setState({ firstPull: 'failed' });
     throw error;

@@ -10,6 +10,7 @@ import { removePhones, switchToNewPhone } from '../../scripts/standins/phone';
 import { writeProfile } from '../../services/account/profile';
 import { listJobs } from '../../services/jobs/jobIndex';
 import { loadJob } from '../../services/jobs/jobView';
+import { noteFirstPullDone } from '../../services/sync/pull';
 import { closeWorkspace, openWorkspace } from '../../services/workspace';
 import { drawSignature } from '../support/pictures';
 import { camera } from './fakes/expo-camera';
@@ -48,6 +49,7 @@ export const launch = async () => {
   const userId = randomUUID();
   const workspace = await openWorkspace(userId);
   await workspace.db.write((sql) => writeProfile(sql, { displayName: 'Sample Worker' }));
+  await workspace.db.write(noteFirstPullDone);
   await closeWorkspace(workspace);
   await writeSecret(
     'session',

@@ -44,6 +44,7 @@ export const startSignedJob = async (workspace, fields) => {
   const job = await startJob(workspace, fields);
   const before = await shoot(workspace, job, 'before');
   await shoot(workspace, job, 'after', { pairedWith: before.id });
+  await workspace.photoQueue.idle();
   await sign(workspace, job);
   return job;
 };
