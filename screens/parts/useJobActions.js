@@ -94,6 +94,7 @@ export const useJobActions = (navigation, view) => {
     report: action(isOwn, 'jobDetail.generateReport', 'document-text-outline', () =>
       open('Report', { buildsAtOnce: true }),
     ),
+    reportSize: action(isOwn, 'reports.chooseSize', 'resize-outline', () => open('Report')),
     reports: action(reports.length > 0, 'jobDetail.reports', 'folder-open-outline', () =>
       open('Report'),
     ),

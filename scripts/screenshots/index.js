@@ -4,7 +4,6 @@ import sharp from 'sharp';
 import { signUp } from '../../tests/support/account.js';
 import { openBrowserPhone } from '../../tests/support/browser.js';
 import {
-  acceptSignature,
   completeJob,
   download,
   drawOnPad,
@@ -12,7 +11,7 @@ import {
 } from '../../tests/support/browserJob.js';
 import { startTestServer } from '../../tests/support/server.js';
 import { buildWebIfStale, WEB_ROOT } from '../webBuild.js';
-import { drawRoom, ROOM_NAMES } from './scenes.js';
+import { drawRoom, ROOM_NAMES, SCRATCH } from './scenes.js';
 
 const GAP = 24;
 const SETTLE_MS = 700;
@@ -54,9 +53,39 @@ const doSampleJob = async (phone) => {
     await phone.page.waitForTimeout(SETTLE_MS);
   };
 
+  const ringScratch = async () => {
+    await phone.tap('Mark damage');
+    await phone.button('Zoom in').waitFor();
+    await phone.page.waitForTimeout(SETTLE_MS);
+    // The picture is 3 by 4, and as wide as the screen.
+    const stage = phone.page.getByTestId('zoomable photo');
+    const { width, height } = await stage.boundingBox();
+    const y = height / 2 + ((SCRATCH.down - 0.5) * width * 4) / 3;
+    await stage.tap({ position: { x: SCRATCH.across * width, y } });
+    await phone.see('Ring 1 of 1');
+    await phone.tap('Done');
+  };
+  const photographRooms = async (phase) => {
+    await phone.tap(phone.button(phase === 'before' ? 'Add before' : 'Add after'));
+    for (const room of ROOM_NAMES) {
+      const isScratched = phase === 'before' && room === SCRATCH.room;
+      await pointAt(room, phase);
+      if (phase === 'before') await choose(room);
+      if (isScratched) await phone.tap('Damage');
+      if (phase === 'before' ? isScratched : room === ROOM_NAMES.at(-1)) await capture();
+      await phone.tap('Take photo');
+      await phone.button('Take photo').and(phone.page.locator('[aria-busy=false]')).waitFor();
+      if (isScratched) await ringScratch();
+    }
+    await phone.tap('Done');
+  };
+
   await phone.tap(phone.tab('Settings'));
   await phone.tap(phone.button(/^Business name/));
   await phone.field('Business name').fill('Sample Cleaning');
+  await phone.tap('Save');
+  await phone.tap(phone.button(/^Contact line/));
+  await phone.field('Contact line').fill('hello@example.com');
   await phone.tap('Save');
   await phone.tap(phone.tab('Jobs'));
 
@@ -65,26 +94,20 @@ const doSampleJob = async (phone) => {
   await choose('Cleaning');
   await phone.field('Site address').fill('1 Example Road, Sampletown');
   await phone.field('Item or vehicle').fill('End of tenancy clean');
-  await phone.field('Job notes').fill('Keys handed back to the customer.');
   await phone.tap('Save');
 
-  await phone.tap('Add before');
-  for (const phase of ['before', 'after']) {
-    if (phase === 'after') await phone.tap('After');
-    for (const room of ROOM_NAMES) {
-      await pointAt(room, phase);
-      if (phase === 'before') await choose(room);
-      if (phase === 'before' ? screens.length === 0 : room === ROOM_NAMES.at(-1)) await capture();
-      await phone.tap('Take photo');
-      await phone.button('Take photo').and(phone.page.locator('[aria-busy=false]')).waitFor();
-    }
-  }
+  await photographRooms('before');
+  await phone.tap('Sign before work');
+  await drawOnPad(phone);
+  await capture();
+  await phone.tap('Accept');
   await phone.tap('Done');
+  await photographRooms('after');
+  await phone.button('Get signature').tap({ trial: true });
   await capture();
   await phone.tap('Get signature');
   await drawOnPad(phone);
-  await capture();
-  await acceptSignature(phone);
+  await phone.tap('Accept');
   await completeJob(phone);
   await generateReport(phone);
   return { screens, pdf: (await download(phone)).bytes };

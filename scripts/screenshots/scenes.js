@@ -15,6 +15,9 @@ const tiles = (top, rows, fill) =>
 const floor = (fill, line) =>
   box(0, 680, 600, 120, fill) + repeat(3, (row) => box(0, 705 + row * 36, 600, 2, line));
 
+/** Where the kitchen's scratch is, in fractions of its picture. */
+export const SCRATCH = { room: 'Kitchen', across: 0.85, down: 0.72 };
+
 const ROOMS = {
   Kitchen: [
     box(0, 0, 600, 800, '#E7E5E4'),
@@ -39,6 +42,7 @@ const ROOMS = {
     box(200, 490, 200, 10, '#6B7280', 5),
     box(200, 515, 200, 135, '#1F2937', 10),
     box(215, 362, 80, 50, '#B91C1C', 8),
+    '<path d="m484 598 20-19 9-5 24-21M499 599l22-17" fill="none" stroke="#F5F5F4" stroke-width="1.2"/>',
     floor('#B08968', '#9C7555'),
   ],
   Bathroom: [

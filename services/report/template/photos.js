@@ -50,14 +50,11 @@ const trimOf = ({ layout, runs, title }, halves, context) => {
 };
 
 /** What the row's pictures can use, within its share of a page or else the first of `rooms` that will do. */
-const frameHeightOf = ({ layout, title }, pictures, trim, rooms, paper) => {
+const frameHeightOf = ({ layout }, pictures, trim, rooms, paper) => {
   const width = widthOf(1, layout, paper);
   const natural = width * Math.max(...pictures.map((picture) => picture.height / picture.width));
-  const hasRowMore = natural < width && layout.columns <= 4;
-  // Landscape rows leave room on their page for a section's title.
-  const spared = hasRowMore && title ? SLACK * HEADING_HEIGHT : 0;
-  const share =
-    (paper.textHeight - SPARE_HEIGHT) / (layout.rows + Number(hasRowMore)) - trim + spared;
+  const rows = layout.rows + (natural < width && layout.columns <= 4 ? 1 : 0);
+  const share = (paper.textHeight - SPARE_HEIGHT) / rows - trim;
   const usual = Math.min(natural, Math.max(SHORTEST_FRAME_IN_WIDTHS * width, share));
   const room = rooms.find(({ height, least }) => height - trim >= Math.min(usual, least));
   return room ? Math.min(natural, room.height - trim) : usual;

@@ -42,7 +42,7 @@ body>*{position:relative}
 .title{${font(TYPE.title)}}
 .headline{${font(TYPE.headline)}}
 .heading{${font(TYPE.heading)}}
-.tiny{${font(TYPE.tiny)};color:${colors.textOnWell}}
+.tiny{text-rendering:geometricPrecision;${font(TYPE.tiny)};color:${colors.textOnWell}}
 .quiet{color:${colors.textOnWell}}
 .small{${font(TYPE.small)};color:${colors.textOnWell}}
 .fine{${font(TYPE.caption)}}
