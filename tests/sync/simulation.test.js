@@ -6,6 +6,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { Problem } from '../../rules/problems.js';
 import { downloadJobFiles } from '../../services/sync/downloads.js';
+import { freeUpSpace } from '../../services/sync/freeSpace.js';
 import { backUp, restore } from '../support/backup.js';
 import { phonesOf } from '../support/crew.js';
 import { serveHandsets } from '../support/handset.js';
@@ -75,15 +76,18 @@ const misbehave = async (phones, dice, model, serverMoves) => {
     model.seals.show(phone, shown.get(phone));
   };
 
+  const attempt = (move) =>
+    phone.act(move).catch((error) => {
+      if (!(error instanceof Problem || phone.isDead)) throw error;
+    });
+
   const work = async () => {
     if (phone.isDead) return;
     const views = shown.get(phone) ?? [];
     const isNew = roll(views.length ** 2 * 3 + 1) === 0;
     const move = (workspace) =>
       isNew ? workerMoves.start(workspace) : workerMoves.workOn(workspace, pick(views));
-    await phone.act(move).catch((error) => {
-      if (!(error instanceof Problem || phone.isDead)) throw error;
-    });
+    await attempt(move);
     await phone.workspace.photoQueue.idle();
   };
 
@@ -109,8 +113,10 @@ const misbehave = async (phones, dice, model, serverMoves) => {
   /** Gives whether the sync went through, and the server has stood still since it began. */
   const sync = async () => {
     [isSyncing, hasServerMoved] = [true, false];
-    const { error } = await phone.sync();
+    // Freeing space begins with a sync.
+    await (roll(6) === 0 ? attempt(freeUpSpace) : phone.sync());
     isSyncing = false;
+    const { error } = phone.workspace.sync.status.getState();
     return !error && !hasServerMoved && !phone.isDead;
   };
 

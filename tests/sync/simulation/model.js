@@ -121,7 +121,7 @@ export const checkSynced = (views, server, evidence) => {
   }
 };
 
-const OF_ONE_PHONE = /^(uris|\w+Uri|fileState|areFilesErased|letterhead)$/;
+const OF_ONE_PHONE = /^(uris|\w+Uri|fileState|hasThumbnail|areFilesErased|letterhead)$/;
 
 const shared = (views) =>
   JSON.parse(JSON.stringify(views, (key, value) => (OF_ONE_PHONE.test(key) ? undefined : value)));

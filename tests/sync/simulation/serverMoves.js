@@ -80,7 +80,9 @@ export const createServerMoves = (
     // Sometimes the store's backup is older than the database's.
     await restore(server, { ...backups.at(-1), media: pick(backups.slice(-2)).media });
     const after = await readServer(server);
-    const names = phones.flatMap((phone) => phone.files());
+    const names = phones
+      .flatMap((phone) => phone.files())
+      .filter((name) => !name.includes('small'));
     const onPhones = new Set(names.map((name) => name.slice(0, ID_LENGTH)));
     evidence.restore({ before: before.files, after: after.files, onPhones });
     const remembered = new Set(after.rows.keys());
