@@ -69,10 +69,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.small,
     paddingVertical: space.small,
   },
-  side: { flex: 1 },
+  // A `minWidth` would push the shutter aside, since a phone adds it to that side's share.
+  side: { flexBasis: 122, flexGrow: 1 },
+  start: { flexDirection: 'row', alignItems: 'center' },
   // On a narrow screen the shutter moves a little to the right, to leave room for both controls.
-  start: { minWidth: 122, flexDirection: 'row', alignItems: 'center' },
-  end: { alignItems: 'flex-end' },
+  end: { flexShrink: 1, alignItems: 'flex-end' },
   last: { width: 56 },
   damage: { marginLeft: 'auto' },
   ring: {
