@@ -24,6 +24,9 @@ const TapShield = () => {
   return place && <View testID="tap shield" collapsable={false} style={[styles.shield, place]} />;
 };
 
-const styles = StyleSheet.create({ shield: { position: 'absolute', width: SIZE, height: SIZE } });
+const styles = StyleSheet.create({
+  // On Android a gesture passes through a view that has no background, and 'transparent' is none.
+  shield: { position: 'absolute', width: SIZE, height: SIZE, backgroundColor: '#FFFFFF00' },
+});
 
 export default TapShield;

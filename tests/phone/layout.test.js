@@ -1,6 +1,6 @@
 // Jest lays nothing out. These check what each system is asked for; the phone checklist has the rest.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, Platform, StyleSheet } from 'react-native';
+import { Dimensions, Platform, processColor, StyleSheet } from 'react-native';
 import { space } from '../../data/theme';
 import { button, launch, openCamera, startJob, tap } from './app';
 
@@ -42,4 +42,21 @@ test('the caption dialog makes room for the keyboard; the pad stays put, clear o
   }
   const fromEdge = space.gutter + (styleOf(pad).marginHorizontal ?? 0);
   expect(fromEdge).toBeGreaterThanOrEqual(Platform.select({ android: 40, ios: 20 }));
+});
+
+test('the shutter’s two sides start alike, since a phone adds a least width to a share', async () => {
+  await startJob();
+  await openCamera();
+  const sideOf = (element) => {
+    const { flex, flexGrow = flex, flexBasis = 0, minWidth = 0 } = styleOf(element) ?? {};
+    return flexGrow ? [flexGrow, Math.max(flexBasis, minWidth)] : sideOf(element.parent);
+  };
+  expect(sideOf(await button('Damage'))).toEqual(sideOf(await button('Done')));
+});
+
+test('the tap shield has a background, without which Android’s gestures pass through it', async () => {
+  await launch();
+  fireEvent.press(await button('New job'), { nativeEvent: { pageX: 100, pageY: 100 } });
+  const { backgroundColor } = styleOf(screen.getByTestId('tap shield'));
+  expect(processColor(backgroundColor)).toBeTruthy();
 });
