@@ -15,7 +15,7 @@ const Ring = ({ x, y, radius, line = 3, isSelected }) => {
     <>
       <View style={[styles.circle, styles.edges, circle(radius + line + edge, line + 2 * edge)]} />
       <View testID="ring" style={[styles.circle, circle(radius + line, line)]} />
-      {isSelected && <View style={[styles.circle, styles.selected, circle(radius + 12, 3)]} />}
+      {isSelected && <View style={[styles.circle, styles.edges, circle(radius + 12, 2)]} />}
     </>
   );
 };
@@ -23,11 +23,12 @@ const Ring = ({ x, y, radius, line = 3, isSelected }) => {
 const styles = StyleSheet.create({
   circle: {
     position: 'absolute',
+    // Unless a border is solid and its view clips, iOS paints it into a bitmap as large as the view.
+    overflow: 'hidden',
     borderRadius: corner.round * 10,
     borderColor: tones.danger.strong,
     pointerEvents: 'none',
   },
-  selected: { borderColor: colors.onCamera, borderStyle: 'dashed' },
   edges: { borderColor: colors.onCamera },
 });
 
