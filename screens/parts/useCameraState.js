@@ -35,13 +35,9 @@ export const useCameraState = (isShown) => {
       setState((state) => ({ ...state, zoom: clamp((state.zoom ?? 1) * factor, 1, mostZoom) })),
     toggleZoom: () =>
       setState((state) => ({ ...state, zoom: zoom > 1 ? 1 : Math.min(STEP_ZOOM, mostZoom) })),
-    /** Takes the camera's own limit, where it tells one. Android calls it again after each pause. */
+    /** Takes the camera's own limit, if it tells one. Android's is ready again, unzoomed, after a pause. */
     onReady: (limit = MOST_ZOOM) =>
-      setState((state) => ({
-        zoom: state.zoom,
-        isReady: true,
-        mostZoom: Math.min(limit, MOST_ZOOM),
-      })),
+      setState({ isReady: true, mostZoom: Math.min(limit, MOST_ZOOM) }),
     onError: (error) => setState({ cause: error.message || error.name }),
     restart: () => {
       setState({});

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Accelerometer } from 'expo-sensors';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { locale } from '../../scripts/standins/modules/expo-localization';
@@ -147,11 +147,16 @@ test('a pinch gives each system the value that zooms its usual camera as far', a
     ...[1, 2, 4].map((scale) => ({ state: State.ACTIVE, scale })),
   ];
   act(() => fireGestureHandler(getByGestureTestId('pinch on camera'), spread));
-  // Android calls this again whenever the app comes back.
-  fireEvent(await cameraView(), 'cameraReady');
   const { zoom } = (await cameraView()).props;
   expect(Platform.OS === 'ios' ? 128 ** zoom : 10 * zoom).toBeCloseTo(4);
   await tap('Zoom out');
+  expect((await cameraView()).props.zoom).toBe(0);
+
+  // When the app comes back, Android's camera opens again and has forgotten its zoom.
+  await tap('Zoom in');
+  await button('Zoom out');
+  fireEvent(await cameraView(), 'cameraReady');
+  await button('Zoom in');
   expect((await cameraView()).props.zoom).toBe(0);
 });
 
@@ -174,6 +179,14 @@ test('a shot is ringed before its copies are made, by touch or by the buttons al
   act(() => fireGestureHandler(getByGestureTestId('drag on photo'), path));
   for (const name of ['Add ring', 'Move ring right', 'Larger ring']) await tap(name);
   await screen.findByLabelText('Ring 2 of 2. 56% from the left, 50% from the top, 30% wide.');
+  // iOS would paint any other circle into a bitmap, which for a zoomed ring can take 200 MB.
+  const circles = screen.root.findAll(
+    ({ type, props }) => type === 'View' && StyleSheet.flatten(props.style)?.borderRadius > 1000,
+  );
+  expect(circles).toHaveLength(5);
+  for (const circle of circles) {
+    expect(circle).toHaveStyle({ overflow: 'hidden', borderStyle: undefined });
+  }
   await tap('Done');
   await cameraView();
 
