@@ -3,7 +3,7 @@ import * as jobs from '../services/jobs/editJob';
 import { listJobs } from '../services/jobs/jobIndex';
 import { loadJob } from '../services/jobs/jobView';
 import * as notes from '../services/jobs/notes';
-import { contentKeyOf } from '../services/report/contentKey';
+import { currentContentKeys } from '../services/report/contentKey';
 import * as completion from '../services/signOff/completion';
 import * as outcomes from '../services/signOff/outcomes';
 import { inWorkspace, LOCAL, useJobPages, useWorkspaceQuery } from './queries';
@@ -17,8 +17,8 @@ export const useJobList = (filters) =>
 
 const hasCurrentReport = async (view) => {
   if (view.job.status !== 'completed' || view.reports.length === 0) return false;
-  const contentKey = await contentKeyOf(view);
-  return view.reports.some((report) => report.contentKey === contentKey);
+  const keys = await currentContentKeys(view);
+  return view.reports.some((report) => keys.includes(report.contentKey));
 };
 
 export const useJob = (jobId) =>

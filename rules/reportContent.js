@@ -1,4 +1,4 @@
-import { notesInReport } from './arrangeJob.js';
+import { notesInReport, signOffsOf } from './arrangeJob.js';
 import { takeSnapshot } from './signOff.js';
 
 /**
@@ -6,7 +6,7 @@ import { takeSnapshot } from './signOff.js';
  * files, sync state and the letterhead. An id stands for whatever about its record never changes.
  * Saved reports carry its SHA-256, so an unchanged job must keep this text from release to release.
  */
-export const reportContentOf = (view) => {
+const contentOf = (view) => {
   const { job, photos, notes, deletedNotes, outcome, acknowledgement, otherOutcomes } = view;
   const content = [
     { ackText: job.ackText, job: takeSnapshot(view).job, photos: [] },
@@ -27,4 +27,19 @@ export const reportContentOf = (view) => {
     ...(acknowledgement ? [acknowledgement.id] : []),
   ];
   return JSON.stringify(content);
+};
+
+/** Whether neither the server nor this phone has the file of a photo or signed sign-off. */
+export const isNotUploaded = ({ fileState = 'remote', remoteKey, signatureKey }) =>
+  fileState === 'remote' && !remoteKey && !signatureKey;
+
+/**
+ * What a report that is up to date may say. The first is what one made now says, and names the
+ * files that it must do without, so that it goes out of date when they come. The last has them all.
+ */
+export const currentReportContents = (view) => {
+  const signed = signOffsOf(view).filter(({ type }) => type === 'signed');
+  const gaps = [...view.photos, ...signed].filter(isNotUploaded).map(({ id }) => id);
+  const content = contentOf(view);
+  return gaps.length > 0 ? [content + gaps, content] : [content];
 };

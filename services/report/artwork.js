@@ -1,7 +1,7 @@
 import { fileSize, readBase64, readRange } from '../../device/files';
 import { signOffsOf } from '../../rules/arrangeJob';
 import { Problem } from '../../rules/problems';
-import { isNotUploaded } from './missingFiles';
+import { isNotUploaded } from '../../rules/reportContent';
 import { pngSize } from './pngSize';
 
 const HEADER_BYTES = 24;

@@ -1,5 +1,7 @@
 import { t } from '../../data/i18n';
 import { newId } from '../../device/crypto';
+import { signOffsOf } from '../../rules/arrangeJob';
+import { Problem } from '../../rules/problems';
 import { shortIdOf } from '../../rules/reports';
 import { cutToBytes, safeFileName } from '../../rules/text';
 import { localNow } from '../../utils/time';
@@ -10,7 +12,6 @@ import { requireOwnJob } from '../jobs/guards';
 import { loadJob } from '../jobs/jobView';
 import { requireProcessed, retryPhotos } from '../photos/processed';
 import { contentKeyOf } from './contentKey';
-import { keyWithGaps, requireSealedRows } from './missingFiles';
 import { writeReportFile } from './writeReportFile';
 
 // A file name's limit is in bytes. Cutting each name to this many leaves room for the version and id.
@@ -37,9 +38,18 @@ export const planReport = async (view, format) => {
     photoCount: view.photos.length,
     format,
     draft: view.job.status === 'open',
-    contentKey: await keyWithGaps(await contentKeyOf(view), view),
+    contentKey: await contentKeyOf(view),
   };
   return { ...report, fileName: fileNameOf(view.job, report) };
+};
+
+/** A sync may bring a seal before the rows that it names. */
+const requireSealedRows = (view) => {
+  if (!view.seal) return;
+  const { photos, outcomeIds } = view.seal.snapshot;
+  const here = new Set([...view.photos, ...signOffsOf(view)].map(({ id }) => id));
+  const named = [...photos.map(({ id }) => id), ...outcomeIds];
+  if (!named.every((id) => here.has(id))) throw new Problem('jobNotWhole');
 };
 
 const loadProcessedJob = async (workspace, jobId) => {

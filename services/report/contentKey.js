@@ -1,5 +1,9 @@
 import { sha256Hex } from '../../device/crypto';
-import { reportContentOf } from '../../rules/reportContent';
+import { currentReportContents } from '../../rules/reportContent';
 
-/** A saved report whose `contentKey` differs from its job's is out of date. */
-export const contentKeyOf = (view) => sha256Hex(new TextEncoder().encode(reportContentOf(view)));
+/** A saved report is out of date unless its `contentKey` is one of these. */
+export const currentContentKeys = (view) =>
+  Promise.all(currentReportContents(view).map((text) => sha256Hex(new TextEncoder().encode(text))));
+
+/** The `contentKey` of a report that is made now. */
+export const contentKeyOf = async (view) => (await currentContentKeys(view))[0];

@@ -1,13 +1,11 @@
 import { fileUri, reportPath } from '../files/paths';
 import { loadJob } from '../jobs/jobView';
-import { contentKeyOf } from './contentKey';
-import { keyWithGaps } from './missingFiles';
+import { currentContentKeys } from './contentKey';
 
 /** The job's reports, newest first, each with its `uri` and whether it is `outOfDate`. */
 export const listReports = async (workspace, jobId) => {
   const view = await loadJob(workspace, jobId);
-  const contentKey = await contentKeyOf(view);
-  const keys = [contentKey, await keyWithGaps(contentKey, view)];
+  const keys = await currentContentKeys(view);
   return view.reports.map((report) => ({
     ...report,
     uri: fileUri(workspace, reportPath(report)),

@@ -2,9 +2,9 @@ import { fileSize, readBytes, removePath } from '../../device/files';
 import { saveCopies } from '../../device/images';
 import { DISPUTE_LIMITS, PHOTO_COPIES } from '../../rules/limits';
 import { Problem } from '../../rules/problems';
+import { isNotUploaded } from '../../rules/reportContent';
 import { isOverDisputeLimits } from '../../rules/reports';
 import { isWholeJpeg } from '../photos/wholeJpeg';
-import { isNotUploaded } from './missingFiles';
 import { sum } from './template/measure';
 
 const MOST_ON_A_PAGE = { portrait: 4, landscape: 6 };

@@ -113,6 +113,7 @@ test('choosing Compact while Full is being made gives one report, in Compact', a
 
 test('an empty name is refused inline, and a chosen date is saved', async () => {
   await launch();
+  await screen.findByText('No jobs yet');
   await tap('New job');
   await tap('Scheduled date');
   const picker = () =>

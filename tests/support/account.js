@@ -46,6 +46,7 @@ export const signIn = async (phone, email) => {
 export const signInNewWorker = async (phone, server) => {
   const worker = await server.signUp();
   await signIn(phone, worker.email);
+  await phone.see('No jobs yet');
   return worker;
 };
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { arrangeJob, notesInReport, signOffsOf } from '../../../rules/arrangeJob.js';
 import { CHILD_TABLES, toRecord } from '../../../rules/records.js';
-import { reportContentOf } from '../../../rules/reportContent.js';
+import { currentReportContents } from '../../../rules/reportContent.js';
 import { safeFileName } from '../../../rules/text.js';
 
 // What only sync needs. A private note has a file of its own.
@@ -46,11 +46,13 @@ export const planJobFolder = (rows) => {
     file: signOff.type === 'signed' ? `signatures/${index + 1}.png` : null,
   }));
   const latest = job.latestReport;
-  const contentKey = createHash('sha256').update(reportContentOf(view)).digest('hex');
+  const keys = currentReportContents(view).map((text) =>
+    createHash('sha256').update(text).digest('hex'),
+  );
   const report = latest && {
     ...latest,
     file: `report-v${latest.version}.pdf`,
-    isOutOfDate: latest.contentKey !== contentKey,
+    isOutOfDate: !keys.includes(latest.contentKey),
   };
 
   const record = { job, photos, signOffs, notes: notesInReport(view.notes), report };

@@ -1,6 +1,6 @@
 import { t } from '../../../data/i18n';
 import { ringOn } from '../../../rules/damage';
-import { isNotUploaded } from '../missingFiles';
+import { isNotUploaded } from '../../../rules/reportContent';
 import { html, raw, typed } from './html';
 import { percent } from './measure';
 

@@ -1,8 +1,8 @@
 // A card is a pair or one picture in its own frame. A group is the cards under one heading.
 import { t } from '../../../data/i18n';
+import { isNotUploaded } from '../../../rules/reportContent';
 import { foldForSearch } from '../../../rules/text';
 import { closeUpsOf } from '../closeUps';
-import { isNotUploaded } from '../missingFiles';
 import { sum } from './measure';
 
 const cardsOf = (photos) => {

@@ -1,5 +1,5 @@
 import { t } from '../../../data/i18n';
-import { isNotUploaded } from '../missingFiles';
+import { isNotUploaded } from '../../../rules/reportContent';
 import { createFigure } from './figure';
 import { html, typedInline } from './html';
 import { percent, SLACK, SPARE_HEIGHT, textHeight } from './measure';
