@@ -1,6 +1,7 @@
 import { isBeforeWork, notesInReport, signOffsOf, withoutExtras } from './arrangeJob.js';
 import { damageOf } from './damage.js';
 import { jobForm } from './forms.js';
+import { inPhase } from './photoOrder.js';
 
 const JOB_FIELDS = Object.keys(jobForm.shape);
 const PHOTO_FIELDS = ['id', 'number', 'phase', 'caption', 'partnerId', 'takenAt', 'sha256'];
@@ -93,9 +94,13 @@ export const changesSince = (snapshot, job, arrangedPhotos) => {
 
 const isLater = (moment, signOff) => Date.parse(moment) > Date.parse(signOff.recordedAt);
 
+const isNewAfterPhoto = ({ kind, photo }) => kind === 'photoAdded' && photo.phase === 'after';
+const isWork = (change) => ['ackText', 'pair'].includes(change.field) || isNewAfterPhoto(change);
+
 /**
  * The changes to an arranged job since any one of its sign-offs, in the form of `changesSince`.
- * The after photos that follow a signature before work are none, nor is the job's own wording.
+ * The after photos that follow a signature before work are none, nor is the job's own wording. Nor
+ * are those that completion still needed when nobody was there, or the delivery was refused.
  */
 export const changesSinceSignOff = (signOff, view) => {
   const { snapshot } = signOff;
@@ -105,10 +110,14 @@ export const changesSinceSignOff = (signOff, view) => {
     const added = photos.filter((photo) => isLater(photo.takenAt, signOff));
     return added.map((photo) => ({ kind: 'photoAdded', photo }));
   }
-  const isWork = ({ kind, field, photo }) =>
-    field === 'ackText' || field === 'pair' || (kind === 'photoAdded' && photo.phase === 'after');
-  const changes = changesSince(snapshot, view.job, photos);
-  return isBeforeWork(signOff) ? changes.filter((change) => !isWork(change)) : changes;
+  // A photo that the completion did not include is kept, so it was not removed.
+  const extraIds = new Set(view.photos.filter(({ isExtra }) => isExtra).map(({ id }) => id));
+  const changes = changesSince(snapshot, view.job, photos).filter(
+    ({ photo }) => !extraIds.has(photo?.id),
+  );
+  if (isBeforeWork(signOff)) return changes.filter((change) => !isWork(change));
+  const awaitedAfterPhotos = signOff.refusalKind && inPhase(snapshot.photos, 'after').length === 0;
+  return awaitedAfterPhotos ? changes.filter((change) => !isNewAfterPhoto(change)) : changes;
 };
 
 /**

@@ -67,6 +67,16 @@ test('a replaced signature is shown as replaced, with the changes since it', asy
   assert.equal(pictures.length, 2);
 });
 
+test('the after photo that a refused delivery still needs is no change, but a before photo is', async () => {
+  const job = await startJob(workspace);
+  await shoot(workspace, job, 'before');
+  await recordRefusal(workspace, job.id, { signerName: 'Pat', refusalKind: 'deliveryRefused' });
+  for (const phase of ['after', 'before']) await shoot(workspace, job, phase);
+  const { text } = await printJob(workspace, job);
+  assert.match(text, /1 before, 0 after.*1 change was made after the refusal.*Photo B2 added/);
+  assert.doesNotMatch(text, /A1 added/);
+});
+
 test('damage that is marked, moved or unmarked after sign-off is disclosed', async () => {
   const job = await startJob(workspace);
   const shots = [];

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listReports } from '../../services/report/listReports.js';
 import { completeJob } from '../../services/signOff/completion.js';
+import { recordRefusal } from '../../services/signOff/outcomes.js';
 import { fetchUploadedFiles } from '../../services/sync/remoteFiles.js';
 import { newWorker, secondPhone, serveHandsets, syncAll } from '../support/handset.js';
 import { SERVER_FAULT } from '../support/network.js';
@@ -60,6 +61,26 @@ test('a signature that was never uploaded is named in its place too', async () =
   const { text, pictures } = await fetchAndPrint(await secondPhone(a), job);
   assert.match(text, /The signature is missing\..* Sample Customer Signed/);
   assert.equal(pictures.length, 0);
+});
+
+test('a photo that the completion did not include is shown, and never called removed', async () => {
+  const a = await newWorker();
+  const job = await a.act(startSignedJob);
+  await a.sync();
+  const b = await secondPhone(a);
+  await b.act(shoot, job, 'after');
+  await b.act(
+    recordRefusal,
+    job.id,
+    { signerName: 'Pat', refusalReason: 'Left' },
+    { replace: true },
+  );
+  await a.act(completeJob, job.id);
+  await syncAll(a, b);
+
+  const { text } = await fetchAndPrint(b, job);
+  assert.match(text, /Not part of the completed job.*After A2.*Recorded on another phone/);
+  assert.doesNotMatch(text, /removed/);
 });
 
 test('two reports of one version, made offline, are told apart, and the final one leads', async () => {
