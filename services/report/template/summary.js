@@ -72,7 +72,7 @@ export const details = (context) => {
   const isLong = ({ lines }) => sum(lines.map((line) => line.length)) > LONGEST_IN_A_COLUMN;
   const item = fact(t('common.field.itemDescription'), job.itemDescription);
   const facts = [
-    fact(t('pdf.worker'), letterhead.workerName, letterhead.businessName),
+    fact(t('pdf.worker'), letterhead.workerName ?? letterhead.businessName),
     fact(t('common.field.siteAddress'), job.siteAddress),
     fact(t('pdf.contact'), job.customerPhone, job.customerEmail),
     ...(isLong(item) ? [item] : []),
