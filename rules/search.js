@@ -6,12 +6,15 @@ import { countCharacters, foldForSearch } from './text.js';
 // Plates and phone numbers are written with any spacing and punctuation, so a code has none.
 const asCode = (text) => foldForSearch(text).replace(/[^\p{L}\p{N}]/gu, '');
 
+// The 0 of "07700 900123" is left out of "+44 7700 900123".
+const withoutTrunkZero = (code) => code.replace(/^0(?=\d{4,}$)/, '');
+
 /** A job matches if each term's `text` is in its search text or notes, or its `code` in its codes. */
 export const searchTerms = (query) => {
   const limit = LIMITS.search;
   if (countCharacters(query) > limit) throw new Problem('searchTooLong', { limit });
   const words = foldForSearch(query).split(' ').filter(Boolean);
-  return words.map((text) => ({ text, code: asCode(text) || null }));
+  return words.map((text) => ({ text, code: withoutTrunkZero(asCode(text)) || null }));
 };
 
 /** The `searchText` and `searchCodes` of a job's rows, without its notes. */

@@ -9,6 +9,7 @@ import StatusPill from './StatusPill';
 /** The top of a job's card. `lines` cuts long text short, for lists. */
 const JobHeading = ({ job, lines, showsName = true }) => {
   const { t } = useTranslation();
+  const fit = (text) => (lines ? text?.replaceAll('\n', ', ') : text);
   return (
     <>
       <View>
@@ -28,11 +29,8 @@ const JobHeading = ({ job, lines, showsName = true }) => {
         icon="calendar-outline"
         text={`${formatDay(jobDay(job))} · ${t(`common.service.${job.serviceType}`)}`}
       />
-      <IconLine
-        icon="location-outline"
-        text={lines ? job.siteAddress?.replaceAll('\n', ', ') : job.siteAddress}
-        numberOfLines={lines}
-      />
+      <IconLine icon="location-outline" text={fit(job.siteAddress)} numberOfLines={lines} />
+      <IconLine icon="cube-outline" text={fit(job.itemDescription)} numberOfLines={lines} />
     </>
   );
 };

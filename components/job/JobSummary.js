@@ -30,7 +30,6 @@ const JobSummary = ({ view: { photos, outcome, acknowledgement, isOwn, ...view }
         icon="person-outline"
         text={job.workerName && t('company.readOnly', { name: job.workerName })}
       />
-      <IconLine icon="cube-outline" text={job.itemDescription} />
       <IconLine icon="call-outline" text={job.customerPhone} selectable />
       <IconLine icon="mail-outline" text={job.customerEmail} selectable />
       <IconLine icon="lock-closed-outline" text={completed} />

@@ -50,6 +50,13 @@ test('an edit or a new note is searchable at once, and the old words are not', a
   );
 });
 
+test('a number stored with its country code is found as it is dialled at home', async () => {
+  await startJob(workspace, { reference: 'M', customerPhone: '+44 7700 900456' });
+  for (const text of ['07700900456', '07700 900456']) {
+    assert.deepEqual(await found({ text }), ['M'], text);
+  }
+});
+
 test('a plate or phone number matches however it is spaced, as do the email, signer and captions', async () => {
   const job = await startJob(workspace, {
     reference: 'V',
