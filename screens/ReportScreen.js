@@ -37,14 +37,16 @@ const ReportScreen = ({ navigation, route, view: { job, isOwn }, refresh }) => {
     buildIfAsked();
   }, []);
 
-  // A report made on another phone is fetched the first time that it is wanted.
-  const handOver = useAction((report, task) =>
-    dialog.attempt(async () => {
-      setWantedId(report.id);
-      await fetchReportFile(report).finally(() => setWantedId(null));
-      await task();
-    }),
-  );
+  // A report that was made on another phone, or freed, is fetched when it is wanted.
+  const handOver = useAction((report, task) => {
+    setWantedId(report.id);
+    return fetchReportFile(report)
+      .finally(() => setWantedId(null))
+      .then(
+        () => dialog.attempt(task),
+        (error) => dialog.confirm({ title: t('reports.notHere'), message: describeError(error) }),
+      );
+  });
 
   const handlers = (report) => ({
     report,

@@ -12,6 +12,7 @@ import { describeReport } from './reportWords';
 const ReportRow = ({ report, isFetching, onOpen, onShare }) => {
   const { t } = useTranslation();
   const { version } = report;
+  const shortId = t('pdf.shortId', { id: shortIdOf(report) }).replace(' ', '\u00a0');
   return (
     <Card style={styles.card}>
       <Touchable onPress={onOpen} style={styles.words}>
@@ -21,7 +22,7 @@ const ReportRow = ({ report, isFetching, onOpen, onShare }) => {
           {report.outOfDate && <Pill text={t('reports.outOfDate')} />}
         </View>
         <Text style={type.hint}>
-          {formatMoment(report.generatedAt)} · {t('pdf.shortId', { id: shortIdOf(report) })}
+          {formatMoment(report.generatedAt)} · {shortId}
         </Text>
         <Text style={type.hint}>{describeReport(report)}</Text>
       </Touchable>

@@ -76,7 +76,7 @@ export default {
   notInCompletedJob: 'Not part of the completed job',
   photosFailed: '{{cause}} ({{numbers}}). The shot itself is kept.',
   retrySync: 'Retry sync',
-  fetchFailed: 'Some of this job’s pictures are not on this phone yet. {{cause}}',
+  fetchFailed: 'Some of this job’s pictures are not on this phone. {{cause}}',
   fetchAgain: 'Fetch again',
   syncFailed: 'The server refused this job: {{cause}}',
 };

@@ -10,6 +10,7 @@ export default {
   },
   saved: 'Version {{version}} saved',
   open: 'Open PDF',
+  notHere: 'This report is not on this phone',
   newVersion: 'New version',
   format: { full: 'Full', compact: 'Compact' },
   formatHint: {
