@@ -138,6 +138,8 @@ const JobDetailScreen = ({ navigation, view, refresh }) => {
       }
     >
       <PhotoGrids
+        // Completing or reopening returns to the top, which says what became of the job.
+        key={job.status}
         {...{ photos, header, footer }}
         onAdd={actions.before && ((phase) => actions[phase].onPress())}
         onOpen={openPhoto}
