@@ -98,7 +98,8 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
 
   const controls = (
     <>
-      {lastPhoto?.id === shotId && lastPhoto.phase === phase && (
+      {/* While Damage waits for the next shot, this would ring the one before it. */}
+      {lastPhoto?.id === shotId && lastPhoto.phase === phase && !isDamage && (
         <MarkDamageChip
           photo={lastPhoto}
           onPress={() => showLastPhoto({ isForMarking: true })}
