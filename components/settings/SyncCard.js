@@ -26,7 +26,6 @@ const SyncCard = ({ status, onSync, onSignIn }) => {
         icon="cloud-offline-outline"
         text={isOffline && waitingJobs + awaited > 0 && t('settings.sync.offline')}
       />
-      <IconLine icon="time-outline" text={time && t('settings.sync.last', { time })} />
       <Notice
         text={
           failedJobs > 0
@@ -39,6 +38,8 @@ const SyncCard = ({ status, onSync, onSignIn }) => {
       ) : (
         <Button icon="sync" title={t('settings.sync.now')} busy={isRunning} onPress={onSync} />
       )}
+      {/* It is read a moment later than the rest, and above the button would move it. */}
+      <IconLine icon="time-outline" text={time && t('settings.sync.last', { time })} />
     </Card>
   );
 };
