@@ -35,6 +35,8 @@ const MainTabs = () => {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
+        // The bar's height is fixed, so Android's large text would be cut off. iOS never scales it.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}

@@ -32,7 +32,9 @@ const PhotoPanel = ({ photo, partner, isComparing, onCompare, edit, lock }) => {
           <Text maxFontSizeMultiplier={1.3} style={photo.caption ? type.strong : styles.noCaption}>
             {photo.caption ?? t('photo.noCaption')}
           </Text>
-          <Text style={type.hint}>{facts.filter(Boolean).join(' · ')}</Text>
+          <Text maxFontSizeMultiplier={1.3} style={type.hint}>
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
         </View>
         {edit && (
           <IconButton

@@ -29,9 +29,9 @@ const PhotoStage = ({ ref, photos, editor, hasPrevious, hasNext, onStep, onMark 
       {photos.map((photo) => (
         <View key={photo.id} style={styles.half}>
           {isPair && (
-            <Text
-              style={styles.phase}
-            >{`${t(`common.phase.${photo.phase}`)} · ${photo.number}`}</Text>
+            <Text maxFontSizeMultiplier={1.3} style={styles.phase}>
+              {`${t(`common.phase.${photo.phase}`)} · ${photo.number}`}
+            </Text>
           )}
           <View style={isPair && !areLandscape ? styles.upright : styles.filling}>
             <ZoomablePhoto ref={editor && ref} photo={photo} editor={editor} onSwipe={onStep} />

@@ -43,7 +43,7 @@ const DamagePhotos = ({ photos, onOpen }) => {
     <View style={styles.block}>
       <View style={styles.heading}>
         <Icon name="warning" size={18} color={tones.danger.text} />
-        <Text role="heading" aria-level={2} style={styles.count}>
+        <Text role="heading" aria-level={2} maxFontSizeMultiplier={1.3} style={styles.count}>
           {counts.join('\n')}
         </Text>
       </View>

@@ -13,6 +13,9 @@ import { completeJob } from '../../hooks/jobs';
 // Accept stood here, with large text too. Nothing can be scrolled into its place.
 const CLEAR_OF_ACCEPT = 96;
 
+// Larger words would push Done out of sight on a small phone.
+const centred = (style) => ({ style: [style, styles.centred], maxFontSizeMultiplier: 1.3 });
+
 /** What the customer sees after Accept. `canComplete` offers the worker the next step. */
 const ThankYou = ({ job, signedBy, canComplete, onDone }) => {
   const { t } = useTranslation();
@@ -29,17 +32,17 @@ const ThankYou = ({ job, signedBy, canComplete, onDone }) => {
           <View style={styles.tick}>
             <Icon name="checkmark" size={40} color={tones.done.text} />
           </View>
-          <Text role="heading" style={[type.pageTitle, styles.centred]}>
+          <Text role="heading" {...centred(type.pageTitle)}>
             {t('signOff.thanks')}
           </Text>
-          <Text style={[type.body, styles.centred]}>{t('signOff.handBack')}</Text>
-          <Text style={[type.hint, styles.centred]}>{signedBy}</Text>
+          <Text {...centred(type.body)}>{t('signOff.handBack')}</Text>
+          <Text {...centred(type.hint)}>{signedBy}</Text>
         </View>
         <View style={styles.actions}>
           <Notice text={completion.error && describeError(completion.error)} />
           {canComplete && (
             <>
-              <Text style={[type.small, styles.centred]}>{t('jobDetail.completeHint')}</Text>
+              <Text {...centred(type.small)}>{t('jobDetail.completeHint')}</Text>
               <Button
                 icon="checkmark-circle-outline"
                 title={t('jobDetail.complete')}
