@@ -71,6 +71,8 @@ test('acceptance 8: a job that is signed and completed', async (t) => {
   await t.test(
     'acceptance 8: twelve taps, offline, open a completed job’s PDF with no DRAFT',
     async () => {
+      // A first sync that is cut off would change what the empty lists say.
+      await phone.see('No jobs yet');
       await phone.context.setOffline(true);
       phone.taps = 0;
       await createJob(phone);
