@@ -30,7 +30,7 @@ const contentOf = (view) => {
 };
 
 /** Whether neither the server nor this phone has the file of a photo or signed sign-off. */
-export const isNotUploaded = ({ fileState = 'remote', remoteKey, signatureKey }) =>
+export const isNotUploaded = ({ fileState, remoteKey, signatureKey }) =>
   fileState === 'remote' && !remoteKey && !signatureKey;
 
 /**

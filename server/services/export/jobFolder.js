@@ -7,15 +7,19 @@ import { safeFileName } from '../../../rules/text.js';
 // What only sync needs. A private note has a file of its own.
 const LEFT_OUT = new Set([
   ...['editedAt', 'editId', 'receipt', 'isDeleteRequested', 'deletionCovers', 'latestReport'],
-  ...['reopenCountAtDeletion', 'remoteKey', 'signatureKey', 'privateNote'],
+  ...['reopenCountAtDeletion', 'remoteKey', 'signatureKey', 'fileState', 'privateNote'],
 ]);
 
 const asJson = (value) =>
   JSON.stringify(value, (key, inner) => (LEFT_OUT.has(key) ? undefined : inner), 2);
 
-// A record of an earlier release lacks the later fields.
+// A record of an earlier release lacks the later fields. The export has no file but the server's.
 const withDefaults = ({ job, ...children }) => {
-  const fill = (table) => (record) => ({ ...record, ...toRecord(table, record) });
+  const fill = (table) => (record) => ({
+    ...record,
+    ...toRecord(table, record),
+    fileState: 'remote',
+  });
   return {
     job: fill('jobs')(job),
     ...Object.fromEntries(CHILD_TABLES.map((table) => [table, children[table].map(fill(table))])),
