@@ -28,8 +28,9 @@ const openRelease = (version) => {
   return openWorkspace('00000000-0000-4000-8000-000000000001');
 };
 
-test('a phone’s data from 1.0.0 opens whole, with its unsent work', async () => {
-  const workspace = await openRelease('1.0.0');
+/** What every release's fixture holds. Gives the workspace and its completed job. */
+const openAndCheck = async (version) => {
+  const workspace = await openRelease(version);
   await workspace.photoQueue.idle();
   const [open, done] = (await listJobs(workspace)).jobs;
   assert.deepEqual(
@@ -63,6 +64,20 @@ test('a phone’s data from 1.0.0 opens whole, with its unsent work', async () =
   assert.equal(report.outOfDate, false);
   assert.match((await readPdf(bytesAt(report.uri))).text, /SAMPLE-1/);
   await addNote(workspace, done.id, { text: 'Written by this release' });
+  return { workspace, view: await loadJob(workspace, done.id) };
+};
+
+test('a phone’s data from 1.0.0 opens whole, with its unsent work, and gains a seal', async () => {
+  const { view } = await openAndCheck('1.0.0');
+  assert.equal(view.seal.outcomeId, view.outcome.id);
+});
+
+test('a phone’s data from 1.1.0 opens whole, with its rings, reopening and drafts', async () => {
+  const { workspace, view } = await openAndCheck('1.1.0');
+  assert.deepEqual(view.photos[0].marks, [{ x: 0.25, y: 0.5, radius: 0.1 }]);
+  assert.equal(hashOf(view.acknowledgement.signatureUri), view.acknowledgement.sha256);
+  assert.deepEqual([view.job.privateNote, view.seal.reopenCount], ['Sample code', 1]);
+  assert.deepEqual(workspace.drafts.read({ name: 'newJob' }), { customerName: 'Half typed' });
 });
 
 test('a database from 1.0.0 ends with the tables of a new one', async () => {
