@@ -2,7 +2,7 @@
 // inherits this one's `--import` of the stand-ins.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
@@ -13,20 +13,36 @@ import { spec } from 'node:test/reporters';
 import { ensureChromium } from './chromium.js';
 import { buildWebIfStale } from './webBuild.js';
 
-// The slowest suite comes first, and its largest file, so that no core ends up waiting for another.
-const NODE_SUITES = ['browser', 'sync', 'report', 'server', 'services', 'rules'];
+const SHARES_FOLDER = 'dist/tests';
 
 const testsIn = (suite) =>
   readdirSync(join('tests', suite))
     .filter((name) => name.endsWith('.test.js'))
-    .map((name) => join('tests', suite, name))
+    .map((name) => `tests/${suite}/${name}`)
     .sort((a, b) => statSync(b).size - statSync(a).size);
 
 const cores = Math.min(availableParallelism(), 4);
 
+// Loading PGlite costs seconds, so the files of a suite that needs it share one process for each core.
+const writeShares = (suite) =>
+  Array.from({ length: cores }, (_, share) => {
+    const suites = testsIn(suite)
+      .filter((_, index) => index % cores === share)
+      .map((path) => `describe('${path}', () => import('../../${path}'));`);
+    const path = `${SHARES_FOLDER}/${suite}-${share}.js`;
+    writeFileSync(path, ["import { describe } from 'node:test';", ...suites].join('\n'));
+    return path;
+  });
+
 const runNodeSuites = () => {
-  // One more than the cores, since a browser test spends part of its time waiting.
-  const results = run({ files: NODE_SUITES.flatMap(testsIn), concurrency: cores + 1 });
+  mkdirSync(SHARES_FOLDER, { recursive: true });
+  // The slowest suite comes first, so that no core ends up waiting for another.
+  const files = [
+    ...['browser', 'sync', 'server'].flatMap(writeShares),
+    ...['report', 'services', 'rules'].flatMap(testsIn),
+  ];
+  // More than the cores, since a browser test spends part of its time waiting.
+  const results = run({ files, concurrency: cores + 2 });
   results.on('test:fail', () => (process.exitCode = 1));
   return pipeline(results, new spec(), process.stdout, { end: false });
 };

@@ -40,3 +40,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+// React makes an Error for each element, and Jest would have each record a hundred frames.
+Error.stackTraceLimit = 10;

@@ -165,11 +165,16 @@ test('the server takes more photos and notes than one phone makes, up to its own
   const job = aJob();
   await worker.push(['jobs', job]);
   for (const [table, aRecord] of Object.entries({ photos: aPhoto, notes: aNote })) {
-    const rows = Array.from({ length: 1001 }, () => [table, aRecord(job)]);
-    for (const some of [rows.slice(0, 500), rows.slice(500, 1000)]) {
-      assert.deepEqual(await worker.push(...some), Array(500).fill('ok'));
-    }
-    assert.deepEqual(await worker.push(rows[1000], rows[0]), ['tooManyRows', 'ok']);
+    const [first, last, extra] = [1, 2, 3].map(() => [table, aRecord(job)]);
+    await worker.push(first);
+    const own = table === 'notes' ? ', search_text' : '';
+    await server.db.system.run(
+      `INSERT INTO ${table} (id, job_id, owner_id, record${own})
+       SELECT gen_random_uuid(), job_id, owner_id, record${own} FROM ${table}, generate_series(1, 998)
+       WHERE id = $1`,
+      first[1].id,
+    );
+    assert.deepEqual(await worker.push(last, extra, first), ['ok', 'tooManyRows', 'ok']);
   }
 });
 

@@ -4,11 +4,11 @@ import { listReports } from '../../services/report/listReports.js';
 import { completeJob } from '../../services/signOff/completion.js';
 import { recordRefusal } from '../../services/signOff/outcomes.js';
 import { fetchUploadedFiles } from '../../services/sync/remoteFiles.js';
+import { setUpPrinters } from '../report/support/printers.js';
+import { assertPagesSound, printJob } from '../report/support/reports.js';
 import { newWorker, secondPhone, serveHandsets, syncAll } from '../support/handset.js';
 import { SERVER_FAULT } from '../support/network.js';
 import { shoot, sign, startJob, startSignedJob } from '../support/worker.js';
-import { setUpPrinters } from './support/printers.js';
-import { assertPagesSound, printJob } from './support/reports.js';
 
 setUpPrinters();
 const world = serveHandsets();
