@@ -88,8 +88,9 @@ export const deletePhoto = (workspace, photoId) =>
       await indexJobs(sql, workspace, [job.id]);
       return allPhotoPaths(photo);
     }
-    const deletion = { reopenCountAtDeletion: job.reopenCount, deleted: true, pairedWith: null };
+    const deletion = { reopenCountAtDeletion: job.reopenCount, pairedWith: null };
     await editRecord(sql, 'photos', photo, deletion);
+    await indexJobs(sql, workspace, [job.id]);
     if (photo.remoteKey || (await hasNeverLeft(sql, 'photos', photo.id))) {
       return dropFiles(sql, [{ ...photo, kind: 'photo' }]);
     }

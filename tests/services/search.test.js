@@ -3,7 +3,7 @@ import { before, test } from 'node:test';
 import { updateJob } from '../../services/jobs/editJob.js';
 import { listJobs } from '../../services/jobs/jobIndex.js';
 import { addNote } from '../../services/jobs/notes.js';
-import { setCaption } from '../../services/photos/editPhoto.js';
+import { deletePhoto, setCaption } from '../../services/photos/editPhoto.js';
 import { openNewPhone, shoot, sign, startJob } from '../support/worker.js';
 
 let workspace;
@@ -85,5 +85,7 @@ test('a plate or phone number matches however it is spaced, as do the email, sig
     [await found({ text: 'tailgate' }), await found({ text: 'bumper' })],
     [[], ['V']],
   );
+  await deletePhoto(workspace, photo.id);
+  assert.deepEqual(await found({ text: 'bumper' }), []);
   await assert.rejects(found({ text: 'x '.repeat(101) }), /Search for at most 200 characters/);
 });

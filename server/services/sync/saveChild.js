@@ -11,7 +11,7 @@ import { receiveSeal } from './receiveSeal.js';
 const USERS_WORDS = { outcomes: 'sign-offs', seals: 'completions' };
 
 // A job's rows are counted once a push.
-const withinLimit = async ({ sql, rowCounts }, table, jobId, add) => {
+const ifJobHasRoom = async ({ sql, rowCounts }, table, jobId, add) => {
   const key = `${table} ${jobId}`;
   const counting = `SELECT count(*)::int FROM ${table} WHERE job_id = $1`;
   if (!rowCounts.has(key)) rowCounts.set(key, (await sql.first(counting, jobId)).count);
@@ -69,7 +69,7 @@ export const saveChild = async (batch, table, { authorId, ...pushed }) => {
   if (!job) throw new Problem((await isPurged(batch, jobId)) ? 'jobPurged' : 'jobNotFound');
 
   const kept = (await sql.first(`SELECT record FROM ${table} WHERE id = $1`, id))?.record;
-  if (!kept) return withinLimit(batch, table, jobId, () => addChild(batch, job, table, pushed));
+  if (!kept) return ifJobHasRoom(batch, table, jobId, () => addChild(batch, job, table, pushed));
   if (kept.jobId !== jobId) throw new Problem('recordTaken');
 
   if (table === 'notes') return editNote(batch, job, kept, pushed);
