@@ -1,4 +1,5 @@
 import { isBeforeWork, notesInReport, signOffsOf, withoutExtras } from './arrangeJob.js';
+import { changedValues } from './conflicts.js';
 import { damageOf } from './damage.js';
 import { jobForm } from './forms.js';
 import { inPhase } from './photoOrder.js';
@@ -35,12 +36,12 @@ export const sealOf = (view, { id, completedAt }) => ({
   snapshot: takeSnapshot(view),
 });
 
-const asText = (value) => JSON.stringify(value ?? null);
-
 const differences = (was, now, fields) =>
-  fields
-    .filter((field) => asText(was[field]) !== asText(now[field]))
-    .map((field) => ({ field, was: was[field], now: now[field] }));
+  Object.keys(changedValues(was, pick(now, fields))).map((field) => ({
+    field,
+    was: was[field],
+    now: now[field],
+  }));
 
 const damageChanges = (...sides) => {
   const [was, now] = sides.map(damageOf).map(({ isDamage, marks }) => ({
