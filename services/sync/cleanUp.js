@@ -69,5 +69,5 @@ export const wipeHandedOver = async (workspace) => {
     return paths;
   });
   // The write-ahead log still holds the rows as they were.
-  await list(workspace, 'PRAGMA wal_checkpoint(TRUNCATE)');
+  await workspace.db.eraseOldPages();
 };
