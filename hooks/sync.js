@@ -31,14 +31,13 @@ export const retrySync = inWorkspace(async (workspace, jobId) => workspace?.sync
 
 export const useIsSignInExpired = () => useEngineStatus((status) => status.isSignInExpired);
 
-export const useFirstSync = () =>
-  useEngineStatus(
-    useShallow(({ firstPull, receivedJobs, error }) => ({
-      firstPull,
-      receivedJobs,
-      error: firstPull === 'failed' ? error : null,
-    })),
-  );
+const describeFirstSync = ({ hasPulled, isRunning, isSignInExpired, error, receivedJobs }) => {
+  if (hasPulled) return { firstPull: 'done' };
+  const hasStopped = !isRunning && (error || isSignInExpired);
+  return hasStopped ? { firstPull: 'failed', error } : { firstPull: 'running', receivedJobs };
+};
+
+export const useFirstSync = () => useEngineStatus(useShallow(describeFirstSync));
 
 /** Null unless somebody is signed in, and their sign-in has not expired. */
 export const useSignedInEmail = () => {

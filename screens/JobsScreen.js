@@ -17,7 +17,6 @@ const JobsScreen = ({ navigation }) => {
   const [status, setStatus] = useState();
   const { query, jobs } = useJobList({ status });
   const { firstPull } = useFirstSync();
-  const isIncomplete = firstPull === 'running' || firstPull === 'failed';
   // A new job is open, so the Completed filter would hide it.
   useEffect(
     () => onJobCreated(() => setStatus((shown) => (shown === 'open' ? shown : undefined))),
@@ -44,7 +43,7 @@ const JobsScreen = ({ navigation }) => {
           icon: 'camera-outline',
           title: t(`jobs.empty.${status ?? 'all'}`),
           hint: t(status ? 'jobs.empty.filteredHint' : 'jobs.empty.hint'),
-          ...(isIncomplete && {
+          ...(firstPull !== 'done' && {
             title: t(`jobs.firstSync.title.${firstPull}`),
             hint: t('jobs.firstSync.hint'),
           }),

@@ -42,7 +42,7 @@ export const openWorkspace = async (userId, { tokens = null, onTokens } = {}) =>
   };
   workspace.drafts = await openDrafts(workspace.db);
   workspace.photoQueue = createPhotoQueue(workspace);
-  workspace.sync = createSyncEngine(workspace);
+  workspace.sync = await createSyncEngine(workspace);
 
   await renewStaleIndex(workspace);
   const unprocessed = await workspace.db.read((sql) =>

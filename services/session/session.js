@@ -97,10 +97,9 @@ export const openSession = async (authenticate, { current = null, isNewAccount =
     await workspace.db.write(async (sql) => {
       await writeAccountLoss(sql, null);
       await writeSuccessor(sql, null);
-      if (!isNewAccount) return;
-      await startOnboarding(sql);
-      await noteFirstPullDone(sql);
+      if (isNewAccount) await startOnboarding(sql);
     });
+    if (isNewAccount) await noteFirstPullDone(workspace);
     // Last, because from here on a launch opens this user's jobs.
     await workspace.server.setTokens({ accessToken, refreshToken });
   } catch (error) {

@@ -3,6 +3,7 @@ import { watchConnection, watchReturnToApp } from '../../device/network';
 import { writeProfile } from '../account/profile';
 import { noteSynced } from './backlog';
 import { delayAfter, LONGEST_DELAY_MS, SHORTEST_DELAY_MS } from './backoff';
+import { readHasPulled } from './pull';
 import { hasNewRows } from './push';
 import { clearFailures } from './retry';
 import { synchronise } from './synchronise';
@@ -14,15 +15,16 @@ const WRITE_DELAY_MS = 1000;
 const ignore = () => {};
 
 /** Decides when a workspace syncs. Nothing here rejects: what went wrong is in `status`. */
-export const createSyncEngine = (workspace) => {
+export const createSyncEngine = async (workspace) => {
   const { db, server } = workspace;
+  const hasPulled = await db.read(readHasPulled);
   const status = createStore(() => ({
     isRunning: false,
     isOffline: false,
     isSignInExpired: !server.isSignedIn(),
     error: null,
-    /** 'running', 'failed' or 'done', once the first sync of this launch has looked. */
-    firstPull: null,
+    /** False until this phone has had all the user's jobs. Till then an empty list proves nothing. */
+    hasPulled,
     /** The user's jobs that the first pull has brought so far. */
     receivedJobs: 0,
   }));

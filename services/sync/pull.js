@@ -50,32 +50,30 @@ const pullPages = async (workspace, { limit, afterPage } = {}) => {
   }
 };
 
+export const readHasPulled = async (sql) => Boolean(await readSetting(sql, 'hasPulled'));
+
 /** Also for a new account, which has no jobs to wait for. */
-export const noteFirstPullDone = (sql) => writeSetting(sql, 'hasPulled', true);
+export const noteFirstPullDone = async ({ db, sync }) => {
+  await db.write((sql) => writeSetting(sql, 'hasPulled', true));
+  sync.status.setState({ hasPulled: true });
+};
 
 const pullFirstTime = async (workspace) => {
   const { db, sync } = workspace;
   // Long pages are quicker in all, but the shutter waits behind one, and a weak signal may not carry it.
-  const limit = sync.status.getState().firstPull === 'failed' ? undefined : LIMITS.pullItems;
+  const limit = sync.status.getState().error ? undefined : LIMITS.pullItems;
   const showProgress = async () => {
     const { count } = await db.read((sql) => sql.first('SELECT count(*) AS count FROM jobIndex'));
-    sync.status.setState({ firstPull: 'running', receivedJobs: count });
+    sync.status.setState({ receivedJobs: count });
   };
-  try {
-    await showProgress();
-    await pullPages(workspace, { limit, afterPage: showProgress });
-    await db.write(noteFirstPullDone);
-  } catch (error) {
-    sync.status.setState({ firstPull: 'failed' });
-    throw error;
-  }
+  await showProgress();
+  await pullPages(workspace, { limit, afterPage: showProgress });
+  await noteFirstPullDone(workspace);
 };
 
 /** Brings the phone up to date with the server, and with the user's place in a company. */
 export const pullChanges = async (workspace) => {
-  const hasPulled = await workspace.db.read((sql) => readSetting(sql, 'hasPulled'));
-  if (!hasPulled) await pullFirstTime(workspace);
-  workspace.sync.status.setState({ firstPull: 'done' });
-  if (hasPulled) await pullPages(workspace);
+  if (workspace.sync.status.getState().hasPulled) await pullPages(workspace);
+  else await pullFirstTime(workspace);
   await hideFormerCompanies(workspace);
 };

@@ -40,10 +40,21 @@ test('a phone outlives an account that the server has lost, and erases one that 
 
   await context.test('a first sync says that it is running, or that it failed', async () => {
     const held = new Promise((resolve) => phone.page.route('**/sync/pull*', resolve));
+    const said = await phone.page.evaluateHandle(() => {
+      const seen = { noJobs: false };
+      const look = () => (seen.noJobs ||= document.body.textContent.includes('No jobs yet'));
+      new MutationObserver(look).observe(document, {
+        subtree: true,
+        childList: true,
+        characterData: true,
+      });
+      return seen;
+    });
     await signIn(phone, (await world.server.signUp()).email);
     await phone.see('Fetching your jobs');
     await (await held).abort();
     await phone.see('Your jobs could not be fetched');
+    assert.deepEqual(await said.jsonValue(), { noJobs: false });
     await phone.page.unrouteAll();
     await phone.tap('Retry');
     await phone.see('No jobs yet');

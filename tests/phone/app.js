@@ -49,7 +49,7 @@ export const launch = async () => {
   const userId = randomUUID();
   const workspace = await openWorkspace(userId);
   await workspace.db.write((sql) => writeProfile(sql, { displayName: 'Sample Worker' }));
-  await workspace.db.write(noteFirstPullDone);
+  await noteFirstPullDone(workspace);
   await closeWorkspace(workspace);
   await writeSecret(
     'session',
