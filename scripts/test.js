@@ -14,6 +14,9 @@ import { ensureChromium } from './chromium.js';
 import { buildWebIfStale } from './webBuild.js';
 
 const SHARES_FOLDER = 'dist/tests';
+// The slowest comes first, so that no core ends up waiting for another.
+const SUITES = ['browser', 'sync', 'report', 'server', 'services', 'rules'];
+const HUNG_MS = 20 * 60_000;
 
 const testsIn = (suite) =>
   readdirSync(join('tests', suite))
@@ -23,7 +26,7 @@ const testsIn = (suite) =>
 
 const cores = Math.min(availableParallelism(), 4);
 
-// Loading PGlite costs seconds, so the files of a suite that needs it share one process for each core.
+// Loading the app and the server costs seconds, so a suite's files share one process for each core.
 const writeShares = (suite) =>
   Array.from({ length: cores }, (_, share) => {
     const suites = testsIn(suite)
@@ -36,13 +39,9 @@ const writeShares = (suite) =>
 
 const runNodeSuites = () => {
   mkdirSync(SHARES_FOLDER, { recursive: true });
-  // The slowest suite comes first, so that no core ends up waiting for another.
-  const files = [
-    ...['browser', 'sync', 'server'].flatMap(writeShares),
-    ...['report', 'services', 'rules'].flatMap(testsIn),
-  ];
+  const files = SUITES.flatMap(writeShares);
   // More than the cores, since a browser test spends part of its time waiting.
-  const results = run({ files, concurrency: cores + 2 });
+  const results = run({ files, concurrency: cores + 1, timeout: HUNG_MS });
   results.on('test:fail', () => (process.exitCode = 1));
   return pipeline(results, new spec(), process.stdout, { end: false });
 };
@@ -50,9 +49,13 @@ const runNodeSuites = () => {
 /** Gives Jest's report, which would otherwise be mixed into the other suites'. */
 const runJest = async () => {
   const program = createRequire(import.meta.url).resolve('jest/bin/jest');
-  const jest = spawn(process.execPath, [program, `--maxWorkers=${Math.ceil(cores / 2)}`], {
-    stdio: ['ignore', 'pipe', 'pipe'],
-  });
+  const jest = spawn(
+    process.execPath,
+    [program, '--silent', `--maxWorkers=${Math.ceil(cores / 2)}`],
+    {
+      stdio: ['ignore', 'pipe', 'pipe'],
+    },
+  );
   const [[status], ...report] = await Promise.all([
     once(jest, 'exit'),
     text(jest.stdout),
@@ -61,6 +64,9 @@ const runJest = async () => {
   if (status !== 0) process.exitCode = 1;
   return report.join('');
 };
+
+// A larger young generation spares each process much of its garbage collection.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 ensureChromium();
 buildWebIfStale();

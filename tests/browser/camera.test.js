@@ -56,7 +56,8 @@ const assertNear = (found, wanted, margin) =>
   );
 
 test('acceptance 3: a job with three photos', async (t) => {
-  const phone = await openSignedInPhone(t);
+  const cameraJpeg = await drawJpeg({ width: 600, height: 800 });
+  const phone = await openSignedInPhone(t, { cameraJpeg });
 
   await t.test(
     'acceptance 3: two before shots and one after show as 2 and 1, and B2/A1',
@@ -343,16 +344,17 @@ test('a job of 88 photos, far down a long list', async (t) => {
   const newer = Array.from({ length: 40 }, () => ['jobs', aJob({ createdAt: at(1) })]);
   const photos = Array.from({ length: 88 }, (_, index) => aPhoto(job, { position: index + 1 }));
   await worker.push(['jobs', job], ...newer, ...photos.map((photo) => ['photos', photo]));
-  const phone = await openPhone(t, { cameraJpeg: await drawJpeg({ width: 60, height: 80 }) });
+  const phone = await openPhone(t);
   await signIn(phone, worker.email);
 
+  // A list builds only the rows near the screen, so there is nothing to scroll to until then.
   const scrollTo = async (target, by) => {
     await phone.page.mouse.move(195, 400);
-    while (!(await target.isVisible())) {
+    for (let turn = 0; turn < 200 && !(await target.isVisible()); turn += 1) {
       await phone.page.mouse.wheel(0, by);
       await phone.page.waitForTimeout(100);
     }
-    await target.tap({ trial: true });
+    await target.scrollIntoViewIfNeeded();
   };
 
   await t.test('going back finds each list where it was', async () => {

@@ -66,7 +66,7 @@ test('acceptance 2, 6 and 7: a first job that the customer does not sign', async
 });
 
 test('acceptance 8: a job that is signed and completed', async (t) => {
-  const phone = await openPhone(t);
+  const phone = await openPhone(t, { needsWholeBrowser: true });
 
   await t.test(
     'acceptance 8: twelve taps, offline, open a completed job’s PDF with no DRAFT',

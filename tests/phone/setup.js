@@ -41,5 +41,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// React makes an Error for each element, and Jest would have each record a hundred frames.
-Error.stackTraceLimit = 10;
+// React records a stack for each new element until this count passes its limit, and under Jest
+// that takes a fifth of the time.
+Object.defineProperty(
+  require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  { get: () => Infinity, set() {} },
+);

@@ -1,16 +1,19 @@
 import assert from 'node:assert/strict';
-import { beforeEach, mock, test } from 'node:test';
+import { afterEach, beforeEach, mock, test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 import { printHtml } from '../../device/printer.js';
 import { printer } from '../../scripts/standins/modules/expo-print.js';
 import { paperFor } from '../../services/report/paper.js';
 
-mock.timers.enable({ apis: ['setTimeout'] });
-
 let calls;
 beforeEach(() => {
+  mock.timers.enable({ apis: ['setTimeout'] });
   calls = [];
   printer.intercept = () => new Promise((answer, fail) => calls.push({ answer, fail }));
+});
+afterEach(() => {
+  mock.timers.reset();
+  printer.intercept = null;
 });
 
 const print = async () => Buffer.from(await printHtml('<p>Sample</p>', paperFor('GB'))).toString();

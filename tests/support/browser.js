@@ -14,15 +14,20 @@ const PATIENCE_MS = 30_000;
  */
 export const openBrowserPhone = async (url, options = {}) => {
   const { width = 390, height = 844, cameraJpeg, allowsCamera = true, initScript } = options;
+  const { needsWholeBrowser = !allowsCamera } = options;
   const folder = mkdtempSync(join(tmpdir(), 'job-photo-browser-'));
   const cameraPath = join(folder, 'camera.mjpeg');
-  writeFileSync(cameraPath, cameraJpeg ?? (await drawJpeg({ width: 600, height: 800 })));
+  writeFileSync(cameraPath, cameraJpeg ?? (await drawJpeg({ width: 150, height: 200 })));
 
   const context = await chromium.launchPersistentContext(join(folder, 'profile'), {
-    ...chromiumOptions([
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${cameraPath}`,
-    ]),
+    ...chromiumOptions({
+      args: [
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${cameraPath}`,
+        ...(allowsCamera ? ['--use-fake-ui-for-media-stream'] : []),
+      ],
+      needsWholeBrowser,
+    }),
     viewport: { width, height },
     deviceScaleFactor: options.scale ?? 1,
     hasTouch: true,

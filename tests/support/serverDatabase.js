@@ -12,26 +12,40 @@ if (process.env.NODE_TEST_CONTEXT)
 
 const inProject = (path) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
+const CREATE_ROLE = `DO $$ BEGIN CREATE ROLE job_photo_user NOLOGIN;
+  EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL; END $$`;
+
 const runScript = async (config, script) => {
   const driver = await connect(config);
   await driver.transaction((transaction) => transaction.exec(script)).finally(driver.close);
 };
 
-// Creating a PGlite database takes seconds, so tests copy one made for the present migrations.
-const embeddedTemplate = async () => {
+// Creating a PGlite database takes seconds, so tests copy one that `fill` has made before.
+const copyTemplate = async (name, fill, dataDir) => {
+  const cache = inProject('node_modules/.cache/test-databases');
+  const template = join(cache, name);
+  if (!existsSync(template)) {
+    await mkdir(cache, { recursive: true });
+    const unfinished = await mkdtemp(`${template}-`);
+    await fill(unfinished);
+    // Another test file may have got there first.
+    await rename(unfinished, template).catch(() => rm(unfinished, { recursive: true }));
+  }
+  await cp(template, dataDir, { recursive: true });
+};
+
+const copyEmpty = (dataDir) =>
+  copyTemplate('empty', (folder) => runScript({ dataDir: folder }, CREATE_ROLE), dataDir);
+
+const copyMigrated = (dataDir) => {
   const migrations = inProject('server/migrations');
   const hash = createHash('sha256');
   for (const name of readdirSync(migrations)) hash.update(readFileSync(join(migrations, name)));
-  const cache = inProject('node_modules/.cache/test-databases');
-  const template = join(cache, hash.digest('hex').slice(0, 16));
-  if (!existsSync(template)) {
-    await mkdir(cache, { recursive: true });
-    const dataDir = await mkdtemp(`${template}-`);
-    await (await openDatabase({ dataDir })).close();
-    // Another test file may have got there first.
-    await rename(dataDir, template).catch(() => rm(dataDir, { recursive: true }));
-  }
-  return template;
+  const migrate = async (folder) => {
+    await copyEmpty(folder);
+    await (await openDatabase({ dataDir: folder })).close();
+  };
+  return copyTemplate(hash.digest('hex').slice(0, 16), migrate, dataDir);
 };
 
 const asSuperuser = async (...statements) => {
@@ -42,9 +56,6 @@ const asSuperuser = async (...statements) => {
     await driver.close();
   }
 };
-
-const CREATE_ROLE = `DO $$ BEGIN CREATE ROLE job_photo_user NOLOGIN;
-  EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL; END $$`;
 
 /** An empty PostgreSQL database whose owner has no special rights, as an operator would set it up. */
 export const createPostgresDatabase = async ({ withRole = true } = {}) => {
@@ -73,7 +84,7 @@ export const prepareDatabase = async (dataDir, dump) => {
     if (dump) await runScript({ databaseUrl: database.env.DATABASE_URL }, dump);
     return database;
   }
-  if (dump) await runScript({ dataDir }, `${CREATE_ROLE}; ${dump}`);
-  else await cp(await embeddedTemplate(), dataDir, { recursive: true });
+  await (dump ? copyEmpty : copyMigrated)(dataDir);
+  if (dump) await runScript({ dataDir }, dump);
   return { env: {}, drop: async () => {} };
 };

@@ -1,4 +1,4 @@
-import { after, afterEach, beforeEach, describe } from 'node:test';
+import { after, afterEach, before, beforeEach, describe } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import { launchChromium } from '../../../scripts/chromium.js';
@@ -35,6 +35,7 @@ export const closePrinters = async () => {
   printer.staysOpen = false;
   await closePrinter();
   await (await twin)?.browser.close();
+  twin = null;
 };
 
 const PRINTERS = {
@@ -50,8 +51,10 @@ const choosePrinter = ({ os, intercept }) => {
 
 /** Call once in a test file. Its tests start on A4, with `usual` or Chromium as expo-print. */
 export const setUpPrinters = (usual = PRINTERS['expo-print']) => {
-  printer.staysOpen = true;
-  choosePrinter(usual);
+  before(() => {
+    printer.staysOpen = true;
+    choosePrinter(usual);
+  });
   afterEach(() => choosePrinter(usual));
   after(closePrinters);
 };
