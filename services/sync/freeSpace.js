@@ -1,6 +1,7 @@
 // The large files of completed jobs can leave the phone once the server has them. Thumbnails and
 // signatures stay, and the rest is fetched again when the job is opened.
 import { fileSize, freeBytes } from '../../device/files';
+import { inGroupsOf } from '../../rules/inGroupsOf';
 import { AMONG } from '../database/statements';
 import { dropFiles, erase } from '../files/erase';
 import { fileUri, photoPath, reportPath } from '../files/paths';
@@ -58,8 +59,7 @@ export const freeUpSpace = async (workspace) => {
   await workspace.sync.run();
   const files = await listFreeable(workspace);
   const freed = [];
-  for (let start = 0; start < files.length; start += FILES_AT_ONCE) {
-    const some = files.slice(start, start + FILES_AT_ONCE);
+  for (const some of inGroupsOf(FILES_AT_ONCE, files)) {
     const held = await confirmHeld(workspace, some);
     const confirmed = some.filter(({ id }) => held.has(id));
     await erase(workspace, (sql) => dropLargeFiles(sql, confirmed));

@@ -1,3 +1,4 @@
+import { inGroupsOf } from '../../rules/inGroupsOf';
 import { LIMITS } from '../../rules/limits';
 import { queueUpload } from '../database/outbox';
 import { FILE_KINDS } from '../files/fileKinds';
@@ -16,8 +17,7 @@ const askServer = async (workspace, files) => {
  */
 export const confirmHeld = async (workspace, files) => {
   const held = new Set();
-  for (let start = 0; start < files.length; start += LIMITS.pushItems) {
-    const some = files.slice(start, start + LIMITS.pushItems);
+  for (const some of inGroupsOf(LIMITS.pushItems, files)) {
     for (const id of await askServer(workspace, some)) held.add(id);
   }
   const lacking = files.filter(({ id }) => !held.has(id));

@@ -1,3 +1,4 @@
+import { inGroupsOf } from '../../rules/inGroupsOf';
 import { RECORD_SCHEMAS, toRecord } from '../../rules/records';
 import { AMONG } from '../database/statements';
 import { isRefusal, requireAnswer } from '../http/answers';
@@ -107,6 +108,6 @@ export const pushRows = async (workspace, { onlyUntried = false } = {}) => {
     listQueued(sql, onlyUntried ? UNTRIED : SENDABLE),
   );
   const entryIds = queued.map(({ id }) => id);
-  while (entryIds.length > 0) await sendBatch(workspace, entryIds.splice(0, BATCH_SIZE));
+  for (const batch of inGroupsOf(BATCH_SIZE, entryIds)) await sendBatch(workspace, batch);
   return queued.length > 0;
 };

@@ -1,5 +1,6 @@
 // The database can list a file that the store lacks, as when the store was restored from an older
 // backup. Such a file's record is pulled without its key, so any phone that has it sends it again.
+import { inGroupsOf } from '../../../rules/inGroupsOf.js';
 
 export const FILE_TABLES = { photo: 'photos', signature: 'outcomes', report: 'reports' };
 
@@ -20,8 +21,7 @@ export const noteMissing = async (db, file, isMissing) => {
 /** Those of these rows of `media` whose file the store has now, at its full size. */
 export const checkStore = async ({ db, store }, files) => {
   const held = [];
-  for (let start = 0; start < files.length; start += CHECKS_AT_ONCE) {
-    const some = files.slice(start, start + CHECKS_AT_ONCE);
+  for (const some of inGroupsOf(CHECKS_AT_ONCE, files)) {
     const sizes = await Promise.all(some.map(({ key }) => store.sizeOf(key)));
     for (const [index, file] of some.entries()) {
       const isHeld = sizes[index] === file.byte_size;

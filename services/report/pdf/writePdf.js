@@ -1,6 +1,6 @@
 import { openWriter } from '../../../device/files';
+import { inGroupsOf } from '../../../rules/inGroupsOf';
 import { pdfLibrary } from '../../../utils/pdfLibrary.cjs';
-import { inGroupsOf } from '../template/measure';
 
 const BUFFER_BYTES = 64 * 1024;
 // Each read waits for another thread. Eight photos share that wait, in little memory.

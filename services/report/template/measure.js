@@ -23,8 +23,3 @@ export const textHeight = (text, type, width) =>
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 export const percent = (share) => `${(100 * share).toFixed(3)}%`;
-
-export const inGroupsOf = (size, items) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );

@@ -3,9 +3,10 @@ import { outcomeKindOf, withoutExtras } from '../../../rules/arrangeJob';
 import { PHASES } from '../../../rules/forms';
 import { inPhase } from '../../../rules/photoOrder';
 import { isNotUploaded } from '../../../rules/reportContent';
+import { inGroupsOf } from '../../../rules/inGroupsOf';
 import { formatDay } from '../../../utils/time';
 import { html, typed, typedInline } from './html';
-import { inGroupsOf, sum, textHeight } from './measure';
+import { sum, textHeight } from './measure';
 import { notice, stack } from './parts';
 import { GAP, TYPE } from './styles';
 
