@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { CODE_INPUT } from '../components/account/inputs';
@@ -10,6 +11,7 @@ import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import { type } from '../data/theme';
 import { deleteMyData, useAccount, useDeletionPreview } from '../hooks/settings';
+import { syncNow } from '../hooks/sync';
 import { LIMITS } from '../rules/limits';
 import OwnerChoices from './parts/OwnerChoices';
 
@@ -19,6 +21,8 @@ const DeleteDataScreen = ({ navigation }) => {
   const { data: preview } = useDeletionPreview();
   const form = useForm({ word: '' }, deleteMyData);
   const account = query.data;
+  // What becomes of company jobs depends on whether the user is still a member.
+  useEffect(() => void syncNow(), []);
 
   return (
     <Screen title={t('title')} onBack={navigation.goBack}>

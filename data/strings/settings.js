@@ -67,7 +67,7 @@ export default {
       'Your jobs for {{company}} are sent to it first. It keeps them under Deleted for {{days}} days, and an admin can restore them. Reports that were already made still carry your name.',
     formerCompanyJobs:
       'Jobs that you did for a company that you have left are not deleted. Any that are still on this phone are sent to it first.',
-    refusedWork: 'Work that the server refuses to take is deleted with this phone’s data.',
+    refusedWork: 'Work that the server will never take is deleted with this phone’s data.',
     word: 'Type DELETE to confirm',
     owner: 'You own {{company}}',
     ownerHint: 'First hand the company to a member, or delete it.',

@@ -6,9 +6,10 @@ import { requireOwnJob } from './guards';
 import { indexJobs } from './jobIndex';
 
 // Files that are still on their way go up first. Another phone may bring the job back, and an
-// admin may restore it, and either must get it whole.
+// admin may restore it, and either must get it whole. A company's files wait for more quota too.
 const FILES_TO_ERASE = `SELECT * FROM files WHERE jobId = ? AND fileState = 'ready'
-  AND (remoteKey IS NOT NULL OR id IN (SELECT recordId FROM uploads WHERE rejected))`;
+  AND (remoteKey IS NOT NULL
+       OR id IN (SELECT recordId FROM uploads WHERE rejected AND NOT (isOverQuota AND ?)))`;
 
 export const deleteJob = (workspace, jobId) =>
   startErasing(workspace, async (sql) => {
@@ -20,5 +21,6 @@ export const deleteJob = (workspace, jobId) =>
     const deletionCovers = [...new Set([...(job.deletionCovers ?? []), ...idsIn(rows)])].sort();
     await editRecord(sql, 'jobs', job, { isDeleteRequested: true, deletionCovers });
     await indexJobs(sql, workspace, [jobId]);
-    return [...paths, ...(await dropFiles(sql, await sql.all(FILES_TO_ERASE, jobId)))];
+    const files = await sql.all(FILES_TO_ERASE, jobId, Boolean(job.orgId));
+    return [...paths, ...(await dropFiles(sql, files))];
   });

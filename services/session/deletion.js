@@ -28,13 +28,14 @@ const LASTING_REFUSALS = ['jobNotFound', 'rowsMissing', 'recordNotFound'].map((c
   problemMessage(code),
 );
 
-// Waiting would not help what the server refuses, or a shot that could not be processed.
+// Waiting would not help a shot that could not be processed, or what the server refuses for any
+// reason but the quota.
 const COMPANY_WORK_TO_SEND = `
   WITH unsentRows AS (SELECT * FROM outbox WHERE NOT isStored)
   SELECT lastError FROM (
     SELECT jobId, rejected, lastError FROM unsentRows
     WHERE recordId NOT IN (SELECT id FROM photos WHERE fileState = 'captured')
-    UNION ALL SELECT jobId, rejected, lastError FROM uploads
+    UNION ALL SELECT jobId, rejected AND NOT isOverQuota, lastError FROM uploads
     WHERE recordId NOT IN (SELECT recordId FROM unsentRows)
   ) JOIN jobs ON jobs.id = jobId
   WHERE orgId IS NOT NULL AND NOT rejected AND NOT coalesce(lastError, '') ${AMONG}

@@ -43,12 +43,14 @@ const send = async (workspace, { kind, recordId }) => {
 
 const recordFailure = (sql, { recordId, attempts }, error) =>
   sql.run(
-    'UPDATE uploads SET attempts = ?, retryAtMs = ?, lastError = ?, rejected = ? WHERE recordId = ?',
+    `UPDATE uploads SET attempts = ?, retryAtMs = ?, lastError = ?, rejected = ?, isOverQuota = ?
+     WHERE recordId = ?`,
     attempts + 1,
     Date.now() + delayAfter(attempts + 1),
     error.message,
     // A server that has just lost the record gets it again at the next sync.
     (isRefusal(error) && error.code !== 'recordNotFound') || error.code === 'fileGone',
+    error.code === 'quotaFull',
     recordId,
   );
 

@@ -4,10 +4,12 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { phone } from '../../scripts/standins/phone.js';
 import { deleteJob } from '../../services/jobs/deleteJob.js';
+import { deleteAccount } from '../../services/session/deletion.js';
 import { completeJob } from '../../services/signOff/completion.js';
 import { downloadJobFiles, downloadReportFile } from '../../services/sync/downloads.js';
 import { freeUpSpace, isWorthFreeing, previewFreeing } from '../../services/sync/freeSpace.js';
-import { newWorker, serveHandsets } from '../support/handset.js';
+import { hire } from '../support/crew.js';
+import { newWorker, serveHandsets, syncAll } from '../support/handset.js';
 import { loseRequest } from '../support/network.js';
 import { storeReport } from '../support/storedReport.js';
 import { startSignedJob } from '../support/worker.js';
@@ -69,11 +71,18 @@ test('nothing is freed on an old word: not offline, and not a file that the serv
   assert.deepEqual(worker.files(), [], 'the thumbnails go with the job');
 });
 
-test('a phone past its quota says so and keeps its files', async (t) => {
+/** Leaves no room in any account. Call the result to give it back. */
+const fillQuota = (t) => {
   const { config } = world.server;
   const quota = config.quotaGigabytes;
+  const raise = () => (config.quotaGigabytes = quota);
   config.quotaGigabytes = 1e-9;
-  t.after(() => (config.quotaGigabytes = quota));
+  t.after(raise);
+  return raise;
+};
+
+test('a phone past its quota says so and keeps its files', async (t) => {
+  const raiseQuota = fillQuota(t);
   const worker = await newWorker();
   const { job } = await finishJob(worker);
   await worker.sync();
@@ -84,7 +93,31 @@ test('a phone past its quota says so and keeps its files', async (t) => {
   );
   assert.equal(worker.files().length, 8);
 
-  config.quotaGigabytes = quota;
+  raiseQuota();
   await worker.retry();
   assert.equal((await worker.job(job)).job.syncState, 'synced');
+});
+
+test('past the quota, deleting erases a personal job’s files, but not a company’s only copies', async (t) => {
+  const [worker, { admin, crew }] = [await newWorker(), await hire()];
+  const raiseQuota = fillQuota(t);
+  const [personal, company] = [await worker.act(startSignedJob), await crew.act(startSignedJob)];
+  await syncAll(worker, crew);
+  await worker.act(deleteJob, personal.id);
+  await crew.act(deleteJob, company.id);
+  await syncAll(worker, crew);
+  assert.deepEqual([worker.files().length, crew.files().length], [0, 7]);
+  await assert.rejects(crew.act(deleteAccount, { word: 'DELETE' }), {
+    code: 'companyWorkUnsent',
+    message: /Ask whoever runs the server for more/,
+  });
+
+  raiseQuota();
+  await crew.act(deleteAccount, { word: 'DELETE' });
+  const { photos, outcomes } = await admin.act(async ({ server }) => {
+    await server.post(`/org/jobs/${company.id}/restore`);
+    return server.get(`/org/jobs/${company.id}`);
+  });
+  const keys = [...photos.map(({ remoteKey }) => remoteKey), outcomes[0].signatureKey];
+  assert.equal(keys.filter(Boolean).length, 3);
 });

@@ -7,7 +7,7 @@ import { register } from '../../services/account/credentials.js';
 import { setPassword } from '../../services/account/profile.js';
 import { listCompanyJobs } from '../../services/company/evidence.js';
 import { deleteJob } from '../../services/jobs/deleteJob.js';
-import { deleteAccount } from '../../services/session/deletion.js';
+import { deleteAccount, previewDeletion } from '../../services/session/deletion.js';
 import {
   eraseEarlierJobs,
   findEarlierAccount,
@@ -247,6 +247,10 @@ test('Delete my data waits for the company’s work, from a member or a removed 
     await assert.rejects(deleteMyData(crew), {
       code: 'companyWorkUnsent',
       message: /Sample fault/,
+    });
+    assert.deepEqual(await crew.act(previewDeletion), {
+      personalJobs: 0,
+      hasLeftCompany: isRemoved,
     });
     world.network.mend();
     await deleteMyData(crew);

@@ -78,6 +78,9 @@ const NEW_TABLES = `
   -- The server has said that it stored this version. The item stays until a pull shows it.
   ALTER TABLE outbox ADD isStored INTEGER NOT NULL DEFAULT 0;
   UPDATE outbox SET rejected = 0;
+
+  -- The last try met the account's quota, which the operator can raise.
+  ALTER TABLE uploads ADD isOverQuota INTEGER NOT NULL DEFAULT 0;
 `;
 
 // 1.0.0 could not notice that the server had lost something, so every row is checked once.
