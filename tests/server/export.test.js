@@ -73,6 +73,8 @@ test('a file that is lost or was never uploaded is listed, and the ZIP is whole'
   const zip = await unzip(await admin.ok('GET', '/org/export'));
   const folder = `jobs/${job.reference}-${job.id}`;
   assert.deepEqual(zip[`${folder}/photos/B1.jpg`], files.photo);
+  assert.deepEqual(zip[`${folder}/report-v1.pdf`], files.report);
+  assert.match(String(zip['jobs.csv']), /report-v1\.pdf/);
   assert.deepEqual(
     String(zip['missing.txt']).trim().split('\n'),
     ['photos/A1.jpg', 'signatures/1.png', 'report-v2.pdf'].map(

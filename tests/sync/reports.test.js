@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { generateReport } from '../../services/report/generateReport.js';
 import { listReports } from '../../services/report/listReports.js';
 import { completeJob } from '../../services/signOff/completion.js';
 import { recordRefusal } from '../../services/signOff/outcomes.js';
 import { fetchUploadedFiles } from '../../services/sync/remoteFiles.js';
 import { setUpPrinters } from '../report/support/printers.js';
 import { assertPagesSound, printJob } from '../report/support/reports.js';
+import { phonesOf, startCompany } from '../support/crew.js';
 import { newWorker, secondPhone, serveHandsets, syncAll } from '../support/handset.js';
 import { SERVER_FAULT } from '../support/network.js';
 import { shoot, sign, startJob, startSignedJob } from '../support/worker.js';
+import { unzip } from '../support/zip.js';
 
 setUpPrinters();
 const world = serveHandsets();
@@ -103,4 +106,38 @@ test('two reports of one version, made offline, are told apart, and the final on
       [final.id, draft.id],
     );
   }
+});
+
+test('an export has a job’s evidence with no report, and says when its report goes out of date', async () => {
+  const { admin, account } = await startCompany(world.server);
+  const [crew] = await phonesOf(account, 1);
+  const job = await crew.act(startSignedJob);
+  await crew.act(completeJob, job.id);
+  const exportNow = async () => {
+    await crew.sync();
+    const zip = await unzip(await admin.ok('GET', '/org/export'));
+    const names = Object.keys(zip).map((path) => path.split(`${job.id}/`).at(-1));
+    return { names, isOutOfDate: /,"(yes|no)",/.exec(zip['jobs.csv'])?.[1] };
+  };
+  assert.deepEqual(await exportNow(), {
+    names: [
+      'job.json',
+      'photos/B1.jpg',
+      'photos/A1.jpg',
+      'signatures/1.png',
+      'SHA256SUMS',
+      'jobs.csv',
+    ],
+    isOutOfDate: undefined,
+  });
+
+  await crew.act(generateReport, job.id);
+  assert.equal((await exportNow()).isOutOfDate, 'no');
+  await admin.ok('POST', `/org/jobs/${job.id}/reopen`);
+  await crew.sync();
+  await crew.act(shoot, job, 'after');
+  await crew.sync();
+  await crew.act(completeJob, job.id);
+  assert.equal((await exportNow()).isOutOfDate, 'yes');
+  assert.equal((await crew.act(listReports, job.id))[0].outOfDate, true);
 });

@@ -35,7 +35,7 @@ const CSV = {
 };
 
 const entriesOfJob = async function* (store, rows, lists) {
-  const { path, texts, files, report } = planJobFolder(rows);
+  const { path, texts, files, reports } = planJobFolder(rows);
   for (const [name, content] of Object.entries(texts)) yield { path: `${path}/${name}`, content };
   const included = [];
   for (const file of files) {
@@ -49,10 +49,10 @@ const entriesOfJob = async function* (store, rows, lists) {
     .map((file) => `${file.sha256}  ${file.name}\n`);
   if (sums.length > 0) yield { path: `${path}/SHA256SUMS`, content: sums.join('') };
 
-  const hasReport = included.some(({ name }) => name === report?.file);
+  const report = reports.find(({ file }) => included.some(({ name }) => name === file));
   const line = {
     ...rows.job,
-    reportFile: hasReport ? `${path}/${report.file}` : null,
+    reportFile: report && `${path}/${report.file}`,
     reportOutOfDate: report && (report.isOutOfDate ? 'yes' : 'no'),
     folder: path,
     missingCount: files.length - included.length,

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { arrangeJob, notesInReport, signOffsOf } from '../../../rules/arrangeJob.js';
 import { CHILD_TABLES, toRecord } from '../../../rules/records.js';
 import { currentReportContents } from '../../../rules/reportContent.js';
+import { byNewestReport } from '../../../rules/reports.js';
 import { safeFileName } from '../../../rules/text.js';
 
 // What only sync needs. A private note has a file of its own.
@@ -34,9 +35,17 @@ const privateNotesOf = ({ job, notes }) => {
     .join('\n\n');
 };
 
+// If the latest version never left its phone, the latest that did is better than none.
+const latestReports = (reports) => {
+  const newestFirst = [...reports].sort(byNewestReport);
+  const uploaded = newestFirst.find(({ remoteKey }) => remoteKey);
+  const missing = newestFirst.find(({ version }) => version > (uploaded?.version ?? 0));
+  return [missing, uploaded].filter(Boolean);
+};
+
 /**
  * One job's folder: its `path`, the `texts` to write by name, and the stored `files`, each
- * `{name, key, sha256}`. `report` is the latest one's file, with whether it `isOutOfDate`.
+ * `{name, key, sha256}`. Each of `reports` has its `file`, and whether it `isOutOfDate`.
  */
 export const planJobFolder = (rows) => {
   const view = arrangeJob(withDefaults(rows));
@@ -49,27 +58,26 @@ export const planJobFolder = (rows) => {
     isReplaced: view.otherOutcomes.includes(signOff) && !signOff.isExtra,
     file: signOff.type === 'signed' ? `signatures/${index + 1}.png` : null,
   }));
-  const latest = job.latestReport;
   const keys = currentReportContents(view).map((text) =>
     createHash('sha256').update(text).digest('hex'),
   );
-  const report = latest && {
-    ...latest,
-    file: `report-v${latest.version}.pdf`,
-    isOutOfDate: !keys.includes(latest.contentKey),
-  };
+  const reports = latestReports(rows.reports).map((report) => ({
+    ...report,
+    file: `report-v${report.version}.pdf`,
+    isOutOfDate: !keys.includes(report.contentKey),
+  }));
 
-  const record = { job, photos, signOffs, notes: notesInReport(view.notes), report };
+  const record = { job, photos, signOffs, notes: notesInReport(view.notes), reports };
   const privateNotes = privateNotesOf(view);
   return {
     path,
-    report,
+    reports,
     texts: {
       'job.json': asJson({ ...record, completions: rows.seals }),
       ...(privateNotes && { 'private-notes.txt': privateNotes }),
     },
-    files: [...photos, ...signOffs, report]
-      .filter((each) => each?.file)
+    files: [...photos, ...signOffs, ...reports]
+      .filter(({ file }) => file)
       .map(({ file, sha256, remoteKey, signatureKey }) => ({
         name: file,
         key: remoteKey ?? signatureKey,
