@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { watchConnection, watchReturnToApp } from '../../device/network';
+import { createSerialQueue } from '../../utils/serialQueue';
 import { writeProfile } from '../account/profile';
 import { noteSynced } from './backlog';
 import { delayAfter, LONGEST_DELAY_MS, SHORTEST_DELAY_MS } from './backoff';
@@ -28,6 +29,7 @@ export const createSyncEngine = async (workspace) => {
     /** The user's jobs that the first pull has brought so far. */
     receivedJobs: 0,
   }));
+  const inTurn = createSerialQueue();
   let running = null;
   let checking = null;
   let isWanted = false;
@@ -43,7 +45,7 @@ export const createSyncEngine = async (workspace) => {
     const isTimed = hasWoken;
     hasWoken = false;
     try {
-      const error = await synchronise(workspace, () => isWanted);
+      const error = await synchronise(workspace, { inTurn, shouldYield: () => isWanted });
       const user = isProfileCurrent ? null : (await server.get('/me')).user;
       const untilUpload = await db.write(async (sql) => {
         if (user) await writeProfile(sql, user);
@@ -90,10 +92,10 @@ export const createSyncEngine = async (workspace) => {
 
   const runAfter = (task) => db.write(task).then(run, run);
 
-  // A sync's own writes leave no untried row, so they start no other.
+  // A sync's own writes start no other, since its rows look untried only while they are exchanged.
   const checkWrites = async () => {
     writeTimer = null;
-    if (await db.read(hasNewRows)) run();
+    if (await inTurn(() => db.read(hasNewRows))) run();
   };
   const onWrite = () => {
     writeTimer ??= setTimeout(() => (checking = checkWrites().catch(ignore)), WRITE_DELAY_MS);

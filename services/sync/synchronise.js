@@ -15,10 +15,10 @@ const exchangeRows = async (workspace) => {
 
 /**
  * One sync, never two at a time. It rejects if rows could not be exchanged. A file that fails has
- * its own backoff, so its error is returned instead.
+ * its own backoff, so its error is returned instead. The rows are exchanged `inTurn`.
  */
-export const synchronise = async (workspace, shouldYield) => {
-  await exchangeRows(workspace).catch(async (error) => {
+export const synchronise = async (workspace, { inTurn, shouldYield }) => {
+  await inTurn(() => exchangeRows(workspace)).catch(async (error) => {
     await workspace.db.write((sql) => notePushFailure(sql, error));
     throw error;
   });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { serverAddress } from '../../device/serverAddress.js';
 import { phone, systemEvents } from '../../scripts/standins/phone.js';
 import { redeemMagicLink, requestMagicLink } from '../../services/account/credentials.js';
@@ -14,6 +15,9 @@ import { loseAnswer, loseRequest, LOST, SERVER_FAULT } from '../support/network.
 import { startJob, startSignedJob } from '../support/worker.js';
 
 const world = serveHandsets();
+
+// Longer than the engine waits after a write.
+const SLOW_PUSH_MS = 1500;
 
 const expire = (worker, kind) => world.server.expireTokens(worker.workspace.userId, kind);
 const syncStates = async (worker) => (await worker.jobs()).map((job) => job.syncState);
@@ -174,6 +178,7 @@ test('somebody else’s failed sign-in leaves the expired user’s jobs open, af
   phone.isDiskFull = true;
   await assert.rejects(worker.signIn(other.email));
   phone.isDiskFull = false;
+  assert.equal((await worker.jobs()).length, 1);
   await worker.relaunch();
   assert.equal((await worker.jobs()).length, 1);
 });
@@ -181,6 +186,7 @@ test('somebody else’s failed sign-in leaves the expired user’s jobs open, af
 test('sync runs after a write, on reconnecting and on returning, and not on its own writes', async () => {
   const worker = await newWorker();
   await worker.act(({ sync }) => sync.start());
+  world.network.once('POST /sync/push', (_, pass) => setTimeout(SLOW_PUSH_MS).then(pass));
   await Promise.all([nextSync(worker), worker.act(startJob)]);
   assert.deepEqual(await syncStates(worker), ['synced']);
 
@@ -198,6 +204,16 @@ test('sync runs after a write, on reconnecting and on returning, and not on its 
   // One pull starts each of the six syncs, and one follows each push.
   assert.equal(world.network.count('GET /sync/pull'), 9);
   assert.equal(world.network.count('POST /sync/push'), 3);
+});
+
+test('after a gateway’s answer, sync tries again by itself', async () => {
+  const worker = await newWorker();
+  await worker.act(startJob);
+  world.network.once('GET /sync/pull', () => ({ status: 403, type: 'text/html', body: 'No' }));
+  await worker.act(({ sync }) => sync.start());
+  assert.deepEqual(await syncStates(worker), ['pending']);
+  await nextSync(worker);
+  assert.deepEqual(await syncStates(worker), ['synced']);
 });
 
 test('a release build refuses plain HTTP, except to loopback', (context) => {
