@@ -6,13 +6,18 @@ const PATIENCE_MS = 2000;
 let claim = null;
 
 // The lock lasts as long as the tab, as does SQLite's hold on its files.
-const lockForThisTab = () =>
+const requestLock = (options) =>
   new Promise((resolve, reject) => {
-    const hold = () => new Promise(() => resolve());
-    navigator.locks
-      .request('job-photo-evidence', { signal: AbortSignal.timeout(PATIENCE_MS) }, hold)
-      .catch(reject);
+    const hold = (lock) =>
+      lock ? new Promise(() => resolve()) : reject(new Error('Lock is held'));
+    navigator.locks.request('job-photo-evidence', options, hold).catch(reject);
   });
+
+// A busy browser can run out of time with no other tab open, so only its own "no" counts.
+const lockForThisTab = () =>
+  requestLock({ signal: AbortSignal.timeout(PATIENCE_MS) }).catch(() =>
+    requestLock({ ifAvailable: true }),
+  );
 
 export const claimStorage = () =>
   (claim ??= lockForThisTab().then(

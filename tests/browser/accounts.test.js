@@ -148,6 +148,7 @@ test('a second tab says so, and opens once the first has closed', async (context
   await second.goto(world.server.url);
   await second.getByText('The app is open in another tab.').waitFor();
   await phone.page.close();
+  await second.evaluate(() => navigator.locks.request('job-photo-evidence', () => {}));
   await second.getByRole('button', { name: 'Retry' }).tap();
   await second.getByText('No jobs yet').waitFor();
 });
