@@ -42,8 +42,9 @@ const printOrTryAgain = async (html, paper) => {
     return await within(FIRST_TRY_MS, first);
   } catch (error) {
     if (error.code !== 'printTimedOut') throw error;
-    // The first may only be slow, so its answer still counts.
-    return within(SECOND_TRY_MS, Promise.race([first, print(html, paper)]));
+    // The first may only be slow, so its answer still counts, even if the second fails.
+    const second = print(html, paper).catch(() => first);
+    return within(SECOND_TRY_MS, Promise.race([first, second]));
   }
 };
 

@@ -36,6 +36,15 @@ for (const [index, name] of ['the first, which was only slow,', 'the second'].en
   });
 }
 
+test('a slow print still counts when the second try fails', async () => {
+  const printing = print();
+  await wait(20);
+  calls[1].fail(new Error('Busy'));
+  await wait(1);
+  calls[0].answer('the file');
+  assert.equal(await printing, 'the file');
+});
+
 test('a printer that never answers is tried twice, then times out', async () => {
   const refusal = assert.rejects(print(), { code: 'printTimedOut' });
   await wait(20);
