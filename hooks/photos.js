@@ -9,8 +9,10 @@ import { inWorkspace, queryClient } from './queries';
 export const saveShot = async (shot) => {
   const photo = await inWorkspace(shots.saveShot)(shot);
   queryClient.setQueryData(jobKey(shot.jobId), (view) => {
-    const others = view?.photos.filter(({ id }) => id !== photo.id);
-    return view && { ...view, photos: arrangePhotos([...others, photo]) };
+    if (!view) return view;
+    const others = view.photos.filter(({ id }) => id !== photo.id);
+    const job = view.job.syncState === 'synced' ? { ...view.job, syncState: 'pending' } : view.job;
+    return { ...view, job, photos: arrangePhotos([...others, photo]) };
   });
   return photo;
 };

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../components/IconButton';
@@ -17,11 +17,13 @@ const JobsScreen = ({ navigation }) => {
   const [status, setStatus] = useState();
   const { query, jobs } = useJobList({ status });
   const { firstPull } = useFirstSync();
-  // A new job is open, so the Completed filter would hide it.
-  useEffect(
-    () => onJobCreated(() => setStatus((shown) => (shown === 'open' ? shown : undefined))),
-    [],
-  );
+  const showNewJob = useEffectEvent(() => {
+    // A new job is open, so the Completed filter would hide it.
+    if (status === 'completed') setStatus(undefined);
+    // A covered list does not reload by itself, and would come back saying that there are no jobs.
+    else if (jobs.length === 0) query.refetch();
+  });
+  useEffect(() => onJobCreated(() => showNewJob()), []);
   const startJob = () => navigation.navigate('JobForm', {});
 
   return (
