@@ -44,6 +44,13 @@ const pinch = async (phone, { x, y }, factor) => {
   await session.detach();
 };
 
+/** For a double tap, which a busy machine would part. Install the clock before the first tap. */
+const withClockPaused = async ({ page }, act) => {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await act();
+  await page.clock.resume();
+};
+
 const middleOf = async (locator) => {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
@@ -58,6 +65,7 @@ const assertNear = (found, wanted, margin) =>
 test('acceptance 3: a job with three photos', async (t) => {
   const cameraJpeg = await drawJpeg({ width: 600, height: 800 });
   const phone = await openSignedInPhone(t, { cameraJpeg });
+  await phone.page.clock.install();
 
   await t.test(
     'acceptance 3: two before shots and one after show as 2 and 1, and B2/A1',
@@ -96,7 +104,7 @@ test('acceptance 3: a job with three photos', async (t) => {
       await phone.see('B2 · 2 of 3');
 
       await picture('B2').waitFor();
-      await phone.page.mouse.dblclick(200, 300, { delay: 30 });
+      await withClockPaused(phone, () => phone.page.mouse.dblclick(200, 300, { delay: 30 }));
       await phone.page.waitForFunction(
         (image) => Math.round(image.getBoundingClientRect().width / window.innerWidth) === 3,
         await picture('B2').elementHandle(),
@@ -243,12 +251,12 @@ test('a retake pairs with the same before photo, and a double tap on Done acts o
   await phone.see('Line up with B1');
 
   // Job Detail's main button, which opens the camera, comes to stand where Done is.
-  await phone.page.clock.pauseAt(Date.now() + 60_000);
-  const { x, y } = await phone.button('Done').boundingBox();
-  await phone.page.mouse.click(x + 20, y + 45);
-  await phone.page.clock.runFor(150);
-  await phone.page.mouse.click(x + 20, y + 45);
-  await phone.page.clock.resume();
+  await withClockPaused(phone, async () => {
+    const { x, y } = await phone.button('Done').boundingBox();
+    await phone.page.mouse.click(x + 20, y + 45);
+    await phone.page.clock.runFor(150);
+    await phone.page.mouse.click(x + 20, y + 45);
+  });
   await phone.tap('Back');
   await phone.see('B2/A0');
 });

@@ -14,9 +14,24 @@ import { isNear, readPdf } from '../support/pdf.js';
 
 const openPhone = serveApp();
 
-// A reload is a kill, and nothing on the screen tells when a draft has been written.
-const SAVING_MS = 1000;
 const CAMERA_COLOUR = [0x33, 0x66, 0x99];
+
+// Nothing on the screen tells when a draft has been written, so the database's worker is watched.
+// The app sends it a message only once the one before has been answered.
+const watchDatabase = () => {
+  window.sentToDatabase = [];
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (message, ...rest) {
+    window.sentToDatabase.push(JSON.stringify(message));
+    postMessage.call(this, message, ...rest);
+  };
+};
+
+const waitUntilWritten = ({ page }, text) =>
+  page.waitForFunction(
+    (wanted) => window.sentToDatabase.slice(0, -1).some((sent) => sent.includes(wanted)),
+    text,
+  );
 
 test('acceptance 2, 6 and 7: a first job that the customer does not sign', async (t) => {
   const phone = await openPhone(t);
@@ -190,7 +205,7 @@ test('acceptance 9: a job that stays open', async (t) => {
 });
 
 test('a sign-off on a 360 × 640 screen', async (t) => {
-  const phone = await openPhone(t, { width: 360, height: 640 });
+  const phone = await openPhone(t, { width: 360, height: 640, initScript: watchDatabase });
   const { page } = phone;
   const nameField = phone.field('Name of the person signing');
   const bottomOf = async (target) => {
@@ -204,7 +219,7 @@ test('a sign-off on a 360 × 640 screen', async (t) => {
     await phone.field('Customer name').fill('Sample Customer');
     await phone.field('Private note').fill('Key safe 4711');
     await phone.field('Site address').fill('Flat 12, Example Buildings\n'.repeat(10));
-    await page.waitForTimeout(SAVING_MS);
+    await waitUntilWritten(phone, 'Flat 12');
     await page.reload();
     await phone.tap('New job');
     assert.equal(await phone.field('Private note').inputValue(), 'Key safe 4711');

@@ -39,7 +39,9 @@ test('a phone outlives an account that the server has lost, and erases one that 
   await phone.see(/was deleted, and its data has been erased from this phone\.$/);
 
   await context.test('a first sync says that it is running, or that it failed', async () => {
-    const held = new Promise((resolve) => phone.page.route('**/sync/pull*', resolve));
+    let cutOff;
+    const isCutOff = new Promise((resolve) => (cutOff = resolve));
+    await phone.page.route('**/sync/pull*', (route) => isCutOff.then(() => route.abort()));
     const said = await phone.page.evaluateHandle(() => {
       const seen = { noJobs: false };
       const look = () => (seen.noJobs ||= document.body.textContent.includes('No jobs yet'));
@@ -52,11 +54,12 @@ test('a phone outlives an account that the server has lost, and erases one that 
     });
     await signIn(phone, (await world.server.signUp()).email);
     await phone.see('Fetching your jobs');
-    await (await held).abort();
+    cutOff();
     await phone.see('Your jobs could not be fetched');
     assert.deepEqual(await said.jsonValue(), { noJobs: false });
     await phone.page.unrouteAll();
-    await phone.tap('Retry');
+    // On a slow machine the app's own next try comes first.
+    await phone.tap(phone.button('Retry').or(phone.text('No jobs yet')));
     await phone.see('No jobs yet');
   });
 });

@@ -8,6 +8,7 @@ import { readConfig } from '../../server/config.js';
 import { startServer } from '../../server/start.js';
 import { PASSWORD } from '../support/server.js';
 import { assertRefused, serverForFile } from '../support/serverChecks.js';
+import { spawnServer } from '../support/serverProcess.js';
 import { aJob, syncWholeJob } from '../support/serverRecords.js';
 
 const BUNDLE = `static/index-${'0f'.repeat(16)}.js`;
@@ -62,7 +63,7 @@ test(
   'a second server does not open the same built-in database',
   { skip: Boolean(process.env.TEST_DATABASE_URL) },
   async () => {
-    await assert.rejects(startServer({ env: server.settings }), /Another server is using/);
+    await assert.rejects(spawnServer(server.settings), /Another server is using/);
   },
 );
 

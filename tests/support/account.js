@@ -1,5 +1,4 @@
 // The ways into the app, for a phone from browser.js.
-import { randomUUID } from 'node:crypto';
 import { apiClient, emailOf, PASSWORD } from './serverClient.js';
 
 export const submitCredentials = async (phone, email, button) => {
@@ -8,8 +7,10 @@ export const submitCredentials = async (phone, email, button) => {
   await phone.tap(button);
 };
 
+let registered = 0;
+
 /** From Sign in as far as the choice of how to work. Gives the new account's `{email, name}`. */
-export const register = async (phone, name = `Sample Worker ${randomUUID().slice(0, 4)}`) => {
+export const register = async (phone, name = `Sample Worker ${(registered += 1)}`) => {
   const email = emailOf(name);
   await phone.tap('Sign up');
   await phone.field('Your name').fill(name);

@@ -68,6 +68,8 @@ export const startNetwork = async (serverUrl) => {
     outgoing.writeHead(answer.status, { 'content-type': answer.type ?? 'application/json' });
     return outgoing.end(answer.type ? answer.body : JSON.stringify(answer.body));
   });
+  // After a stall, closing an idle connection would lose the request that has just come on it.
+  listener.keepAliveTimeout = 0;
   await once(listener.listen(0, '127.0.0.1'), 'listening');
   network.url = `http://127.0.0.1:${listener.address().port}`;
   network.close = () => listener.close().closeAllConnections();
