@@ -102,7 +102,7 @@ test('the jobs that 1.0.0 completed gain seals, which leave out what came late',
     statements.push(storedByRelease1(expected.pulled.membership, job, children));
     return job;
   };
-  const withLateRows = add({}, (job, shot) => [
+  const withLateRows = add({ itemDescription: 'Van AB12 CDE' }, (job, shot) => [
     shot('after'),
     shot('after', { deleted: true }),
     shot('after', { late: true }),
@@ -136,6 +136,8 @@ test('the jobs that 1.0.0 completed gain seals, which leave out what came late',
   assert.deepEqual(await summaryOf(onlyWholeWithLate), [at(30), 0, 'B1,A1,signed']);
   assert.deepEqual(await summaryOf(completedAgain), [at(30), 1, 'B1,A1,signed']);
   assert.deepEqual(await summaryOf(reopened), [null, 1, 'B1,signed']);
+
+  assert.equal((await admin.ok('GET', '/org/jobs?q=ab12cde')).jobs[0].id, withLateRows.id);
 
   // A phone may send a row again. The deletion knew it, so the job stays deleted.
   const photo = recordsOf(await crew.pull(), 'photos').find(({ jobId }) => jobId === deleted.id);

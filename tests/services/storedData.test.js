@@ -40,7 +40,7 @@ const openAndCheck = async (version) => {
       ['SAMPLE-1', 'completed', 'pending'],
     ],
   );
-  assert.equal((await listJobs(workspace, { text: 'elodie note' })).jobs[0].id, done.id);
+  assert.equal((await listJobs(workspace, { text: 'elodie note kitchen' })).jobs[0].id, done.id);
 
   const { photos, notes, outcome, otherOutcomes } = await loadJob(workspace, done.id);
   const [before, after] = photos;
