@@ -355,14 +355,22 @@ test('a job of 88 photos, far down a long list', async (t) => {
   const phone = await openPhone(t);
   await signIn(phone, worker.email);
 
-  // A list builds only the rows near the screen, so there is nothing to scroll to until then.
+  // A list builds only the rows near the screen and reuses their elements, so each turn looks anew.
   const scrollTo = async (target, by) => {
     await phone.page.mouse.move(195, 400);
-    for (let turn = 0; turn < 200 && !(await target.isVisible()); turn += 1) {
-      await phone.page.mouse.wheel(0, by);
+    for (let turn = 0; turn < 200; turn += 1) {
+      const [moved] = await target.evaluateAll((rows) =>
+        rows.map((row) => {
+          const { top } = row.getBoundingClientRect();
+          row.scrollIntoView({ block: 'center' });
+          return Math.abs(row.getBoundingClientRect().top - top);
+        }),
+      );
+      if (moved < 1) return;
+      if (moved === undefined) await phone.page.mouse.wheel(0, by);
       await phone.page.waitForTimeout(100);
     }
-    await target.scrollIntoViewIfNeeded();
+    assert.fail(`Scrolling did not reach ${target}`);
   };
 
   await t.test('going back finds each list where it was', async () => {
