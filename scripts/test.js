@@ -65,9 +65,6 @@ const runJest = async () => {
   return report.join('');
 };
 
-// A larger young generation spares each process much of its garbage collection.
-process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
-
 ensureChromium();
 buildWebIfStale();
 

@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { test } from 'node:test';
+import { before, test } from 'node:test';
 import { readJobFile } from '../../scripts/report/jobFile.js';
 import { phoneFolder } from '../../scripts/standins/phone.js';
 import { readPdf } from '../support/pdf.js';
 import { drawJpeg } from '../support/pictures.js';
 
 const inFolder = (name) => join(phoneFolder('job'), name);
-writeFileSync(inFolder('photo.jpg'), await drawJpeg());
+before(async () => writeFileSync(inFolder('photo.jpg'), await drawJpeg()));
 
 const photo = { id: 'b', phase: 'before', file: 'photo.jpg', takenAt: '2027-01-06T09:02:11+01:00' };
 const job = { reference: 'S-1', serviceType: 'other', customerName: 'Sample', status: 'open' };

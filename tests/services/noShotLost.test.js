@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { readFileSync, renameSync } from 'node:fs';
-import { relative } from 'node:path';
+import { cpSync, mkdtempSync, readFileSync, renameSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, relative } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
@@ -42,26 +43,44 @@ const relaunchAndCheck = async (userId, jobId) => {
   return photos;
 };
 
-test('a kill at any step of a save loses no counted shot and leaves no stray file', async () => {
-  const results = new Set();
-  for (let killStep = 1; ; killStep += 1) {
-    const { workspace, job } = await startWithOnePhoto();
-    await closeWorkspace(workspace);
-    const order = { userId: workspace.userId, jobId: job.id, takenAt: SHUTTER_TIME, killStep };
-    const { signal, stdout, stderr } = spawnSync(
-      process.execPath,
-      [...process.execArgv, pathOf('./killedPhone.js'), JSON.stringify(order)],
-      { env: { ...process.env, PHONE_DIR: phone.root }, encoding: 'utf8' },
-    );
-    assert.equal(stderr, '');
-    if (signal !== 'SIGKILL') break;
+test('a process that is killed as the shutter frees has lost no shot', async () => {
+  const { workspace, job } = await startWithOnePhoto();
+  await closeWorkspace(workspace);
+  const order = { userId: workspace.userId, jobId: job.id, takenAt: SHUTTER_TIME };
+  const { signal, stderr } = spawnSync(
+    process.execPath,
+    [...process.execArgv, pathOf('./killedPhone.js'), JSON.stringify(order)],
+    { env: { ...process.env, PHONE_DIR: phone.root }, encoding: 'utf8' },
+  );
+  assert.deepEqual([signal, stderr], ['SIGKILL', '']);
+  assert.equal((await relaunchAndCheck(workspace.userId, job.id))[1].takenAt, SHUTTER_TIME);
+});
 
+test('a kill at any step of a save loses no counted shot and leaves no stray file', async (t) => {
+  const { workspace, job } = await startWithOnePhoto();
+  const copies = mkdtempSync(join(tmpdir(), 'job-photo-kills-'));
+  t.after(() => rmSync(copies, { recursive: true }));
+  // A kill leaves the disk as it is at that moment, the database's open log included.
+  const kills = [];
+  let isCounted = false;
+  phone.onStep = (step) => {
+    const disk = join(copies, String(kills.length));
+    cpSync(phone.root, disk, { recursive: true });
+    kills.push({ step, disk, isCounted });
+  };
+  await shoot(workspace, job, 'after', { takenAt: SHUTTER_TIME });
+  isCounted = true;
+  await closeWorkspace(workspace);
+  phone.onStep = () => {};
+
+  for (const kill of kills) {
+    rmSync(phone.root, { recursive: true });
+    renameSync(kill.disk, phone.root);
     const [earlier, shot] = await relaunchAndCheck(workspace.userId, job.id);
     assert.equal(earlier.phase, 'before');
-    if (stdout === 'counted') assert.equal(shot.takenAt, SHUTTER_TIME, `step ${killStep}`);
-    results.add(stdout || 'not counted');
+    if (kill.isCounted) assert.equal(shot.takenAt, SHUTTER_TIME, kill.step);
   }
-  assert.deepEqual([...results], ['not counted', 'counted']);
+  assert.deepEqual([kills[0].isCounted, kills.at(-1).isCounted], [false, true]);
 });
 
 test('a disk that fills at any step says so, and keeps every counted shot', async () => {
