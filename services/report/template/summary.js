@@ -1,9 +1,9 @@
 import { t } from '../../../data/i18n';
 import { outcomeKindOf, withoutExtras } from '../../../rules/arrangeJob';
 import { PHASES } from '../../../rules/forms';
+import { inGroupsOf } from '../../../rules/inGroupsOf';
 import { inPhase } from '../../../rules/photoOrder';
 import { isNotUploaded } from '../../../rules/reportContent';
-import { inGroupsOf } from '../../../rules/inGroupsOf';
 import { formatDay } from '../../../utils/time';
 import { html, typed, typedInline } from './html';
 import { sum, textHeight } from './measure';
