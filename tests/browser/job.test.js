@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { CAMERA_COLOUR } from '../support/browser.js';
 import { serveApp } from '../support/browserApp.js';
 import {
   createJob,
@@ -13,8 +14,6 @@ import {
 import { isNear, readPdf } from '../support/pdf.js';
 
 const openPhone = serveApp();
-
-const CAMERA_COLOUR = [0x33, 0x66, 0x99];
 
 // Nothing on the screen tells when a draft has been written, so the database's worker is watched.
 // The app sends it a message only once the one before has been answered.

@@ -4,9 +4,19 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { chromiumOptions } from '../../scripts/chromium.js';
-import { drawJpeg } from './pictures.js';
 
 const PATIENCE_MS = 30_000;
+
+export const CAMERA_COLOUR = [0x33, 0x66, 0x99];
+
+// Chromium plays a JPEG at 30 frames a second, which keeps half a core busy. This video has 4, and
+// its three planes are that colour's Y, U and V.
+const PLAIN_VIDEO = Buffer.concat([
+  Buffer.from('YUV4MPEG2 W150 H200 F4:1 C420\nFRAME\n'),
+  Buffer.alloc(150 * 200, 95),
+  Buffer.alloc(75 * 100, 158),
+  Buffer.alloc(75 * 100, 102),
+]);
 
 /**
  * A phone of its own, with its own storage. `faults` collects uncaught errors, and requests to
@@ -16,8 +26,8 @@ export const openBrowserPhone = async (url, options = {}) => {
   const { width = 390, height = 844, cameraJpeg, allowsCamera = true, initScript } = options;
   const { needsWholeBrowser = !allowsCamera } = options;
   const folder = mkdtempSync(join(tmpdir(), 'job-photo-browser-'));
-  const cameraPath = join(folder, 'camera.mjpeg');
-  writeFileSync(cameraPath, cameraJpeg ?? (await drawJpeg({ width: 150, height: 200 })));
+  const cameraPath = join(folder, cameraJpeg ? 'camera.mjpeg' : 'camera.y4m');
+  writeFileSync(cameraPath, cameraJpeg ?? PLAIN_VIDEO);
 
   const context = await chromium.launchPersistentContext(join(folder, 'profile'), {
     ...chromiumOptions({
