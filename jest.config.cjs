@@ -4,7 +4,10 @@ const { readdirSync } = require('node:fs');
 const standIns = readdirSync(`${__dirname}/scripts/standins/modules`)
   .map((file) => file.replace(/\.js$/, ''))
   .filter((name) => name !== 'react-native')
-  .map((name) => [`^(@[^/]+/)?${name}$`, `<rootDir>/scripts/standins/modules/${name}.js`]);
+  .map((name) => [
+    `^(@[^/]+/)?${name.replaceAll('-', '[-/]')}$`,
+    `<rootDir>/scripts/standins/modules/${name}.js`,
+  ]);
 
 const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,

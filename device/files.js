@@ -1,10 +1,14 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 
 export const documentsUri = () => Paths.document.uri;
 
 export const joinUri = (folderUri, path) => Paths.join(folderUri, path);
 
-export const freeBytes = async () => Paths.availableDiskSpace;
+// On Android, `availableDiskSpace` counts the room that the system keeps for itself, often 128 MB.
+export const freeBytes = async () =>
+  Platform.OS === 'android' ? getFreeDiskStorageAsync() : Paths.availableDiskSpace;
 
 /** Null when there is no such file. */
 export const fileSize = async (uri) => {

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, statfsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -45,6 +45,11 @@ export const diskStep = (name, change) => {
   const result = change();
   phone.onStep(`after ${name}`);
   return result;
+};
+
+export const usableBytes = () => {
+  const { bavail, bsize } = statfsSync(phoneFolder());
+  return phone.isDiskFull ? 0 : bavail * bsize;
 };
 
 export const requireRoom = () => {

@@ -1,12 +1,13 @@
 // Drives the whole app, on the phone's own files in device/, a real SQLite and real files.
 import { randomUUID } from 'node:crypto';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import App from '../../App';
 import { writeSecret } from '../../device/secrets';
 import { queryClient } from '../../hooks/queries';
 import { signOut, useSession } from '../../hooks/session';
 import { closePrinter } from '../../scripts/standins/modules/expo-print';
-import { removePhones, switchToNewPhone } from '../../scripts/standins/phone';
+import { phone, removePhones, switchToNewPhone } from '../../scripts/standins/phone';
 import { writeProfile } from '../../services/account/profile';
 import { listJobs } from '../../services/jobs/jobIndex';
 import { loadJob } from '../../services/jobs/jobView';
@@ -25,6 +26,7 @@ beforeEach(() => {
   camera.reset();
   pad.ink = null;
   switchToNewPhone();
+  phone.os = Platform.OS;
 });
 
 afterEach(async () => {

@@ -1,4 +1,6 @@
 jest.mock('axios', () => ({ request: () => Promise.reject(new Error('Network Error')) }));
+// The preset has a mock of its own for this, which would hide our stand-in.
+jest.unmock('expo-file-system/legacy');
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),

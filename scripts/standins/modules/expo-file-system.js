@@ -1,7 +1,9 @@
 import * as fs from 'node:fs';
 import { basename, dirname, extname } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { diskStep, phone, phoneFolder, requireRoom } from '../phone.js';
+import { diskStep, phone, phoneFolder, requireRoom, usableBytes } from '../phone.js';
+
+const ANDROID_RESERVE_BYTES = 128 * 2 ** 20;
 
 const toPath = (place) => fileURLToPath(place.uri ?? place);
 const toUri = (path) => pathToFileURL(path).href;
@@ -18,8 +20,7 @@ export const Paths = {
     return new Directory(toUri(phoneFolder('cache')));
   },
   get availableDiskSpace() {
-    const { bavail, bsize } = fs.statfsSync(phoneFolder());
-    return phone.isDiskFull ? 0 : bavail * bsize;
+    return usableBytes() + (phone.os === 'android' ? ANDROID_RESERVE_BYTES : 0);
   },
   join: (first, ...rest) => toUri([toPath(first), ...rest].join('/')),
   info: (uri) => {

@@ -1,0 +1,3 @@
+import { usableBytes } from '../phone.js';
+
+export const getFreeDiskStorageAsync = async () => usableBytes();
