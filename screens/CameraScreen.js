@@ -41,8 +41,10 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
   const access = useCameraAccess();
   const viewfinder = useRef(null);
   const shutter = useShutter(viewfinder);
-  const isShown = access.isGranted && isFocused;
-  const camera = useCameraState(isShown);
+  const camera = useCameraState({
+    isWanted: access.isGranted && isFocused,
+    isShooting: shutter.isSaving,
+  });
   const [phase, setPhase] = useState(route.params.phase);
   const [caption, setCaption] = useState(null);
   const [isDamage, setDamage] = useState(false);
@@ -140,9 +142,8 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
         onRefocus={(point) => viewfinder.current?.refocus(point)}
         onPinch={camera.zoomBy}
       >
-        {isShown && (
+        {camera.isShown && (
           <Viewfinder
-            key={camera.key}
             ref={viewfinder}
             // A torch asked for before the camera is ready is sent again once it is.
             isTorchOn={isTorchOn && camera.isReady}

@@ -51,6 +51,9 @@ const shootRooms = async (...rooms) => {
 const storedPhotos = async (...fields) =>
   (await storedJob()).photos.map((photo) => fields.map((field) => photo[field]));
 
+const setAppState = (state) =>
+  act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+
 beforeEach(startJob);
 
 test('the shutter waits for the camera, and the flashlight asked for meanwhile comes on', async () => {
@@ -277,6 +280,23 @@ test('Try again mounts a new camera after an error, and after a shot that fails'
   await screen.findByText('B1/A0');
 });
 
+test('a locked phone finishes its shot, and the shutter then waits for a new camera', async () => {
+  await openCamera();
+  const old = await cameraView();
+  const finishExposure = holdExposure();
+  await tap('Take photo');
+  await setAppState('inactive');
+  expect(old).toBeOnTheScreen();
+  await finishExposure();
+  await waitFor(() => expect(old).not.toBeOnTheScreen());
+
+  await setAppState('active');
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  fireEvent(await cameraView(), 'cameraReady');
+  await takePhoto();
+  await screen.findByText('B2/A0');
+});
+
 test('the viewer shrinks the camera’s own file, and shows every pixel of the stored photo', async () => {
   const release = holdPhotoQueue();
   await openCamera();
@@ -300,6 +320,6 @@ test('denied permission explains why, opens Settings, and recovers on return', a
   expect(Linking.openSettings).toHaveBeenCalled();
 
   camera.isGranted = true;
-  await act(async () => AppState.addEventListener.mock.calls.at(-1)[1]('active'));
+  await setAppState('active');
   expect(await cameraView()).toBeOnTheScreen();
 });
