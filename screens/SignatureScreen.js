@@ -8,6 +8,7 @@ import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import Agreement from '../components/signOff/Agreement';
 import SigningBox from '../components/signOff/SigningBox';
+import { usePalmGuard } from '../components/signOff/usePalmGuard';
 import { useReadToEnd } from '../components/signOff/useReadToEnd';
 import { recordSignature } from '../hooks/jobs';
 import { missingForCompletion } from '../rules/completion';
@@ -26,6 +27,7 @@ const Signing = ({ navigation, route, view, title, onSigned }) => {
   const { t } = useTranslation();
   const pad = useRef(null);
   const reading = useReadToEnd();
+  const { noteStroke, pressing } = usePalmGuard();
 
   // The ink answers what was on the screen at its first stroke. If a sync changes that, it goes.
   const [shown, setShown] = useState(null);
@@ -56,6 +58,7 @@ const Signing = ({ navigation, route, view, title, onSigned }) => {
 
   const startStroke = () => {
     Keyboard.dismiss();
+    noteStroke();
     if (!hasInk) setShown(takeSnapshot(view));
     form.clearFailure();
   };
@@ -79,13 +82,13 @@ const Signing = ({ navigation, route, view, title, onSigned }) => {
       <SigningBox ref={pad} signerName={form.values.signerName} onInk={startStroke} />
       <ButtonRow>
         {stage !== 'beforeWork' && (
-          <Button kind="danger" title={t('signOff.refuse')} onPress={refuse} />
+          <Button kind="danger" title={t('signOff.refuse')} {...pressing(refuse)} />
         )}
-        <Button kind="soft" title={t('signOff.clear')} onPress={clear} />
+        <Button kind="soft" title={t('signOff.clear')} {...pressing(clear)} />
         <Button
           title={t('signOff.accept')}
           busy={form.isBusy}
-          onPress={form.submit}
+          {...pressing(form.submit)}
           style={styles.accept}
         />
       </ButtonRow>

@@ -31,7 +31,11 @@ test('damage is signed for before work, and new wording clears the pad', async (
   await tap('Get signature');
   await tap(/^Sign before work/);
   await screen.findByText('Existing damage: 1 photo');
+  // The side of the hand rests on Clear while the finger writes.
+  const clear = await button('Clear');
+  fireEvent(clear, 'pressIn');
   await draw();
+  fireEvent.press(clear);
   await tap('Accept');
   await screen.findByText('Thank you');
   expect(screen.queryByRole('button', { name: 'Complete job' })).toBeNull();
