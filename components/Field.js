@@ -27,6 +27,12 @@ const Field = ({
   const [isRevealed, setRevealed] = useState(false);
   const length = countCharacters(value);
   const counter = length >= limit * COUNTER_FROM ? `${length}/${limit}` : null;
+  const focus = ({ currentTarget }) => {
+    setFocused(true);
+    // iOS does not heed `selectTextOnFocus` when the focus comes from `autoFocus`.
+    if (inputProps.selectTextOnFocus) currentTarget.setSelection?.(0, value.length);
+  };
+
   return (
     <FieldFrame {...{ label, error, hint, counter, isFocused }}>
       <TextInput
@@ -34,7 +40,7 @@ const Field = ({
         aria-invalid={Boolean(error)}
         value={value}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
+        onFocus={focus}
         onBlur={() => setFocused(false)}
         secureTextEntry={isPassword && !isRevealed}
         placeholderTextColor={colors.textSecondary}
