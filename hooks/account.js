@@ -5,9 +5,16 @@ import { startCompany } from '../services/company/ownership';
 import { inWorkspace, LOCAL, useWorkspaceQuery } from './queries';
 import { useSession } from './session';
 
-export const workAlone = inWorkspace(workMode.finishOnboarding);
-export const createCompany = inWorkspace(startCompany);
-export const joinCompany = inWorkspace(workMode.joinCompany);
+// Android starts the screens afresh when the text size or the language changes.
+const endingOnboarding = (service) =>
+  inWorkspace(async (...input) => {
+    await service(...input);
+    useSession.setState({ firstScreen: 'Tabs' });
+  });
+
+export const workAlone = endingOnboarding(workMode.finishOnboarding);
+export const createCompany = endingOnboarding(startCompany);
+export const joinCompany = endingOnboarding(workMode.joinCompany);
 
 export const useDeparture = () =>
   useWorkspaceQuery([LOCAL, 'departure'], ({ db }) => db.read(membership.readDeparture)).data;
