@@ -14,7 +14,8 @@ export const finishOnboarding = (workspace) =>
 const enterCompany = async (workspace) => {
   await refreshAccount(workspace);
   await finishOnboarding(workspace);
-  workspace.sync.run();
+  // A job of this company may have been refused while the user was not a member.
+  workspace.sync.retry();
 };
 
 export const createCompany = async (workspace, input) => {

@@ -5,11 +5,13 @@ import { dropContents, dropFiles, startErasing } from '../files/erase';
 import { requireOwnJob } from './guards';
 import { indexJobs } from './jobIndex';
 
-// Files that are still on their way go up first. Another phone may bring the job back, and an
-// admin may restore it, and either must get it whole. A company's files wait for more quota too.
-const FILES_TO_ERASE = `SELECT * FROM files WHERE jobId = ? AND fileState = 'ready'
-  AND (remoteKey IS NOT NULL
-       OR id IN (SELECT recordId FROM uploads WHERE rejected AND NOT (isOverQuota AND ?)))`;
+// Files that are still on their way go up first, since another phone may bring the job back. An
+// admin must be able to restore a company's job, so its files also wait for the server to confirm
+// them, and for more quota.
+const ERASED_AT_ONCE = {
+  personal: 'remoteKey IS NOT NULL OR id IN (SELECT recordId FROM uploads WHERE rejected)',
+  company: 'id IN (SELECT recordId FROM uploads WHERE rejected AND NOT isOverQuota)',
+};
 
 export const deleteJob = (workspace, jobId) =>
   startErasing(workspace, async (sql) => {
@@ -21,6 +23,10 @@ export const deleteJob = (workspace, jobId) =>
     const deletionCovers = [...new Set([...(job.deletionCovers ?? []), ...idsIn(rows)])].sort();
     await editRecord(sql, 'jobs', job, { isDeleteRequested: true, deletionCovers });
     await indexJobs(sql, workspace, [jobId]);
-    const files = await sql.all(FILES_TO_ERASE, jobId, Boolean(job.orgId));
+    const files = await sql.all(
+      `SELECT * FROM files WHERE jobId = ? AND fileState = 'ready'
+       AND (${ERASED_AT_ONCE[job.orgId ? 'company' : 'personal']})`,
+      jobId,
+    );
     return [...paths, ...(await dropFiles(sql, files))];
   });

@@ -3,6 +3,8 @@ import assert from 'node:assert/strict';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { joinCompany } from '../../services/account/workMode.js';
+import { deleteJob } from '../../services/jobs/deleteJob.js';
 import { updateJob } from '../../services/jobs/editJob.js';
 import { completeJob } from '../../services/signOff/completion.js';
 import { downloadJobFiles } from '../../services/sync/downloads.js';
@@ -66,6 +68,37 @@ test('after a restore, a removed member’s phone hands the last copy over befor
   assert.deepEqual(a.files(), []);
   await company.inviteBack();
   assert.equal((await onNewPhone(company.account, job)).job.status, 'completed');
+});
+
+test('a company job that is deleted just after a restore can still be restored whole', async () => {
+  const { admin, account } = await startCompany(world.server);
+  const [a] = await phonesOf(account, 1);
+  const backup = await backUp(world.server);
+  const job = await a.act(startCompleted);
+  await a.sync();
+  await restore(world.server, backup);
+  await a.act(deleteJob, job.id);
+  await a.sync();
+  assert.deepEqual(a.files(), []);
+  await admin.ok('POST', `/org/jobs/${job.id}/restore`);
+  assert.equal((await onNewPhone(account, job)).photos.length, 2);
+});
+
+test('a member whom a restore has dropped joins again, and their refused job syncs by itself', async () => {
+  const { admin } = await startCompany(world.server);
+  const [a] = await phonesOf(await world.server.signUp(), 1);
+  const { orgId } = (await admin.ok('GET', '/me')).membership;
+  const invitation = await admin.ok('POST', `/orgs/${orgId}/invites`, {});
+  const backup = await backUp(world.server);
+  await a.act(joinCompany, invitation);
+  const job = await a.act(startCompleted);
+  await a.sync();
+  await restore(world.server, backup);
+  await a.sync();
+  assert.equal((await a.job(job)).job.syncState, 'error');
+  await a.act(joinCompany, invitation);
+  await a.sync();
+  await wholeJob(a, job);
 });
 
 test('a restore that undoes a removal brings the wiped jobs back', async () => {
