@@ -44,7 +44,11 @@ export const arrangeOutcomes = (rows, seal) => {
     latest?.outcomeId,
   );
   const acknowledgement = current(ordered.filter(isBeforeWork), latest?.acknowledgementId);
-  const otherOutcomes = ordered.filter((other) => other !== outcome && other !== acknowledgement);
+  const isEarlier = (other) =>
+    ordered.indexOf(other) < ordered.indexOf(isBeforeWork(other) ? acknowledgement : outcome);
+  const otherOutcomes = ordered
+    .filter((other) => other !== outcome && other !== acknowledgement)
+    .map((other) => ({ ...other, isReplaced: !other.isExtra && isEarlier(other) }));
   return { outcome, acknowledgement, otherOutcomes };
 };
 
@@ -64,7 +68,7 @@ export const signOffsOf = ({ otherOutcomes, acknowledgement, outcome }) =>
  *   is 'unattended' has no `signerName`. With any kind, `refusalReason` may be null.
  * - `acknowledgement` is the latest signature before work, or null. Its snapshot has its own
  *   wording, and only the before photos.
- * - `otherOutcomes` are the replaced and extra ones of both stages, oldest first.
+ * - `otherOutcomes` are the rest, oldest first. Unless one `isReplaced`, it is from another phone.
  * - `notes` leaves out the `deletedNotes`. A report prints only those of `notesInReport`.
  * - `job.privateNote` is for the worker's screens only.
  *

@@ -1,4 +1,4 @@
-import { notesInReport, signOffsOf } from './arrangeJob.js';
+import { notesInReport, signOffsOf, withoutExtras } from './arrangeJob.js';
 import { takeSnapshot } from './signOff.js';
 
 /**
@@ -35,11 +35,13 @@ export const isNotUploaded = ({ fileState, remoteKey, signatureKey }) =>
 
 /**
  * What a report that is up to date may say. The first is what one made now says, and names the
- * files that it must do without, so that it goes out of date when they come. The last has them all.
+ * files that it must do without, so that it goes out of date when they come. An extra photo
+ * does not change the completed job, so it outdates no report.
  */
 export const currentReportContents = (view) => {
   const signed = signOffsOf(view).filter(({ type }) => type === 'signed');
   const gaps = [...view.photos, ...signed].filter(isNotUploaded).map(({ id }) => id);
   const content = contentOf(view);
-  return gaps.length > 0 ? [content + gaps, content] : [content];
+  const asSealed = contentOf({ ...view, photos: withoutExtras(view.photos) });
+  return [...new Set([content + gaps, content, asSealed])];
 };

@@ -38,6 +38,10 @@ export const reopenJob = (sql, request) =>
     return { text: reopeningText('admin', request.reason), reopenCount: job.reopenCount + 1 };
   });
 
-/** The deletion did not know this note, so the job is alive again. */
+/** The deletion did not know this note, so the job is alive again. Its report still holds. */
 export const restoreJob = (sql, request) =>
-  addNote(sql, request, (job) => job.deleted && { text: 'Restored by a company admin.' });
+  addNote(
+    sql,
+    request,
+    (job) => job.deleted && { text: 'Restored by a company admin.', inReport: false },
+  );

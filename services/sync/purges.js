@@ -5,13 +5,14 @@ import { FILE_KINDS } from '../files/fileKinds';
 import { indexJobs } from '../jobs/jobIndex';
 import { clearFailures } from './retry';
 
-// Of a deleted job only files count, since its unsent row is the deletion itself.
+// A file that another phone has yet to send counts too, because that phone will keep the job. Of a
+// deleted job only this phone's files count, since its unsent row is the deletion itself.
 const hasUnsentWork = (sql, job) =>
   sql.first(
     `SELECT 1 FROM uploads WHERE jobId = ?
-     UNION ALL SELECT 1 FROM files WHERE jobId = ? AND fileState <> 'remote' AND isAwaited
+     UNION ALL SELECT 1 FROM files WHERE jobId = ? AND isAwaited AND (fileState <> 'remote' OR NOT ?)
      UNION ALL SELECT 1 FROM outbox WHERE jobId = ? AND NOT isStored AND NOT ?`,
-    ...[job.id, job.id, job.id, job.deleted],
+    ...[job.id, job.id, job.deleted, job.id, job.deleted],
   );
 
 const keepAsPersonal = async (sql, workspace, job) => {
@@ -39,7 +40,7 @@ const keepAsPersonal = async (sql, workspace, job) => {
 };
 
 /**
- * Wipes a purged job, unless this phone holds work of it that the server never had, or another
+ * Wipes a purged job, unless this phone knows of work of it that the server never had, or another
  * phone has brought it back and may lack files that this one has.
  */
 export const followPurge = async (workspace, { id: jobId, isBack }) => {

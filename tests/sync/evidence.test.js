@@ -6,7 +6,7 @@ import { deleteJob } from '../../services/jobs/deleteJob.js';
 import { updateJob } from '../../services/jobs/editJob.js';
 import { addNote } from '../../services/jobs/notes.js';
 import { deletePhoto, setCaption } from '../../services/photos/editPhoto.js';
-import { contentKeyOf } from '../../services/report/contentKey.js';
+import { contentKeyOf, currentContentKeys } from '../../services/report/contentKey.js';
 import { completeJob, reopenPersonalJob } from '../../services/signOff/completion.js';
 import { recordRefusal } from '../../services/signOff/outcomes.js';
 import { fetchCompanyJob } from '../../services/sync/crewJobs.js';
@@ -88,6 +88,20 @@ test('A signs and completes, and B’s refusal syncs first: the signature leads,
       [['refused', true]],
     );
   }
+});
+
+test('after a reopening, B’s later signature is not called replaced by A’s sealed refusal', async () => {
+  const { a, b, job } = await shareJob();
+  await a.act(recordRefusal, job.id, { signerName: 'Sample', refusalReason: 'Customer left' });
+  await a.act(completeJob, job.id);
+  b.clockErrorMs = 60_000;
+  await b.act(sign, job);
+  await syncAll(a, b, a);
+  await a.act(reopenPersonalJob, job.id);
+  const areReplaced = async () => (await a.job(job)).otherOutcomes.map((each) => each.isReplaced);
+  assert.deepEqual(await areReplaced(), [false]);
+  await a.act(sign, job, { replace: true });
+  assert.deepEqual(await areReplaced(), [true, true]);
 });
 
 test('an extra signature before work does not slip into the seal when the job is completed again', async () => {
@@ -204,6 +218,8 @@ test('crew finish a job offline with corrections, and are removed: the company h
   const { a, b, job } = await shareJob(company.account);
   await a.act(updateJob, job.id, { siteAddress: '2 New Road' });
   await a.act(setCaption, (await a.job(job)).photos[0].id, { caption: 'Kitchen' });
+  await a.act(deletePhoto, (await a.job(job)).photos[1].id);
+  await a.act(shoot, job, 'after', { bytes });
   await a.act(signAndComplete, job);
   const printed = await contentKeyOf(await a.job(job));
   await company.remove();
@@ -217,7 +233,7 @@ test('crew finish a job offline with corrections, and are removed: the company h
     [view.job.status, view.job.siteAddress, view.photos[0].caption],
     ['completed', '2 New Road', 'Kitchen'],
   );
-  assert.equal(await contentKeyOf(view), printed, 'its report is not out of date');
+  assert.ok((await currentContentKeys(view)).includes(printed), 'its report is not out of date');
 });
 
 test('a removed member’s deletion of a photo is refused, so its file is handed over', async () => {
@@ -265,10 +281,23 @@ test('a job that B keeps from a deleted company gets the photos that only A has'
   assert.equal((await wholeJob(b, job)).photos.length, 2);
 });
 
+test('A, which hears first that the company is gone, keeps a job that awaits B’s signature', async () => {
+  const company = await startCompany(world.server);
+  const { a, b, job } = await shareJob(company.account);
+  await b.act(signAndComplete, job);
+  failUploads();
+  await syncAll(b, a);
+  world.network.mend();
+  await company.dissolve();
+  await syncAll(a, b, a);
+  for (const phone of [a, b]) assert.equal((await wholeJob(phone, job)).photos.length, 2);
+});
+
 test('crew delete a completed company job: it is under Deleted for 30 days, and can be restored', async () => {
   const { admin, account } = await startCompany(world.server);
   const { a, job } = await shareJob(account);
   await a.act(signAndComplete, job);
+  const printed = await contentKeyOf(await a.job(job));
   const deleteAndList = async () => {
     await a.act(deleteJob, job.id);
     await a.sync();
@@ -278,7 +307,8 @@ test('crew delete a completed company job: it is under Deleted for 30 days, and 
   assert.deepEqual(await deleteAndList(), [job.id]);
   await admin.ok('POST', `/org/jobs/${job.id}/restore`);
   await a.sync();
-  assert.equal((await wholeJob(a, job)).job.status, 'completed');
+  const restored = await wholeJob(a, job);
+  assert.deepEqual([restored.job.status, await contentKeyOf(restored)], ['completed', printed]);
 
   assert.deepEqual(await deleteAndList(), [job.id]);
   await world.server.purgeDeleted();

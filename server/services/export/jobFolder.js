@@ -55,7 +55,7 @@ export const planJobFolder = (rows) => {
   const photos = view.photos.map((photo) => ({ ...photo, file: `photos/${photo.number}.jpg` }));
   const signOffs = signOffsOf(view).map((signOff, index) => ({
     ...signOff,
-    isReplaced: view.otherOutcomes.includes(signOff) && !signOff.isExtra,
+    isReplaced: Boolean(signOff.isReplaced),
     file: signOff.type === 'signed' ? `signatures/${index + 1}.png` : null,
   }));
   const keys = currentReportContents(view).map((text) =>

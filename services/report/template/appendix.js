@@ -74,7 +74,8 @@ const changesAfter = (signOff, event, context) =>
   changeList(t('pdf.changes.title', { event }), context.changesAfter(signOff), context);
 
 const otherSignOff = (signOff, context) => {
-  const title = t(signOff.isExtra ? 'pdf.history.extra' : 'pdf.history.replaced');
+  const kind = (signOff.isReplaced && 'replaced') || (signOff.isExtra ? 'extra' : 'otherPhone');
+  const title = t(`pdf.history.${kind}`);
   return stack([
     section(title, null, [signOffBlock(signOff, context)]),
     changesAfter(signOff, t('pdf.event.above'), context),
