@@ -53,7 +53,7 @@ export const PROBLEM_MESSAGES = {
   serverNotSet: 'This build of the app names no server. Build it with EXPO_PUBLIC_API_URL.',
   serverNotSecure: 'The server’s address must start with https://.',
   openInOtherTab: 'The app is open in another tab. Use that one, or close it and try again.',
-  notUploadedYet: 'The phone that made a file of this job has not uploaded it yet.',
+  notUploadedYet: 'The server lacks a file of this job. If another phone has it, sync that phone.',
   downloadDamaged: 'A file was damaged on its way here. Try again.',
   fileGone: 'A file of this job is no longer on this phone, so it cannot be uploaded.',
 

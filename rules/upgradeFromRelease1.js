@@ -24,7 +24,7 @@ const numberReopenings = ({ job, notes }) =>
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
     .map((note, index) => ({ ...note, reopenCount: Math.max(1, job.reopenCount - index) }));
 
-// What came late stays out of the seal, unless the job is not whole without it.
+// What came late stays out of the seal, unless it was signed for or the job is not whole without it.
 const sealCompletion = ({ job, photos, outcomes }) => {
   const arrange = (isSealed) =>
     arrangeJob({
@@ -34,7 +34,8 @@ const sealCompletion = ({ job, photos, outcomes }) => {
       notes: [],
       seals: [],
     });
-  const inTime = arrange(({ late }) => !late);
+  const signedFor = arrange(({ late }) => !late).outcome?.snapshot?.photos ?? [];
+  const inTime = arrange((row) => !row.late || signedFor.some(({ id }) => id === row.id));
   const view = missingForCompletion(inTime).length === 0 ? inTime : arrange(() => true);
   // The id follows from the job's, so the phones and the server make one seal between them.
   // It never equals the job's, because some of its bits are always flipped.

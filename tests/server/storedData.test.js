@@ -110,7 +110,12 @@ test('the jobs that 1.0.0 completed gain seals, which leave out what came late',
   ]);
   const onlyWholeWithLate = add({}, (_, shot) => [shot('after', { late: true })]);
   const reopening = (job) => ['notes', aNote(job, { text: 'Reopened by a company admin.' })];
-  const completedAgain = add({ reopenCount: 1 }, (job, shot) => [shot('after'), reopening(job)]);
+  const completedAgain = add({ reopenCount: 1 }, (job, shot) => {
+    const signedFor = shot('after', { late: true });
+    const snapshot = { ackText: job.ackText, job, photos: [signedFor[1]] };
+    const signedAgain = ['outcomes', anOutcome(job, { position: 2, snapshot })];
+    return [shot('after'), signedFor, reopening(job), signedAgain];
+  });
   const reopened = add({ reopenCount: 1, status: 'open', completedAt: null }, (job) => [
     reopening(job),
   ]);
@@ -134,7 +139,7 @@ test('the jobs that 1.0.0 completed gain seals, which leave out what came late',
     'B1,A1,extra A2,signed,extra refused',
   ]);
   assert.deepEqual(await summaryOf(onlyWholeWithLate), [at(30), 0, 'B1,A1,signed']);
-  assert.deepEqual(await summaryOf(completedAgain), [at(30), 1, 'B1,A1,signed']);
+  assert.deepEqual(await summaryOf(completedAgain), [at(30), 1, 'B1,A1,A2,signed,signed']);
   assert.deepEqual(await summaryOf(reopened), [null, 1, 'B1,signed']);
 
   assert.equal((await admin.ok('GET', '/org/jobs?q=ab12cde')).jobs[0].id, withLateRows.id);
