@@ -38,6 +38,12 @@ const DeleteDataScreen = ({ navigation }) => {
         {(account?.company || preview?.hasLeftCompany) && (
           <Text style={type.hint}>{t('refusedWork')}</Text>
         )}
+        <Notice
+          text={
+            preview?.jobsAwaitingOtherPhones > 0 &&
+            t('awaited', { count: preview.jobsAwaitingOtherPhones })
+          }
+        />
         {!account && <LoadState query={query} />}
         {account?.isOwner && <OwnerChoices company={account.company} />}
         {account?.isOwner === false && (

@@ -1,4 +1,5 @@
 import { t } from '../../data/i18n';
+import { withoutExtras } from '../../rules/arrangeJob';
 import { formatMomentWithOffset } from '../../utils/time';
 import { isPictureLost } from '../photo/photoWords';
 
@@ -27,10 +28,10 @@ export const describeHistory = (view) => {
     describeReopening(reopenings.at(-1)),
     describeReturn(view),
     job.purgedFrom && t(`jobDetail.purgedFrom.${job.purgedFrom}`),
-    describePhotos('jobDetail.lostPhotos', photos.filter(isPictureLost)),
+    describePhotos('jobDetail.lostPhotos', withoutExtras(photos).filter(isPictureLost)),
     describePhotos(
       'jobDetail.extraPhotos',
-      photos.filter((photo) => photo.isExtra),
+      photos.filter((photo) => photo.isExtra && !isPictureLost(photo)),
     ),
   ].filter(Boolean);
 };

@@ -66,7 +66,7 @@ export default {
     },
     workersRecord: 'The worker’s record, not the customer’s statement.',
     none: 'No signature or refusal has been recorded.',
-    notUploaded: 'The signature is missing. The phone that took it has not uploaded it.',
+    notUploaded: 'The signature is missing. Its file was not on the server.',
     noSnapshot:
       'This is the job’s present wording. No copy was kept at the time, so later edits cannot be listed.',
   },
@@ -96,7 +96,7 @@ export default {
     closeUp: 'Close-up of {{number}}',
     ring: 'Ring {{ring}}',
     missing: {
-      notUploaded: 'Photo {{number}} is missing. The phone that took it has not uploaded it.',
+      notUploaded: 'Photo {{number}} is missing. Its file was not on the server.',
       deleted: 'Photo {{number}} is missing. It was deleted before it was uploaded.',
     },
   },
@@ -116,7 +116,7 @@ export default {
     others_one: '1 other sign-off was recorded. It is shown after the photos.',
     others_other: '{{count}} other sign-offs were recorded. They are shown after the photos.',
     extras: 'Not part of the completed job, and shown last: {{numbers}}.',
-    missing: 'Missing from this report, because not uploaded: {{numbers}}.',
+    missing: 'Missing from this report, because not on the server: {{numbers}}.',
   },
 
   changes: {
@@ -144,6 +144,7 @@ export default {
 
   history: {
     replaced: 'Replaced by a later sign-off',
+    otherPhone: 'Recorded on another phone',
     extra: 'Recorded on another phone, and not part of the completed job',
   },
 };

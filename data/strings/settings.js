@@ -40,8 +40,8 @@ export default {
       deleted: 'This account was deleted, so nothing is syncing.',
     },
     counting: 'Checking…',
-    awaited_one: '1 job has a file that another phone has not uploaded yet.',
-    awaited_other: '{{count}} jobs have files that another phone has not uploaded yet.',
+    awaited_one: '1 job has a file that is neither on this phone nor on the server.',
+    awaited_other: '{{count}} jobs have files that are neither on this phone nor on the server.',
     failed_one: 'The server refused 1 job. Open it to see why.',
     failed_other: 'The server refused {{count}} jobs. Open them to see why.',
     last: 'Last synced {{time}}',
@@ -64,10 +64,14 @@ export default {
     jobs_one: 'This phone has 1 personal job.',
     jobs_other: 'This phone has {{count}} personal jobs.',
     companyJobs:
-      'Your jobs for {{company}} are sent to it first. It keeps them under Deleted for {{days}} days, and an admin can restore them. Reports that were already made still carry your name.',
+      'This phone’s work for {{company}} is sent to it first. It keeps your jobs under Deleted for {{days}} days, and an admin can restore them. Reports that were already made still carry your name.',
     formerCompanyJobs:
       'Jobs that you did for a company that you have left are not deleted. Any that are still on this phone are sent to it first.',
     refusedWork: 'Work that the server will never take is deleted with this phone’s data.',
+    awaited_one:
+      '1 company job has a file that is neither on this phone nor on the server. Sync your other phones first, or the company will never get it.',
+    awaited_other:
+      '{{count}} company jobs have files that are neither on this phone nor on the server. Sync your other phones first, or the company will never get them.',
     word: 'Type DELETE to confirm',
     owner: 'You own {{company}}',
     ownerHint: 'First hand the company to a member, or delete it.',

@@ -18,7 +18,10 @@ export const requireDeleteWord = (input) => void validate(deletionForm, input);
 export const previewDeletion = (workspace) =>
   workspace.db.read(async (sql) => ({
     ...(await sql.first(
-      'SELECT count(*) AS personalJobs FROM jobIndex JOIN jobs ON id = jobId WHERE orgId IS NULL',
+      `SELECT count(*) FILTER (WHERE orgId IS NULL) AS personalJobs,
+              count(orgId) FILTER (WHERE id IN (SELECT jobId FROM files
+                WHERE isAwaited AND fileState = 'remote')) AS jobsAwaitingOtherPhones
+       FROM jobIndex JOIN jobs ON id = jobId`,
     )),
     hasLeftCompany: (await readMemberships(sql)).removedOrgIds.length > 0,
   }));

@@ -13,7 +13,8 @@ const BACKLOG = `
             AND EXISTS (SELECT 1 FROM jobIndex WHERE jobId = files.jobId)
             AND jobId NOT IN (SELECT jobId FROM waiting)) AS jobsAwaitingOtherPhones,
          (SELECT count(DISTINCT jobId) FROM listed WHERE rejected) AS failedJobs,
-         (SELECT max(lastError) FROM listed) AS lastError`;
+         coalesce((SELECT lastError FROM uploads WHERE isOverQuota),
+                  (SELECT max(lastError) FROM listed)) AS lastError`;
 
 /** What the server still lacks and why. Only a job that the user can open counts as failed. */
 export const readBacklog = (workspace) =>

@@ -8,6 +8,7 @@ import { deleteAccount } from '../../services/session/deletion.js';
 import { completeJob } from '../../services/signOff/completion.js';
 import { downloadJobFiles, downloadReportFile } from '../../services/sync/downloads.js';
 import { freeUpSpace, isWorthFreeing, previewFreeing } from '../../services/sync/freeSpace.js';
+import { readBacklog } from '../../services/sync/backlog.js';
 import { hire } from '../support/crew.js';
 import { newWorker, serveHandsets, syncAll } from '../support/handset.js';
 import { loseRequest } from '../support/network.js';
@@ -96,6 +97,15 @@ test('a phone past its quota says so and keeps its files', async (t) => {
   raiseQuota();
   await worker.retry();
   assert.equal((await worker.job(job)).job.syncState, 'synced');
+});
+
+test('Settings names the quota when it holds up a removed member’s hidden job', async (t) => {
+  const { crew, remove } = await hire();
+  fillQuota(t);
+  await crew.act(startSignedJob);
+  await remove();
+  await syncAll(crew, crew);
+  assert.match((await crew.act(readBacklog)).lastError, /so the file stays on this phone/);
 });
 
 test('past the quota, deleting erases a personal job’s files, but not a company’s only copies', async (t) => {

@@ -250,6 +250,7 @@ test('Delete my data waits for the company’s work, from a member or a removed 
     });
     assert.deepEqual(await crew.act(previewDeletion), {
       personalJobs: 0,
+      jobsAwaitingOtherPhones: 0,
       hasLeftCompany: isRemoved,
     });
     world.network.mend();
@@ -261,6 +262,15 @@ test('Delete my data waits for the company’s work, from a member or a removed 
     await admin.act(fetchCompanyJob, job.id);
     assert.deepEqual(await filesOf(admin, job), files);
   }
+});
+
+test('Delete my data first counts the company jobs whose files only another phone has', async () => {
+  const { crew } = await hire();
+  await doWholeJob(crew);
+  failUploads();
+  await crew.sync();
+  const preview = await (await secondPhone(crew)).act(previewDeletion);
+  assert.equal(preview.jobsAwaitingOtherPhones, 1);
 });
 
 test('work that the server refuses does not block Delete my data', async () => {

@@ -40,7 +40,7 @@ test('A is lost before one photo uploads: B’s report names it in its place', a
   const b = await secondPhone(a);
 
   const pdf = await fetchAndPrint(b, job);
-  assert.match(pdf.pages[0].text, /Missing from this report, because not uploaded: B1/);
+  assert.match(pdf.pages[0].text, /Missing from this report, because not on the server: B1/);
   assert.match(pdf.text, /Before B1 .*Photo B1 is missing\. .*After A1/);
   assert.ok(pdf.text.includes((await b.job(job)).photos[0].sha256));
   assert.deepEqual([pdf.pictures.length, pdf.report.draft], [2, false]);
