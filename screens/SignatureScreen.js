@@ -27,7 +27,7 @@ const Signing = ({ navigation, route, view, title, onSigned }) => {
   const { t } = useTranslation();
   const pad = useRef(null);
   const reading = useReadToEnd();
-  const { noteStroke, pressing } = usePalmGuard();
+  const { noteStroke, notePressIn, unlessPalm } = usePalmGuard();
 
   // The ink answers what was on the screen at its first stroke. If a sync changes that, it goes.
   const [shown, setShown] = useState(null);
@@ -82,13 +82,24 @@ const Signing = ({ navigation, route, view, title, onSigned }) => {
       <SigningBox ref={pad} signerName={form.values.signerName} onInk={startStroke} />
       <ButtonRow>
         {stage !== 'beforeWork' && (
-          <Button kind="danger" title={t('signOff.refuse')} {...pressing(refuse)} />
+          <Button
+            kind="danger"
+            title={t('signOff.refuse')}
+            onPressIn={notePressIn}
+            onPress={() => unlessPalm(refuse)}
+          />
         )}
-        <Button kind="soft" title={t('signOff.clear')} {...pressing(clear)} />
+        <Button
+          kind="soft"
+          title={t('signOff.clear')}
+          onPressIn={notePressIn}
+          onPress={() => unlessPalm(clear)}
+        />
         <Button
           title={t('signOff.accept')}
           busy={form.isBusy}
-          {...pressing(form.submit)}
+          onPressIn={notePressIn}
+          onPress={() => unlessPalm(form.submit)}
           style={styles.accept}
         />
       </ButtonRow>

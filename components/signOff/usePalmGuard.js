@@ -2,7 +2,7 @@ import { useRef } from 'react';
 
 /**
  * A phone takes a hand that rested on a button for a press when it lifts. So a press does not count
- * if a stroke began during it. `pressing(action)` gives a button's props.
+ * if a stroke began during it.
  */
 export const usePalmGuard = () => {
   const press = useRef(null);
@@ -10,14 +10,12 @@ export const usePalmGuard = () => {
     noteStroke: () => {
       press.current &&= 'palm';
     },
-    pressing: (action) => ({
-      onPressIn: () => {
-        press.current = 'finger';
-      },
-      onPress: () => {
-        if (press.current !== 'palm') action();
-        press.current = null;
-      },
-    }),
+    notePressIn: () => {
+      press.current = 'finger';
+    },
+    unlessPalm: (action) => {
+      if (press.current !== 'palm') action();
+      press.current = null;
+    },
   };
 };
