@@ -67,19 +67,31 @@ export const ringUnder = (point, marks, place, reach) => {
   return nearest < Infinity ? distances.indexOf(nearest) : -1;
 };
 
+/** The stretch of a picture's side that its rings take up, or its middle if it has none. */
+const spanOf = (rings, axis, side) => {
+  const ends = rings
+    .flatMap((ring) => [ring[axis] - ring.radius, ring[axis] + ring.radius])
+    .map((end) => clamp(end, 0, side));
+  const [from, to] = [Math.min, Math.max].map((of) => (rings.length > 0 ? of(...ends) : side / 2));
+  return { middle: (from + to) / 2, length: to - from };
+};
+
 /**
  * Where a picture lies in a box that shows all of it (`contain`) or is filled by it (`cover`).
- * A crop keeps the first of the `marks` in sight.
+ * A crop moves, and shrinks if it must, to keep all of the `marks` in sight.
  */
 export const placePicture = (picture, box, fit, marks = []) => {
+  const rings = marks.map((mark) => ringOn(mark, picture));
+  const [across, down] = [spanOf(rings, 'x', picture.width), spanOf(rings, 'y', picture.height)];
   const scales = [box.width / picture.width, box.height / picture.height];
-  const scale = fit === 'cover' ? Math.max(...scales) : Math.min(...scales);
+  const wanted = fit === 'cover' ? Math.max(...scales) : Math.min(...scales);
+  const scale = Math.min(wanted, box.width / across.length, box.height / down.length);
   const [width, height] = [picture.width * scale, picture.height * scale];
-  const start = (side, boxSide, focus = 0.5) =>
-    side > boxSide ? clamp(boxSide / 2 - focus * side, boxSide - side, 0) : (boxSide - side) / 2;
+  const start = (side, boxSide, { middle }) =>
+    side > boxSide ? clamp(boxSide / 2 - middle * scale, boxSide - side, 0) : (boxSide - side) / 2;
   return {
-    left: start(width, box.width, marks[0]?.x),
-    top: start(height, box.height, marks[0]?.y),
+    left: start(width, box.width, across),
+    top: start(height, box.height, down),
     width,
     height,
   };

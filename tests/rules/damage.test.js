@@ -12,20 +12,22 @@ const size = fc.record({ width: side, height: side });
 const share = (min, max) => fc.double({ min, max, noNaN: true });
 const ring = fc.record({ x: share(0, 1), y: share(0, 1), radius: share(0.02, 0.5) });
 
-test('fitted or cropped, the first ring stays in sight, and a touch on it gives it back', () => {
+test('fitted or cropped, every ring stays in sight, and a touch on one gives it back', () => {
   fc.assert(
     fc.property(
       size,
       size,
       fc.constantFrom('cover', 'contain'),
-      ring,
-      (picture, box, fit, mark) => {
-        const place = placePicture(picture, box, fit, [mark]);
-        const { x, y, radius } = ringOn(mark, place);
-        assert.ok(Math.min(x, y, box.width - x, box.height - y) > -ROUNDING);
-        const touched = ringAt({ x, y }, radius, place);
-        for (const key of Object.keys(mark))
-          assert.ok(Math.abs(touched[key] - mark[key]) < ROUNDING);
+      fc.array(ring, { minLength: 1, maxLength: 5 }),
+      (picture, box, fit, marks) => {
+        const place = placePicture(picture, box, fit, marks);
+        for (const mark of marks) {
+          const { x, y, radius } = ringOn(mark, place);
+          assert.ok(Math.min(x, y, box.width - x, box.height - y) > -ROUNDING);
+          const touched = ringAt({ x, y }, radius, place);
+          for (const key of Object.keys(mark))
+            assert.ok(Math.abs(touched[key] - mark[key]) < ROUNDING);
+        }
       },
     ),
     SEEDED,
