@@ -8,17 +8,19 @@ const ON = { ...OFF, isOn: true };
 // A photo that is not on this phone cannot be shown, so it is not offered.
 const atHand = (photos) => photos.filter((photo) => photo.fileState !== 'remote');
 
-const targetIn = (photos, { isOn, chosenId, previousId }) => {
+const targetIn = (photos, { isOn, chosenId, previousId }, isDamage) => {
   if (!isOn) return null;
   const chosen = inPhase(photos, 'before').find(({ id }) => id === chosenId);
-  return chosen ?? nextUnmatched(atHand(photos), { previousId });
+  const next = nextUnmatched(atHand(photos), { previousId });
+  // Damage that is found on the way is not in the next room, and must not take its caption.
+  return chosen ?? (isDamage && !next?.isDamage ? null : next);
 };
 
 /**
  * Which before photo the next after shot pairs with: `target`, or null for none. The functions may
  * be called after a wait for the shutter, so they go by the photos and choices of that moment.
  */
-export const useMatching = (job, photos, phase) => {
+export const useMatching = (job, photos, { phase, isDamage }) => {
   // A delivery's before and after photos seldom share a view.
   const [shown, setShown] = useState(job.serviceType === 'delivery' ? OFF : ON);
   const latest = useRef(shown);
@@ -28,11 +30,11 @@ export const useMatching = (job, photos, phase) => {
   };
   const befores = inPhase(photos, 'before');
   const isPossible = phase === 'after' && befores.length > 0;
-  const targetNow = () => targetIn(photosNow(job.id), latest.current);
+  const targetNow = () => targetIn(photosNow(job.id), latest.current, isDamage);
 
   return {
     isPossible,
-    target: isPossible ? targetIn(photos, shown) : null,
+    target: isPossible ? targetIn(photos, shown, isDamage) : null,
     befores,
     choices: atHand(befores).sort((a, b) => Boolean(a.partnerId) - Boolean(b.partnerId)),
     matchedCount: befores.filter((photo) => photo.partnerId).length,

@@ -50,7 +50,7 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
   const [isDamage, setDamage] = useState(false);
   const [shotId, setShotId] = useState(null);
   const [isTorchOn, setTorchOn] = useState(false);
-  const matching = useMatching(job, photos, phase);
+  const matching = useMatching(job, photos, { phase, isDamage });
   const { target, befores, matchedCount } = matching;
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -172,7 +172,7 @@ const CameraScreen = ({ navigation, route, view: { job, photos } }) => {
               icon="layers-outline"
               text={t('camera.matching.turnOn')}
               onPress={
-                matchedCount < befores.length
+                matchedCount < befores.length && !isDamage
                   ? () => shutter.afterShots(matching.turnOn)
                   : chooseTarget
               }

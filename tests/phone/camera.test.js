@@ -127,6 +127,20 @@ test('a skipped room comes round again, and skipping the only one left ends the 
   expect(screen.getByText('2 of 3 matched')).toBeOnTheScreen();
 });
 
+test('damage that is found while matching takes neither the next room’s pair nor its caption', async () => {
+  await shootRooms('Kitchen', 'Bathroom');
+  await takePhoto();
+  await tap('Damage');
+  expect(screen.queryByTestId('ghost')).toBeNull();
+  await takePhoto();
+  await screen.findByText('Line up with B2 · Bathroom');
+  expect((await storedPhotos('isDamage', 'caption', 'partnerId')).at(-1)).toEqual([
+    true,
+    null,
+    null,
+  ]);
+});
+
 test('a phone in the US is offered Trunk, and one in Britain Boot', async () => {
   await changeService('Detailing');
   for (const [regionCode, word, other] of [
