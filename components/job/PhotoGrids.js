@@ -25,8 +25,8 @@ const describeLacking = (befores) => {
 
 const toRows = (photos, canAdd) => {
   const numbers = new Map(photos.map((photo) => [photo.id, photo.number]));
-  // Until the after photos begin, every before photo lacks one, which is no news.
-  const isMatching = canAdd && PHASES.every((phase) => inPhase(photos, phase).length > 0);
+  // Until one is matched, every before photo lacks an after photo, which is no news.
+  const isMatching = canAdd && photos.some((photo) => photo.partnerId);
   const tagOf = (photo) => {
     if (photo.isExtra) return t('photo.extraTag');
     if (photo.partnerId) return t('photo.pairTag', { number: numbers.get(photo.partnerId) });
