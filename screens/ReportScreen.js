@@ -99,7 +99,7 @@ const ReportScreen = ({ navigation, route, view: { job, isOwn }, refresh }) => {
             />
             {!build.progress && (
               <Button
-                kind={saved ? 'outline' : 'main'}
+                kind={saved && !saved.outOfDate ? 'outline' : 'main'}
                 title={t('jobDetail.generateReport')}
                 onPress={() => build.start(format)}
               />

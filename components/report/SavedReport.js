@@ -5,6 +5,7 @@ import Button from '../Button';
 import Card from '../Card';
 import Icon from '../Icon';
 import Notice from '../Notice';
+import Pill from '../Pill';
 import { describeReport } from './reportWords';
 
 const SavedReport = ({ report, isFetching, onOpen, onShare }) => {
@@ -16,6 +17,7 @@ const SavedReport = ({ report, isFetching, onOpen, onShare }) => {
         <View style={styles.words}>
           <Text style={type.title}>{t('reports.saved', { version: report.version })}</Text>
           <Text style={type.hint}>{describeReport(report)}</Text>
+          {report.draft && <Pill tone={tones.waiting} text={t('reports.draft')} />}
         </View>
       </View>
       <Notice
@@ -26,6 +28,7 @@ const SavedReport = ({ report, isFetching, onOpen, onShare }) => {
         }
       />
       <Button
+        kind={report.outOfDate ? 'soft' : 'main'}
         icon="document-text-outline"
         title={t('reports.open')}
         busy={isFetching}
