@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import { colors, radius, space, type } from '../../data/theme';
+import { colors, radius, space, tones, type } from '../../data/theme';
 import { outcomeKindOf, withoutExtras } from '../../rules/arrangeJob';
 import { withDamage } from '../../rules/damage';
+import { changesSinceSignOff } from '../../rules/signOff';
 import { formatMomentWithOffset } from '../../utils/time';
 import Card from '../Card';
 import IconLine from '../IconLine';
+import Pill from '../Pill';
 import OutcomePill from '../signOff/OutcomePill';
 import DamagePill from './DamagePill';
 import JobHeading from './JobHeading';
@@ -15,11 +17,13 @@ import SyncMark from './SyncMark';
 // The screen's title is the customer's name, and cuts one that is longer than this.
 const LONGEST_IN_TITLE = 18;
 
-const JobSummary = ({ view: { photos, outcome, acknowledgement, isOwn, ...view } }) => {
+const JobSummary = ({ view }) => {
+  const { photos, outcome, acknowledgement, isOwn } = view;
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const job = { ...view.job, outcomeKind: outcomeKindOf(outcome) };
   const damageCount = withDamage(withoutExtras(photos)).length;
+  const isChanged = outcome?.snapshot && changesSinceSignOff(outcome, view).length > 0;
   const completed =
     job.completedAt &&
     t('jobDetail.completedAt', { time: formatMomentWithOffset(job.completedAt) });
@@ -45,6 +49,7 @@ const JobSummary = ({ view: { photos, outcome, acknowledgement, isOwn, ...view }
       <View style={styles.state}>
         <Text style={styles.stateLabel}>{t('signOff.section')}</Text>
         <OutcomePill kind={isOutcomeInStatus(job) ? 'refused' : (job.outcomeKind ?? 'pending')} />
+        {isChanged && <Pill tone={tones.waiting} text={t('signOff.state.changedSince')} />}
       </View>
       {(damageCount > 0 || acknowledgement) && (
         <View style={styles.pills}>

@@ -22,6 +22,7 @@ export default {
     unattended: 'Unattended',
     refused: 'Refused',
     deliveryRefused: 'Delivery refused',
+    changedSince: 'Changed since',
   },
   by: {
     signedBeforeWork: 'Signed before work by {{name}}',
@@ -85,8 +86,9 @@ export default {
     disputed: 'Disputes the work',
   },
   reason: 'Reason',
-  detailsHint: 'Add details if you wish.',
-  unattendedHint: 'The report says “Unattended: nobody present to sign”. Add details if you wish.',
+  detailsHint: 'Details are optional, and are printed. Keep codes in the job’s Private note.',
+  unattendedHint:
+    'The report says “Unattended: nobody present to sign”, with any details that you add. Keep codes in the job’s Private note.',
   deliveryRefuserName: 'Who refused the delivery',
   refuserName: 'Who was asked to sign',
 };

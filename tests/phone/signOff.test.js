@@ -56,6 +56,9 @@ test('damage is signed for before work, and new wording clears the pad', async (
   expect((await storedJob()).outcome.snapshot.ackText).toBe('Other words');
 
   await screen.findByText('Signed');
+  expect(screen.queryByText('Changed since')).toBeNull();
+  await behindScreen(shoot, job, 'after');
+  await screen.findByText('Changed since');
   await tap('All actions');
   await tap('Complete job');
   await screen.findByText('Complete this job?');
