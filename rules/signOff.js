@@ -1,8 +1,8 @@
 import { isBeforeWork, notesInReport, signOffsOf, withoutExtras } from './arrangeJob.js';
+import { missingForCompletion } from './completion.js';
 import { changedValues } from './conflicts.js';
 import { damageOf } from './damage.js';
 import { jobForm } from './forms.js';
-import { inPhase } from './photoOrder.js';
 
 const JOB_FIELDS = Object.keys(jobForm.shape);
 const PHOTO_FIELDS = ['id', 'number', 'phase', 'caption', 'partnerId', 'takenAt', 'sha256'];
@@ -45,10 +45,9 @@ const differences = (was, now, fields) =>
 
 const damageChanges = (...sides) => {
   const [was, now] = sides.map(damageOf).map(({ isDamage, marks }) => ({
-    damage: isDamage,
-    marks: marks.map(({ x, y, radius }) => ({ x, y, radius })),
+    damage: { isDamage, marks: marks.map(({ x, y, radius }) => ({ x, y, radius })) },
   }));
-  return differences(was, now, ['damage', 'marks']);
+  return differences(was, now, ['damage']);
 };
 
 // Told from the after photo's side only, and by the numbers that each list uses.
@@ -63,7 +62,7 @@ const pairChanges = (shown, photo, numberOf) => {
  * How the job differs from a snapshot. Each change is one of
  * `{kind: 'job', field, was, now}`, `{kind: 'photoChanged', photo, shownNumber, field, was, now}`,
  * `{kind: 'photoAdded', photo}` and `{kind: 'photoRemoved', photo}`. For the field `damage`, `was`
- * and `now` are booleans, and for `marks` lists of rings.
+ * and `now` are `{isDamage, marks}`.
  */
 export const changesSince = (snapshot, job, arrangedPhotos) => {
   const shown = new Map(snapshot.photos.map((photo) => [photo.id, photo]));
@@ -95,13 +94,15 @@ export const changesSince = (snapshot, job, arrangedPhotos) => {
 
 const isLater = (moment, signOff) => Date.parse(moment) > Date.parse(signOff.recordedAt);
 
-const isNewAfterPhoto = ({ kind, photo }) => kind === 'photoAdded' && photo.phase === 'after';
-const isWork = (change) => ['ackText', 'pair'].includes(change.field) || isNewAfterPhoto(change);
+const addsPhotoIn = (phases, { kind, photo }) =>
+  kind === 'photoAdded' && phases.includes(photo.phase);
+const isWork = (change) =>
+  ['ackText', 'pair'].includes(change.field) || addsPhotoIn(['after'], change);
 
 /**
  * The changes to an arranged job since any one of its sign-offs, in the form of `changesSince`.
  * The after photos that follow a signature before work are none, nor is the job's own wording. Nor
- * are those that completion still needed when nobody was there, or the delivery was refused.
+ * are the photos that completion still needed when nobody was there, or the delivery was refused.
  */
 export const changesSinceSignOff = (signOff, view) => {
   const { snapshot } = signOff;
@@ -117,8 +118,8 @@ export const changesSinceSignOff = (signOff, view) => {
     ({ photo }) => !extraIds.has(photo?.id),
   );
   if (isBeforeWork(signOff)) return changes.filter((change) => !isWork(change));
-  const awaitedAfterPhotos = signOff.refusalKind && inPhase(snapshot.photos, 'after').length === 0;
-  return awaitedAfterPhotos ? changes.filter((change) => !isNewAfterPhoto(change)) : changes;
+  const awaited = signOff.refusalKind ? missingForCompletion(snapshot) : [];
+  return changes.filter((change) => !addsPhotoIn(awaited, change));
 };
 
 /**

@@ -34,6 +34,14 @@ export const foldForSearch = (text) =>
     .replace(/[“”]/g, '"')
     .replace(/[‐-―]/g, '-');
 
+const TITLE = /^(mr|mrs|ms|miss|mx|dr|prof)\.? /;
+
+/** One name may leave out the other's title, but Mr Sample is not Mrs Sample. */
+export const isSamePerson = (...names) => {
+  const [a, b] = names.map((name) => foldForSearch(name).replace(TITLE, '$1 '));
+  return a === b || a.replace(TITLE, '') === b || a === b.replace(TITLE, '');
+};
+
 /** As much of the start of `text` as fits in `limit` bytes of UTF-8. */
 export const cutToBytes = (text, limit) => {
   const characters = [...text];

@@ -40,14 +40,15 @@ export default {
     after: 'Damage noted after',
     uncaptioned: 'See the photo',
     more: 'Also {{numbers}}',
-    late: 'marked after {{event}}',
+    marked: 'marked after {{event}}',
+    changed: 'changed after {{event}}',
   },
 
   signOff: {
     title: 'Customer sign-off',
     stage: { beforeWork: 'Before work', afterWork: 'After work' },
     acknowledgement: 'Acknowledgement',
-    unsignedAcknowledgement: 'Acknowledgement (not signed)',
+    notSigned: 'This wording was not signed',
     shown: {
       beforeWork: 'Photos in the job at that time: {{before}} before.',
       afterWork: 'Photos in the job at that time: {{before}} before, {{after}} after.',
@@ -91,6 +92,7 @@ export default {
     extra: 'Not part of the completed job',
     extraHint: 'From another phone',
     uncaptioned: 'Other photos',
+    noCaption: 'No caption',
     continued: '(continued)',
     isDamage: 'Damage',
     closeUp: 'Close-up of {{number}}',
@@ -135,10 +137,11 @@ export default {
       pair: 'Pair',
       number: 'Number',
       damage: 'Damage',
-      marks: 'Rings',
     },
     damage: { true: 'Marked as damage', false: 'Not marked as damage' },
+    ringed: 'Ringed at {{rings}}',
     ring: '{{across}}% across, {{down}}% down, size {{size}}%',
+    formerNumber: '{{number}} at that time. The photos that remain are numbered without it.',
     renumbered: '{{now}} (then {{was}})',
   },
 

@@ -58,7 +58,7 @@ withEachPrinter(() => {
     await recordRefusal(workspace, job.id, { signerName: 'Pat', refusalReason: 'Customer left' });
     const pdf = await printJob(workspace, job);
     assert.match(pdf.pages[0].text, /No signature given The worker’s record.* Customer left Pat/);
-    assert.match(pdf.text, /Acknowledgement \(not signed\)/);
+    assert.match(pdf.text, /This wording was not signed/);
     assertPagesSound(pdf);
   });
 

@@ -77,9 +77,21 @@ test('both signatures stay on page one under a long list of damage', async () =>
     await setDamage(workspace, id, true);
   }
   await sign(workspace, job, { stage: 'beforeWork' });
+  await shoot(workspace, job, 'before', { isDamage: true });
   await sign(workspace, job);
   const { pages } = await printJob(workspace, job);
-  assert.match(pages[0].text, /Also .*B6 .*Also .*A6 .*Signed .*Signed /);
+  assert.match(
+    pages[0].text,
+    /Also .*B6; B7 \(marked after the signature before work\) .*Also .*A6 .*Signed .*Signed /,
+  );
+});
+
+test('a damage photo with no caption does not print under another’s', async () => {
+  const job = await startJob(workspace);
+  for (const caption of ['Door', null]) {
+    await shoot(workspace, job, 'before', { caption, isDamage: true });
+  }
+  assert.match((await printJob(workspace, job)).text, /Damage photos Door No caption Before B1/);
 });
 
 test('an unattended job has no name in its record, and no word of a refusal', async () => {

@@ -4,7 +4,13 @@ import { sealOf } from '../../rules/signOff.js';
 import { setAcknowledgement, updateJob } from '../../services/jobs/editJob.js';
 import { loadJob } from '../../services/jobs/jobView.js';
 import { addNote, deleteNote, editNote } from '../../services/jobs/notes.js';
-import { deletePhoto, setCaption, setDamage, setMarks } from '../../services/photos/editPhoto.js';
+import {
+  deletePhoto,
+  setCaption,
+  setDamage,
+  setMarks,
+  setPhase,
+} from '../../services/photos/editPhoto.js';
 import { completeJob, reopenPersonalJob } from '../../services/signOff/completion.js';
 import { recordRefusal } from '../../services/signOff/outcomes.js';
 import { localNow } from '../../utils/time.js';
@@ -47,7 +53,7 @@ test('the signed wording is printed, and all that changed since is listed', asyn
   assert.match(text, /Service changed .*Delivery.*Cleaning/);
   assert.match(text, /Photo B1: Caption changed .*\(blank\).*Dent/);
   assert.match(text, /Photo A1 added/);
-  assert.match(text, new RegExp(`An after photo was removed .*${after.sha256}`));
+  assert.match(text, new RegExp(`An after photo was removed .*A1 at that time.*${after.sha256}`));
   assert.match(text, /\d Earlier note .*Added after sign-off Later note/);
 });
 
@@ -85,14 +91,22 @@ test('damage that is marked, moved or unmarked after sign-off is disclosed', asy
   const [door, roof, wing] = shots.map(({ id }) => id);
   await setMarks(workspace, door, [{ x: 0.2, y: 0.3, radius: 0.1 }]);
   await setDamage(workspace, roof, true);
+  const sill = await shoot(workspace, job, 'after', { caption: 'Sill', isDamage: true });
   await sign(workspace, job);
+  await setPhase(workspace, sill.id, 'before');
   await setMarks(workspace, door, [{ x: 0.7, y: 0.3, radius: 0.1 }]);
   await setDamage(workspace, roof, false);
   await setDamage(workspace, wing, true);
 
   const { text, pages } = await printJob(workspace, job);
-  assert.match(pages[0].text, /Existing damage B1 Door B3 Wing \(marked after sign-off\)/);
-  assert.match(text, /B1: Rings changed Was 20% across, 30% down, size 20% Now 70% across/);
+  assert.match(
+    pages[0].text,
+    /Existing damage B1 Door \(changed after sign-off\) B3 Wing \(marked after sign-off\) B4 Sill \(marked after sign-off\)/,
+  );
+  assert.match(
+    text,
+    /B1: Damage changed Was Ringed at 20% across, 30% down, size 20% Now Ringed at 70%/,
+  );
   assert.match(text, /B2: Damage changed Was Marked as damage Now Not marked as damage/);
   assert.match(text, /B3: Damage changed Was Not marked as damage Now Marked as damage/);
 });

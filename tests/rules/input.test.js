@@ -3,13 +3,27 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { validate } from '../../rules/fields.js';
 import { jobForm } from '../../rules/forms.js';
-import { cleanLine, cleanText, foldForSearch, safeFileName } from '../../rules/text.js';
+import {
+  cleanLine,
+  cleanText,
+  foldForSearch,
+  isSamePerson,
+  safeFileName,
+} from '../../rules/text.js';
 
 const SEEDED = { seed: 2027, numRuns: 300 };
 const anyText = fc.string({ unit: 'binary', maxLength: 120 });
 
 const parse = (fields) =>
   validate(jobForm, { reference: 'R', serviceType: 'other', customerName: 'Sample', ...fields });
+
+test('a signer may leave out the customer’s title, but not change it', () => {
+  const signers = ['anne sample', 'Mrs. Anne Sample', 'Mr Anne Sample', 'Pat Sample'];
+  assert.deepEqual(
+    signers.map((signer) => isSamePerson(signer, 'Mrs Anne Sample')),
+    [true, true, false, false],
+  );
+});
 
 test('phone numbers are accepted as people type and paste them', () => {
   for (const customerPhone of [

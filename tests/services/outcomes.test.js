@@ -140,6 +140,13 @@ test('an unattended record has no name, and the list tells the kinds of outcome 
   assert.equal(await listed(), 'refused');
 });
 
+test('a visit that is recorded as unattended on arrival is not changed by its photos', async () => {
+  await recordRefusal(workspace, job.id, { refusalKind: 'unattended' });
+  for (const phase of ['before', 'after']) await shoot(workspace, job, phase);
+  const now = await view();
+  assert.deepEqual(changesSinceSignOff(now.outcome, now), []);
+});
+
 test('the notes added, edited and deleted after a sign-off are told with the clock set back', async (t) => {
   const write = async (text, inReport) => {
     await addNote(workspace, job.id, { text, inReport });

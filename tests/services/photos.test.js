@@ -272,10 +272,7 @@ test('damage is signed and sealed, and a ring added after the signature is a cha
       was,
       now,
     ]),
-    [
-      ['A1', 'damage', false, true],
-      ['A1', 'marks', [], [RING]],
-    ],
+    [['A1', 'damage', { isDamage: false, marks: [] }, { isDamage: true, marks: [RING] }]],
   );
   assert.deepEqual(
     seal.snapshot.photos.map(({ marks }) => marks),

@@ -12,12 +12,17 @@ const describeRing = ({ x, y, radius }) => {
   return t('pdf.changes.ring', { across, down, size });
 };
 
+const describeDamage = ({ isDamage, marks }) =>
+  marks.length > 0
+    ? t('pdf.changes.ringed', { rings: marks.map(describeRing).join('; ') })
+    : t(`pdf.changes.damage.${isDamage}`);
+
 const VALUE_WRITERS = {
   serviceType: (value) => t(`common.service.${value}`),
   phase: (value) => t(`common.phase.${value}`),
   scheduledAt: formatDay,
-  damage: (isDamage) => t(`pdf.changes.damage.${isDamage}`),
-  marks: (rings) => rings.map(describeRing).join('; ') || t('pdf.none'),
+  damage: describeDamage,
+  number: (number) => t('pdf.changes.formerNumber', { number }),
 };
 
 const fieldName = (field) => t([`pdf.changes.field.${field}`, `common.field.${field}`]);
@@ -41,7 +46,7 @@ const describeChange = (change, { clock }) => {
   const taken = [t('pdf.changes.taken'), clock.exactTime(photo.takenAt)];
   if (kind === 'photoAdded')
     return [t('pdf.changes.photoAdded', { number: photo.number }), [taken]];
-  const kept = { ...photo, damage: photo.isDamage };
+  const kept = { ...photo, damage: photo.isDamage && photo };
   const names = ['number', 'caption', 'damage', 'sha256'].filter((name) => kept[name]);
   return [
     t(`pdf.changes.photoRemoved.${photo.phase}`),

@@ -13,24 +13,39 @@ import { GAP, TYPE } from './styles';
 const MOST_LINES = 6;
 const TITLE_WIDTH = 126;
 
-/** The latest sign-off that did not show this photo as damage, though it could have. */
-const lastMissedBy = (photo, { signOffs, changesAfter }) =>
-  signOffs.findLast((signOff) =>
-    changesAfter(signOff).some(
-      ({ kind, field, photo: changed }) =>
-        changed?.id === photo.id && (kind === 'photoAdded' || field === 'damage'),
-    ),
-  );
+const isNewDamage = ({ kind, field, was }) =>
+  kind === 'photoAdded' || field === 'phase' || (field === 'damage' && !was.isDamage);
+
+const altersDamage = ({ field }) => field === 'damage' || field === 'caption';
+
+/** What keeps a reader from taking this line for what the customer saw, if anything. */
+const latenessOf = (photo, { signOffs, changesAfter }) => {
+  const since = (key, isMeant) => {
+    const signOff = signOffs.findLast((each) =>
+      changesAfter(each).some((change) => change.photo?.id === photo.id && isMeant(change)),
+    );
+    return signOff && ` (${t(`pdf.damage.${key}`, { event: eventOf(signOff) })})`;
+  };
+  return since('marked', isNewDamage) ?? since('changed', altersDamage) ?? '';
+};
+
+/** "B7, B8; B9 (marked after sign-off)" */
+const listNumbers = (lines) =>
+  [...new Set(lines.map(({ late }) => late))]
+    .map((late) => {
+      const alike = lines.filter((line) => line.late === late);
+      return alike.map(({ number }) => number).join(', ') + late;
+    })
+    .join('; ');
 
 const list = (phase, photos, context) => {
   const width = context.paper.textWidth - TITLE_WIDTH - 45;
-  const lateness = (photo) => {
-    const signOff = lastMissedBy(photo, context);
-    return signOff ? ` (${t('pdf.damage.late', { event: eventOf(signOff) })})` : '';
-  };
   const lines = photos.map((photo) => {
-    const [caption, late] = [photo.caption ?? t('pdf.damage.uncaptioned'), lateness(photo)];
+    const caption = photo.caption ?? t('pdf.damage.uncaptioned');
+    const late = latenessOf(photo, context);
     return {
+      number: photo.number,
+      late,
       markup: html`<div class="named">
         <span class="strong">${photo.number}</span>${typedInline(caption)}${
           late && html`<span class="flag">${late}</span>`
@@ -42,8 +57,8 @@ const list = (phase, photos, context) => {
   const fits = (_, at) =>
     sum(lines.slice(0, at + 1).map(({ height }) => height)) <= MOST_LINES * TYPE.body.line;
   const named = lines.filter(fits);
-  const numbers = photos.slice(named.length).map((photo) => photo.number);
-  const more = numbers.length > 0 && t('pdf.damage.more', { numbers: numbers.join(', ') });
+  const numbers = listNumbers(lines.slice(named.length));
+  const more = numbers && t('pdf.damage.more', { numbers });
   const { markup, height } = stack([
     ...named,
     more && {

@@ -28,6 +28,14 @@ const groupWithCloseUps = (card) => ({
   ],
 });
 
+// A group with no heading would seem to belong to the one above it.
+const headEach = (groups, words) =>
+  groups.some(({ caption }) => caption)
+    ? groups.map((group) => ({ ...group, caption: group.caption ?? words }))
+    : groups;
+
+const groupEach = (cards) => headEach(cards.map(groupWithCloseUps), t('pdf.photos.noCaption'));
+
 /** In the order in which each caption was first used, with its pairs first. Those with none are last. */
 const captionGroups = (cards) => {
   const groups = new Map();
@@ -38,10 +46,8 @@ const captionGroups = (cards) => {
     groups.get(key).cards.push(card);
   }
   for (const group of groups.values()) group.cards.sort((a, b) => b.length - a.length);
-  const rest = groups.get(null);
-  groups.delete(null);
-  const caption = groups.size > 0 ? t('pdf.photos.uncaptioned') : null;
-  return [...groups.values(), ...(rest ? [{ ...rest, caption }] : [])];
+  const sorted = [...groups.values()].sort((a, b) => !a.caption - !b.caption);
+  return headEach(sorted, t('pdf.photos.uncaptioned'));
 };
 
 /** The photos as sections of groups: the damage, the rest, and what is not part of the job. */
@@ -55,7 +61,7 @@ export const arrangeSections = (photos) => {
       isDamage: true,
       title: t('pdf.photos.damage'),
       hint: damage.flat().some((photo) => photo.marks.length > 0) && t('pdf.photos.ringsHint'),
-      groups: damage.sort((a, b) => rankOf(a) - rankOf(b)).map(groupWithCloseUps),
+      groups: groupEach(damage.sort((a, b) => rankOf(a) - rankOf(b))),
     },
     {
       title: t('pdf.photos.title'),
@@ -65,7 +71,7 @@ export const arrangeSections = (photos) => {
     {
       title: t('pdf.photos.extra'),
       hint: t('pdf.photos.extraHint'),
-      groups: extra.map(groupWithCloseUps),
+      groups: groupEach(extra),
     },
   ];
 };

@@ -1,7 +1,7 @@
 import { t } from '../../../data/i18n';
 import { isBeforeWork, outcomeKindOf } from '../../../rules/arrangeJob';
 import { inPhase } from '../../../rules/photoOrder';
-import { foldForSearch } from '../../../rules/text';
+import { isSamePerson } from '../../../rules/text';
 import { eventOf } from './disclosures';
 import { html, raw, typed, typedInline } from './html';
 import { sum, textHeight } from './measure';
@@ -25,9 +25,12 @@ const statement = (signOff, { view }, width) => {
   const [type, size] =
     text.length > LONGEST_IN_BODY_TYPE ? [TYPE.caption, 'fine'] : [TYPE.body, ''];
   const isSigned = signOff?.type === 'signed';
-  const label = t(`pdf.signOff.${isSigned ? 'acknowledgement' : 'unsignedAcknowledgement'}`);
+  const label = isSigned
+    ? t('pdf.signOff.acknowledgement')
+    : html`<span class="emphasis">${t('pdf.signOff.notSigned')}</span>`;
   const stageName =
-    view.acknowledgement && html`<span class="stage">${t(`pdf.signOff.stage.${stage}`)}</span> · `;
+    view.acknowledgement &&
+    html`<span class="emphasis">${t(`pdf.signOff.stage.${stage}`)}</span> · `;
   return {
     markup: html`<div class="statement ${!isSigned && 'unsigned'}">
       ${small([stageName, label])}${typed(text, size)}${small(remark)}
@@ -39,7 +42,7 @@ const statement = (signOff, { view }, width) => {
 const signer = (signOff, { view, clock }, width) => {
   const { signerName, type, snapshot, recordedAt } = signOff;
   const { customerName } = snapshot?.job ?? view.job;
-  const isOnBehalf = type === 'signed' && foldForSearch(signerName) !== foldForSearch(customerName);
+  const isOnBehalf = type === 'signed' && !isSamePerson(signerName, customerName);
   const behalf =
     isOnBehalf &&
     html`<div class="fine">${t('pdf.signOff.onBehalf')} ${typedInline(customerName)}</div>`;

@@ -77,8 +77,8 @@ h2 .small,h3 .small{font-weight:400}
 
 .statement{padding:3.75pt 15pt 0 0}
 .statement .typed{margin:1.5pt 0 3pt}
-.stage{font-weight:700;color:${colors.text}}
-.unsigned{color:${colors.textOnWell}}
+.emphasis{font-weight:700;color:${colors.text}}
+.unsigned .typed{${font(TYPE.caption)};color:${colors.textOnWell}}
 .row>.mark{flex:0 0 42%}
 .mark{border:${hairline};border-radius:6pt;padding:4.5pt 10.5pt;break-inside:avoid}
 .mark img{max-height:${SIGNATURE_HEIGHT}pt;max-width:100%;margin:0 auto}
