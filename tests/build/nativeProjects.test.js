@@ -97,6 +97,11 @@ test('iOS adopts scenes, and starts React Native only in the scene', () => {
   assert.doesNotMatch(delegate, /startReactNative/);
 });
 
+test('neither system mirrors the layout, which would move the rings', () => {
+  assert.match(read('ios/JobPhotoEvidence/Info.plist'), /_supportsRTL<\/key>\s*<false/);
+  assert.match(read('android/app/src/main/res/values/strings.xml'), /_supportsRTL"[^>]*>false/);
+});
+
 test('a development build may call a server on the local network', () => {
   assert.match(read('android/app/src/debug/AndroidManifest.xml'), /usesCleartextTraffic="true"/);
   assert.match(read('ios/JobPhotoEvidence/Info.plist'), /NSAllowsLocalNetworking<\/key>\s*<true/);
