@@ -102,11 +102,9 @@ export const createSyncEngine = async (workspace) => {
   };
 
   // The system's word on the network is only a hint, so "offline" stops nothing.
-  let wasConnected = true;
   const onConnection = (isConnected) => {
     if (!isConnected) status.setState({ isOffline: true });
-    else if (!wasConnected) runAfter(endBackoff);
-    wasConnected = isConnected;
+    else if (status.getState().isOffline) runAfter(endBackoff);
   };
 
   return {

@@ -206,6 +206,17 @@ test('sync runs after a write, on reconnecting and on returning, and not on its 
   assert.equal(world.network.count('POST /sync/push'), 3);
 });
 
+test('sync runs when a dead Wi-Fi gives way to another network', async () => {
+  const worker = await newWorker();
+  world.network.rule = loseRequest;
+  await worker.act(startJob);
+  await worker.act(({ sync }) => sync.start());
+  world.network.mend();
+  systemEvents.emit('network', { isConnected: true });
+  await worker.rows('SELECT 1');
+  assert.equal(worker.workspace.sync.status.getState().isRunning, true);
+});
+
 test('after a gateway’s answer, sync tries again by itself', async () => {
   const worker = await newWorker();
   await worker.act(startJob);
