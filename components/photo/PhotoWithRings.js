@@ -34,6 +34,8 @@ const PhotoWithRings = ({
     <View style={[styles.box, style]}>
       <StoredImage
         {...{ uri, fit, onLoad }}
+        // iOS would otherwise decode all of the camera's file, and keep it.
+        enforceEarlyResizing={uri === photo.cameraUri}
         style={[
           place ? { ...styles.placed, ...place } : StyleSheet.absoluteFill,
           { opacity: pictureOpacity },
