@@ -27,7 +27,7 @@ const Signing = ({ navigation, route, view, title, onSigned }) => {
   const { t } = useTranslation();
   const pad = useRef(null);
   const reading = useReadToEnd();
-  const { noteStroke, notePressIn, unlessPalm } = usePalmGuard();
+  const { noteStroke, noteTouch, unlessPalm } = usePalmGuard();
 
   // The ink answers what was on the screen at its first stroke. If a sync changes that, it goes.
   const [shown, setShown] = useState(null);
@@ -79,26 +79,31 @@ const Signing = ({ navigation, route, view, title, onSigned }) => {
   const footer = (
     <>
       <Notice text={isOutdated ? t('signOff.padCleared') : form.failure} />
-      <SigningBox ref={pad} signerName={form.values.signerName} onInk={startStroke} />
+      <SigningBox
+        ref={pad}
+        signerName={form.values.signerName}
+        onInk={startStroke}
+        onLift={noteStroke}
+      />
       <ButtonRow>
         {stage !== 'beforeWork' && (
           <Button
             kind="danger"
             title={t('signOff.refuse')}
-            onPressIn={notePressIn}
+            onTouchStart={noteTouch}
             onPress={() => unlessPalm(refuse)}
           />
         )}
         <Button
           kind="soft"
           title={t('signOff.clear')}
-          onPressIn={notePressIn}
+          onTouchStart={noteTouch}
           onPress={() => unlessPalm(clear)}
         />
         <Button
           title={t('signOff.accept')}
           busy={form.isBusy}
-          onPressIn={notePressIn}
+          onTouchStart={noteTouch}
           onPress={() => unlessPalm(form.submit)}
           style={styles.accept}
         />

@@ -10,7 +10,7 @@ const ANSWER_TIMEOUT_MS = 5000;
 const WEB_VIEW_PROPS = { injectedJavaScript: PAGE_SCRIPT };
 
 /** `ref` gets `clear()` and `read()`, which gives `{strokes, pngBase64}`. */
-const SignaturePad = ({ ref, onInk }) => {
+const SignaturePad = ({ ref, onInk, onLift }) => {
   const canvas = useRef(null);
   const awaited = useRef({});
 
@@ -42,6 +42,7 @@ const SignaturePad = ({ ref, onInk }) => {
       webStyle={PAGE_STYLE}
       webviewProps={WEB_VIEW_PROPS}
       onBegin={onInk}
+      onEnd={onLift}
       onGetData={(json) => awaited.current.data?.(json)}
       onOK={(dataUrl) => awaited.current.image?.(dataUrl)}
     />

@@ -10,7 +10,7 @@ const SHARE_OF_SCREEN = 0.25;
 const BACK_GESTURE_WIDTH = 40;
 
 /** The pad in its frame. It keeps the height that it starts with, since a resize would cut the ink. */
-const SigningBox = ({ ref, signerName, onInk }) => {
+const SigningBox = ({ ref, signerName, ...padEvents }) => {
   const { t } = useTranslation();
   const [height] = useState(() => Math.round(Dimensions.get('window').height * SHARE_OF_SCREEN));
   const pad = useRef(null);
@@ -36,7 +36,7 @@ const SigningBox = ({ ref, signerName, onInk }) => {
       onLayout={measure}
       style={[styles.box, { height }]}
     >
-      <SignaturePad ref={pad} onInk={onInk} />
+      <SignaturePad ref={pad} {...padEvents} />
       <View style={styles.line}>
         <Text numberOfLines={1} maxFontSizeMultiplier={1.3} style={type.hint}>
           {t('signOff.padHint', { name: signerName })}

@@ -17,9 +17,12 @@ const type = async (label, text) => fireEvent.changeText(await screen.findByLabe
 const typed = async (label) => (await screen.findByLabelText(label)).props.value;
 const choose = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
 
+const padSays = (data) =>
+  fireEvent(screen.getByTestId('web view'), 'message', { nativeEvent: { data } });
+
 const draw = async () => {
   await button('Accept');
-  fireEvent(screen.getByTestId('web view'), 'message', { nativeEvent: { data: 'BEGIN' } });
+  padSays('BEGIN');
   pad.ink = await drawSignature();
 };
 
@@ -33,8 +36,11 @@ test('damage is signed for before work, and new wording clears the pad', async (
   await screen.findByText('Existing damage: 1 photo');
   // The side of the hand rests on Clear while the finger writes.
   const clear = await button('Clear');
-  fireEvent(clear, 'pressIn');
+  fireEvent(clear, 'touchStart');
   await draw();
+  fireEvent.press(clear);
+  fireEvent(clear, 'touchStart');
+  padSays('END');
   fireEvent.press(clear);
   await tap('Accept');
   await screen.findByText('Thank you');
