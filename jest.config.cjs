@@ -22,6 +22,7 @@ const projectFor = (platform) => ({
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation))',
     '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native/Libraries/Renderer/implementations/',
   ],
 });
 

@@ -43,10 +43,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// React records a stack for each new element until this count passes its limit, and under Jest
-// that takes a fifth of the time.
-Object.defineProperty(
-  require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
-  'recentlyCreatedOwnerStacks',
-  { get: () => Infinity, set() {} },
-);
+// React records a stack for each new element, which under Jest takes a fifth of the time.
+Error.stackTraceLimit = 10;

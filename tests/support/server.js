@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startSignedIn } from '../../server/services/accounts.js';
@@ -80,7 +81,7 @@ export const startTestServer = async ({ env = {}, webRoot, dump } = {}) => {
     close: async () => {
       await close();
       await database.drop();
-      await rm(dataDir, { recursive: true, force: true });
+      rmSync(dataDir, { recursive: true, force: true });
     },
   };
 };

@@ -1,9 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { cpSync, existsSync, readdirSync, readFileSync } from 'node:fs';
+import { mkdir, mkdtemp, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
+import lockfile from 'proper-lockfile';
 import { connect, openDatabase } from '../../server/database/openDatabase.js';
 
 // A test file ends before the seconds spent optimising PGlite's WebAssembly pay off. A benchmark does not.
@@ -20,18 +21,26 @@ const runScript = async (config, script) => {
   await driver.transaction((transaction) => transaction.exec(script)).finally(driver.close);
 };
 
+const WAIT_FOR_LOCK = {
+  realpath: false,
+  stale: 60_000,
+  retries: { retries: 600, factor: 1, minTimeout: 200 },
+};
+
 // Creating a PGlite database takes seconds, so tests copy one that `fill` has made before.
 const copyTemplate = async (name, fill, dataDir) => {
   const cache = inProject('node_modules/.cache/test-databases');
   const template = join(cache, name);
+  await mkdir(cache, { recursive: true });
+  // One process makes it while the others wait.
+  const unlock = await lockfile.lock(template, WAIT_FOR_LOCK);
   if (!existsSync(template)) {
-    await mkdir(cache, { recursive: true });
     const unfinished = await mkdtemp(`${template}-`);
     await fill(unfinished);
-    // Another test file may have got there first.
-    await rename(unfinished, template).catch(() => rm(unfinished, { recursive: true }));
+    await rename(unfinished, template);
   }
-  await cp(template, dataDir, { recursive: true });
+  await unlock();
+  cpSync(template, dataDir, { recursive: true });
 };
 
 const copyEmpty = (dataDir) =>
