@@ -40,8 +40,7 @@ const writeShares = (suite) =>
 const runNodeSuites = () => {
   mkdirSync(SHARES_FOLDER, { recursive: true });
   const files = SUITES.flatMap(writeShares);
-  // More than the cores, since a browser test spends part of its time waiting.
-  const results = run({ files, concurrency: cores + 1, timeout: HUNG_MS });
+  const results = run({ files, concurrency: cores, timeout: HUNG_MS });
   results.on('test:fail', () => (process.exitCode = 1));
   return pipeline(results, new spec(), process.stdout, { end: false });
 };
