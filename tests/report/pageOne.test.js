@@ -124,6 +124,6 @@ test('a delivery that a neighbour signs for is one page, with an American phoneâ
   await recordSignature(workspace, job.id, { signerName: 'Pat', ...(await drawSignature()) });
   const { text, pages } = await printFinal(job);
   assert.match(text, /received the goods.* Pat on behalf of Sample Customer Signed/);
-  assert.match(text, /Scheduled date Jan 5, 2027 .*B1 Jan 6, 2027, 5:56:03 PM/);
+  assert.match(text, /Scheduled date Jan 5, 2027 .*B1 Jan 6, 2027, 5:56:03 PM.*After A1/);
   assert.equal(pages.length, 1);
 });

@@ -29,14 +29,19 @@ const groupWithCloseUps = (card) => ({
 });
 
 // A group with no heading would seem to belong to the one above it.
-const headEach = (groups, words) =>
+const headEach = (groups) =>
   groups.some(({ caption }) => caption)
-    ? groups.map((group) => ({ ...group, caption: group.caption ?? words }))
+    ? groups.map((group) => ({ ...group, caption: group.caption ?? t('pdf.photos.uncaptioned') }))
     : groups;
 
-const groupEach = (cards) => headEach(cards.map(groupWithCloseUps), t('pdf.photos.noCaption'));
+const groupEach = (cards) => headEach(cards.map(groupWithCloseUps));
 
-/** In the order in which each caption was first used, with its pairs first. Those with none are last. */
+const isOnlyAfter = ({ cards }) => cards.every(([first]) => first.phase === 'after');
+
+/**
+ * In the order in which each caption was first used, with its pairs first. Those with none follow,
+ * but a group with a before photo never follows one without.
+ */
 const captionGroups = (cards) => {
   const groups = new Map();
   for (const card of cards) {
@@ -46,8 +51,10 @@ const captionGroups = (cards) => {
     groups.get(key).cards.push(card);
   }
   for (const group of groups.values()) group.cards.sort((a, b) => b.length - a.length);
-  const sorted = [...groups.values()].sort((a, b) => !a.caption - !b.caption);
-  return headEach(sorted, t('pdf.photos.uncaptioned'));
+  const sorted = [...groups.values()].sort(
+    (a, b) => isOnlyAfter(a) - isOnlyAfter(b) || !a.caption - !b.caption,
+  );
+  return headEach(sorted);
 };
 
 /** The photos as sections of groups: the damage, the rest, and what is not part of the job. */
