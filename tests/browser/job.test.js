@@ -10,6 +10,7 @@ import {
   generateAndRead,
   generateReport,
   photographJob,
+  saveText,
 } from '../support/browserJob.js';
 import { isNear, readPdf } from '../support/pdf.js';
 
@@ -160,8 +161,7 @@ test('acceptance 9: a job that stays open', async (t) => {
 
       await phone.tap('Back');
       await phone.tap('Add note');
-      await phone.field('Note').fill('One more thing');
-      await phone.tap('Save');
+      await saveText(phone, 'One more thing');
       await phone.tap('Saved reports');
       await phone.see('Out of date');
       await phone.see('The job has changed since this version was made.');
@@ -174,8 +174,7 @@ test('acceptance 9: a job that stays open', async (t) => {
     'the pad does not scroll the page, refuses a dot, and is replaced only on a yes',
     async () => {
       await phone.tap('Edit acknowledgement');
-      await phone.field('Acknowledgement').fill('I agree to a long list of terms. '.repeat(60));
-      await phone.tap('Save');
+      await saveText(phone, 'I agree to a long list of terms. '.repeat(60));
       await phone.tap('Get signature');
       await drawOnPad(phone, [[0.5, 0.5]]);
       await phone.tap('Accept');
@@ -253,8 +252,7 @@ test('a sign-off on a 360 × 640 screen', async (t) => {
 
   await t.test('long wording is read to its end before Accept takes the signature', async () => {
     await phone.tap('Edit acknowledgement');
-    await phone.field('Acknowledgement').fill('I agree to a long list of terms. '.repeat(16));
-    await phone.tap('Save');
+    await saveText(phone, 'I agree to a long list of terms. '.repeat(16));
     await phone.tap('Get signature');
     await drawOnPad(phone);
     await phone.tap('Accept');

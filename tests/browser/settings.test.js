@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { signInNewWorker, startCompany, submitCredentials } from '../support/account.js';
-import { createJob, generateAndRead, photographJob } from '../support/browserJob.js';
+import { createJob, generateAndRead, photographJob, saveText } from '../support/browserJob.js';
 import { isNear } from '../support/pdf.js';
 import { drawPicture } from '../support/pictures.js';
 import { serveNewPhones } from '../support/servedPhones.js';
@@ -45,9 +45,7 @@ test('acceptance 11: a worker with several jobs', async (t) => {
       [/^Default acknowledgement/, 'Goods received in good order.'],
     ]) {
       await phone.tap(phone.button(row));
-      await phone.page.getByRole('dialog').getByRole('textbox').fill(text);
-      await phone.tap('Save');
-      await phone.see(text);
+      await saveText(phone, text);
     }
     const [chooser] = await Promise.all([
       phone.page.waitForEvent('filechooser'),

@@ -16,6 +16,15 @@ export const createJob = async (
   await phone.button('Add before').waitFor();
 };
 
+/** Saves a dialog's text, and waits until the screen shows it, since that moves what lies below. */
+export const saveText = async (phone, text) => {
+  const dialog = phone.page.getByRole('dialog');
+  await dialog.getByRole('textbox').fill(text);
+  await phone.tap('Save');
+  await dialog.waitFor({ state: 'detached' });
+  await phone.see(text);
+};
+
 export const takePhotos = async (phone, count) => {
   for (let shot = 0; shot < count; shot += 1) await phone.tap('Take photo');
 };
