@@ -122,6 +122,10 @@ export const changesSinceSignOff = (signOff, view) => {
   return changes.filter((change) => !addsPhotoIn(awaited, change));
 };
 
+/** How many such changes the screens tell of. Without a snapshot, none is certain. */
+export const countChangesSince = (signOff, view) =>
+  signOff?.snapshot ? changesSinceSignOff(signOff, view).length : 0;
+
 /**
  * What became of the report's notes since a sign-off, each as `{kind, note}` with a kind of
  * 'noteAdded', 'noteEdited' or 'noteDeleted'. Only a sign-off of 1.0.0 needs the clock for this.

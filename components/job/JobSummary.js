@@ -3,7 +3,7 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { colors, radius, space, tones, type } from '../../data/theme';
 import { outcomeKindOf, withoutExtras } from '../../rules/arrangeJob';
 import { withDamage } from '../../rules/damage';
-import { changesSinceSignOff } from '../../rules/signOff';
+import { countChangesSince } from '../../rules/signOff';
 import { formatMomentWithOffset } from '../../utils/time';
 import Card from '../Card';
 import IconLine from '../IconLine';
@@ -23,7 +23,7 @@ const JobSummary = ({ view }) => {
   const { fontScale } = useWindowDimensions();
   const job = { ...view.job, outcomeKind: outcomeKindOf(outcome) };
   const damageCount = withDamage(withoutExtras(photos)).length;
-  const isChanged = outcome?.snapshot && changesSinceSignOff(outcome, view).length > 0;
+  const isChanged = countChangesSince(outcome, view) > 0;
   const completed =
     job.completedAt &&
     t('jobDetail.completedAt', { time: formatMomentWithOffset(job.completedAt) });

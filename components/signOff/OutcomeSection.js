@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, tones, type } from '../../data/theme';
-import { changesSinceSignOff } from '../../rules/signOff';
+import { countChangesSince } from '../../rules/signOff';
 import Card from '../Card';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
@@ -11,7 +11,7 @@ import OutcomeRecord from './OutcomeRecord';
 /** Some wording and how it was answered. `signOff` is null while it has not been. */
 const SignOffCard = ({ signOff, view, onEditWording }) => {
   const { t } = useTranslation();
-  const count = signOff?.snapshot ? changesSinceSignOff(signOff, view).length : 0;
+  const count = countChangesSince(signOff, view);
   return (
     <Card>
       {signOff?.type === 'refused' && <Text style={type.small}>{t('signOff.notSigned')}</Text>}
