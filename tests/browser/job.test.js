@@ -161,7 +161,7 @@ test('acceptance 9: a job that stays open', async (t) => {
 
       await phone.tap('Back');
       await phone.tap('Add note');
-      await saveText(phone, 'One more thing');
+      await saveText(phone, 'One more thing', 'Note');
       await phone.tap('Saved reports');
       await phone.see('Out of date');
       await phone.see('The job has changed since this version was made.');
@@ -174,7 +174,7 @@ test('acceptance 9: a job that stays open', async (t) => {
     'the pad does not scroll the page, refuses a dot, and is replaced only on a yes',
     async () => {
       await phone.tap('Edit acknowledgement');
-      await saveText(phone, 'I agree to a long list of terms. '.repeat(60));
+      await saveText(phone, 'I agree to a long list of terms. '.repeat(60), 'Acknowledgement');
       await phone.tap('Get signature');
       await drawOnPad(phone, [[0.5, 0.5]]);
       await phone.tap('Accept');
@@ -252,7 +252,7 @@ test('a sign-off on a 360 × 640 screen', async (t) => {
 
   await t.test('long wording is read to its end before Accept takes the signature', async () => {
     await phone.tap('Edit acknowledgement');
-    await saveText(phone, 'I agree to a long list of terms. '.repeat(16));
+    await saveText(phone, 'I agree to a long list of terms. '.repeat(16), 'Acknowledgement');
     await phone.tap('Get signature');
     await drawOnPad(phone);
     await phone.tap('Accept');

@@ -105,7 +105,7 @@ test('damage that is marked, moved or unmarked after sign-off is disclosed', asy
   );
   assert.match(
     text,
-    /B1: Damage changed Was Ringed at 20% across, 30% down, size 20% Now Ringed at 70%/,
+    /B1: Damage changed Was Ringed at 20% across, 30% down, size 20% Now Ringed at 70% across/,
   );
   assert.match(text, /B2: Damage changed Was Marked as damage Now Not marked as damage/);
   assert.match(text, /B3: Damage changed Was Not marked as damage Now Marked as damage/);

@@ -17,9 +17,9 @@ export const createJob = async (
 };
 
 /** Saves a dialog's text, and waits until the screen shows it, since that moves what lies below. */
-export const saveText = async (phone, text) => {
+export const saveText = async (phone, text, name) => {
   const dialog = phone.page.getByRole('dialog');
-  await dialog.getByRole('textbox').fill(text);
+  await dialog.getByRole('textbox', { name, exact: true }).fill(text);
   await phone.tap('Save');
   await dialog.waitFor({ state: 'detached' });
   await phone.see(text);
